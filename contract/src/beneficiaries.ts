@@ -1,0 +1,102 @@
+import { z } from 'zod';
+import {
+  createLineSchema,
+  createPageSchema,
+  emptySchema,
+  idParamsSchema,
+  idSchema,
+  pageQuerySchema,
+} from './common';
+import { countrySchema } from './countries';
+import { currencySchema, networkSchema } from './currency';
+import { defineRoute } from './route';
+
+export const beneficiaryKindSchema = z.enum([
+  'iban',
+  'ar_cbu',
+  'pe_cci',
+  'crypto',
+]);
+export type BeneficiaryKind = z.infer<typeof beneficiaryKindSchema>;
+
+export const beneficiarySchema = z.object({
+  id: idSchema,
+  profileId: idSchema,
+  name: z.string(),
+  kind: beneficiaryKindSchema,
+  accountRef: z.string(),
+  country: z.string().nullable(),
+  network: networkSchema.nullable(),
+  currency: currencySchema,
+  taxId: z.string().nullable(),
+  bankName: z.string().nullable(),
+});
+export type Beneficiary = z.infer<typeof beneficiarySchema>;
+
+export const beneficiaryNameSchema = createLineSchema(140);
+
+export const payeeCheckSchema = z.object({
+  result: z.enum([
+    'match',
+    'close_match',
+    'no_match',
+    'account_not_found',
+    'unavailable',
+  ]),
+  /** The account holder's name, where the rail discloses it. */
+  holderName: z.string().nullable(),
+  bankName: z.string().nullable(),
+});
+export type PayeeCheck = z.infer<typeof payeeCheckSchema>;
+
+export const beneficiaryRoutes = {
+  listBeneficiaries: defineRoute({
+    method: 'GET',
+    path: '/beneficiaries',
+    summary: 'List saved beneficiaries',
+    access: 'holder',
+    query: pageQuerySchema.extend({ currency: currencySchema.optional() }),
+    response: createPageSchema(beneficiarySchema),
+  }),
+  createBeneficiary: defineRoute({
+    method: 'POST',
+    path: '/beneficiaries',
+    summary: 'Save a beneficiary',
+    access: 'holder',
+    body: z.object({
+      name: beneficiaryNameSchema,
+      kind: beneficiaryKindSchema,
+      accountRef: z.string().min(1).max(1000),
+      currency: currencySchema,
+      country: countrySchema.optional(),
+      network: networkSchema.optional(),
+      taxId: createLineSchema(40).optional(),
+    }),
+    response: beneficiarySchema,
+  }),
+  renameBeneficiary: defineRoute({
+    method: 'PATCH',
+    path: '/beneficiaries/:id',
+    summary: 'Rename a beneficiary',
+    access: 'holder',
+    params: idParamsSchema,
+    body: z.object({ name: beneficiaryNameSchema }),
+    response: beneficiarySchema,
+  }),
+  deleteBeneficiary: defineRoute({
+    method: 'DELETE',
+    path: '/beneficiaries/:id',
+    summary: 'Remove a beneficiary',
+    access: 'holder',
+    params: idParamsSchema,
+    response: emptySchema,
+  }),
+  checkPayee: defineRoute({
+    method: 'GET',
+    path: '/beneficiaries/:id/payee-check',
+    summary: "Compare a beneficiary's name with the account holder's",
+    access: 'holder',
+    params: idParamsSchema,
+    response: payeeCheckSchema,
+  }),
+};

@@ -1,0 +1,71 @@
+import { z } from 'zod';
+
+/** Every error code of the API, with its HTTP status. */
+export const ERROR_STATUS = {
+  invalid_request: 400,
+  unauthenticated: 401,
+  forbidden: 403,
+  not_found: 404,
+  payload_too_large: 413,
+  rate_limited: 429,
+  internal_error: 500,
+  service_unavailable: 503,
+
+  code_invalid: 422,
+  code_expired: 422,
+  onboarding_required: 403,
+  pin_required: 403,
+  pin_invalid: 422,
+  pin_locked: 423,
+  device_secret_invalid: 422,
+  phone_invalid: 422,
+  phone_unverified: 422,
+  underage: 422,
+  profile_exists: 409,
+
+  idempotency_key_reused: 409,
+  idempotency_key_cancelled: 409,
+  amount_precision: 422,
+  amount_too_small: 422,
+  amount_too_large: 422,
+  insufficient_balance: 422,
+  wallet_maintenance: 409,
+  wallet_frozen: 409,
+  account_in_debt: 409,
+  account_locked: 423,
+  rail_unavailable: 409,
+
+  rate_unavailable: 409,
+  quote_expired: 409,
+  quote_used: 409,
+  currency_mismatch: 422,
+  withdrawal_count_exceeded: 422,
+
+  account_invalid: 422,
+} as const;
+
+export type ErrorCode = keyof typeof ERROR_STATUS;
+
+export const errorBodySchema = z.object({
+  code: z.enum(Object.keys(ERROR_STATUS) as [ErrorCode, ...ErrorCode[]]),
+  message: z.string(),
+  details: z.record(z.string(), z.unknown()).optional(),
+});
+export type ErrorBody = z.infer<typeof errorBodySchema>;
+
+/** Thrown by the server to refuse a request, and by clients that receive the refusal. */
+export class ApiError extends Error {
+  readonly code: ErrorCode;
+  readonly details: ErrorBody['details'];
+
+  constructor(
+    code: ErrorCode,
+    message: string,
+    details?: ErrorBody['details'],
+  ) {
+    super(message);
+    this.name = 'ApiError';
+    this.code = code;
+    this.details = details;
+  }
+}

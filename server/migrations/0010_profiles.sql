@@ -1,0 +1,16 @@
+create table profiles (
+  id uuid primary key,
+  email text not null unique,
+  full_name text not null,
+  birth_date date not null,
+  residence_country text not null,
+  home_country text not null,
+  phone text not null,
+  kyc_status text not null default 'none'
+    check (kyc_status in ('none', 'pending', 'approved', 'rejected')),
+  kyc_reject_reason text,
+  display_currency text not null default 'EUR',
+  locale text not null,
+  deletion_requested_at timestamptz,
+  created_at timestamptz not null
+);

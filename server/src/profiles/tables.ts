@@ -1,0 +1,26 @@
+import type { Locale } from '@orilla/contract/common';
+import type { Currency } from '@orilla/contract/currency';
+import type { KycStatus } from '@orilla/contract/profile';
+import type { Generated } from 'kysely';
+
+export interface ProfilesTable {
+  id: string;
+  email: string;
+  fullName: string;
+  birthDate: string;
+  residenceCountry: string;
+  homeCountry: string;
+  phone: string;
+  kycStatus: Generated<KycStatus>;
+  kycRejectReason: string | null;
+  displayCurrency: Generated<Currency>;
+  locale: Locale;
+  deletionRequestedAt: Date | null;
+  createdAt: Date;
+}
+
+declare module '../database/tables' {
+  interface Tables {
+    profiles: ProfilesTable;
+  }
+}

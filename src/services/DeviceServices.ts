@@ -1,0 +1,143 @@
+import type { ComponentType, ReactNode, Ref, RefObject } from 'react';
+import type { StyleProp, View, ViewStyle } from 'react-native';
+
+export interface SecureStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+export type BiometryKind = 'face' | 'fingerprint';
+
+export interface BiometricPrompt {
+  title: string;
+  cancelLabel: string;
+}
+
+export type BiometricResult =
+  | { status: 'success'; secret: string }
+  /** The prompt was dismissed or failed; the secret is still stored. */
+  | { status: 'cancelled' }
+  /** No secret is stored, or a change of enrolled biometrics erased it. */
+  | { status: 'invalidated' };
+
+/** Stores one secret that only a biometric prompt releases. */
+export interface Biometrics {
+  getBiometryKind(): Promise<BiometryKind | null>;
+  storeSecret(secret: string, prompt: BiometricPrompt): Promise<void>;
+  readSecret(prompt: BiometricPrompt): Promise<BiometricResult>;
+  removeSecret(): Promise<void>;
+}
+
+/** `blocked` can only be changed in the system settings. */
+export type PermissionStatus = 'granted' | 'denied' | 'blocked' | 'unavailable';
+
+export interface Permissions {
+  requestPermission(name: 'camera' | 'location'): Promise<PermissionStatus>;
+  openSettings(): Promise<void>;
+}
+
+export interface Coordinates {
+  latitude: number;
+  longitude: number;
+}
+
+export interface Geolocation {
+  /** Reads the position once; rejects if there is no reading. */
+  getCoordinates(): Promise<Coordinates>;
+}
+
+export interface LocalFile {
+  uri: string;
+  mimeType: string;
+}
+
+/** Both methods resolve to null if the user cancels. */
+export interface Images {
+  pickImage(): Promise<LocalFile | null>;
+  cropImage(
+    image: LocalFile,
+    labels: { title: string; confirm: string; cancel: string },
+  ): Promise<LocalFile | null>;
+}
+
+/** Dismissing the share sheet is not an error. */
+export interface Sharing {
+  shareText(text: string): Promise<void>;
+  shareViewAsImage(
+    view: RefObject<View | null>,
+    fileName: string,
+  ): Promise<void>;
+}
+
+export interface DeviceInfo {
+  getModel(): string;
+  getAppVersion(): string;
+}
+
+export interface CrashReporter {
+  setProfileId(profileId: string | null): void;
+  reportError(error: Error): void;
+}
+
+export interface GradientProps {
+  colors: string[];
+  start?: { x: number; y: number };
+  end?: { x: number; y: number };
+  locations?: number[];
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+export interface DatePickerProps {
+  /** Calendar dates as `YYYY-MM-DD`, free of any time zone. */
+  value: string;
+  minimumDate?: string;
+  maximumDate?: string;
+  label: string;
+  onConfirm(date: string): void;
+  onCancel(): void;
+}
+
+export interface CameraHandle {
+  takePhoto(): Promise<LocalFile>;
+}
+
+export interface CameraProps {
+  ref: Ref<CameraHandle>;
+  facing: 'front' | 'back';
+  style?: StyleProp<ViewStyle>;
+  onError(error: Error): void;
+}
+
+export interface QrScannerProps {
+  style?: StyleProp<ViewStyle>;
+  onScan(text: string): void;
+  onError(error: Error): void;
+}
+
+export interface CheckoutViewProps {
+  url: string;
+  returnUrl: string;
+  /** Called with the full URL when the page navigates to `returnUrl`. */
+  onReturn(url: string): void;
+  onError(): void;
+}
+
+/** What the entry point hands to `App` for everything that needs native code. */
+export interface DeviceServices {
+  secureStorage: SecureStorage;
+  biometrics: Biometrics;
+  permissions: Permissions;
+  geolocation: Geolocation;
+  images: Images;
+  sharing: Sharing;
+  deviceInfo: DeviceInfo;
+  crashReporter: CrashReporter;
+  Gradient: ComponentType<GradientProps>;
+  /** A modal picker that is open while it is mounted. */
+  DatePicker: ComponentType<DatePickerProps>;
+  Camera: ComponentType<CameraProps>;
+  QrScanner: ComponentType<QrScannerProps>;
+  CheckoutView: ComponentType<CheckoutViewProps>;
+}
