@@ -9,33 +9,37 @@ import { z } from 'zod';
  */
 export type Access = 'public' | 'session' | 'holder' | 'staff' | 'admin';
 
-export interface Route {
+/** An HTTP operation of Orilla's API or of a partner's. */
+export interface Endpoint {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
   /** Path with `:name` placeholders for the keys of `params`. */
   path: string;
   summary: string;
-  access: Access;
-  /** The request must carry an `Idempotency-Key` header. */
-  idempotent?: true;
   params?: z.ZodType;
   query?: z.ZodType;
   body?: z.ZodType;
   response: z.ZodType;
 }
 
+export interface Route extends Endpoint {
+  access: Access;
+  /** The request must carry an `Idempotency-Key` header. */
+  idempotent?: true;
+}
+
 type RequestPart = 'params' | 'query' | 'body';
 
 /** The request parts as a client writes them. */
-export type RouteInput<R extends Route> = {
+export type RouteInput<R extends Endpoint> = {
   [Part in RequestPart & keyof R]: z.input<R[Part]>;
 };
 
 /** The request parts after validation and normalisation. */
-export type ParsedRouteInput<R extends Route> = {
+export type ParsedRouteInput<R extends Endpoint> = {
   [Part in RequestPart & keyof R]: z.output<R[Part]>;
 };
 
-export type RouteOutput<R extends Route> = z.output<R['response']>;
+export type RouteOutput<R extends Endpoint> = z.output<R['response']>;
 
 export type IdempotencyInput<R extends Route> = R extends { idempotent: true }
   ? { idempotencyKey: string }
@@ -48,8 +52,12 @@ export function defineRoute<const R extends Route>(route: R): R {
   return route;
 }
 
+export function defineEndpoint<const E extends Endpoint>(endpoint: E): E {
+  return endpoint;
+}
+
 export function buildPath(
-  route: Route,
+  route: Endpoint,
   params: Record<string, string> = {},
 ): string {
   return route.path.replace(/:(\w+)/g, (_placeholder, name: string) => {

@@ -1,8 +1,17 @@
+import type { Network } from '@orilla/contract/currency';
+import type { DepositAddressRail } from './chains/DepositAddressRail';
+import type { LocalDepositRail } from './localDeposits/LocalDepositRail';
 import type { MailRail } from './mail/MailRail';
+import type { PayeeNameRail } from './payeeNames/PayeeNameRail';
+import type { CollectionAccount } from './sepa/CollectionAccount';
 import type { SmsRail } from './sms/SmsRail';
 
 /** The outside systems. An absent rail has no settings and is reported as unavailable. */
 export interface Rails {
   mail: MailRail;
   sms?: SmsRail;
+  payeeNames?: PayeeNameRail;
+  collectionAccount?: CollectionAccount;
+  localDeposits?: LocalDepositRail;
+  depositAddresses?: Partial<Record<Network, DepositAddressRail>>;
 }
