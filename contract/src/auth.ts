@@ -4,6 +4,8 @@ import { defineRoute } from './route';
 
 export const CODE_LENGTH = 6;
 export const PIN_LENGTH = 6;
+export const MAX_PIN_ATTEMPTS = 5;
+export const PIN_LOCK_MINUTES = 15;
 
 export const emailSchema = z
   .string()

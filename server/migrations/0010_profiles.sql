@@ -11,6 +11,7 @@ create table profiles (
   kyc_reject_reason text,
   display_currency text not null default 'EUR',
   locale text not null,
+  pin_locked_until timestamptz,
   deletion_requested_at timestamptz,
   created_at timestamptz not null
 );

@@ -3,3 +3,8 @@ export interface Clock {
 }
 
 export const systemClock: Clock = { now: () => new Date() };
+
+/** Rounded up, so that a retry after this many seconds is never early. */
+export function getSecondsUntil(time: Date, now: Date): number {
+  return Math.ceil((time.getTime() - now.getTime()) / 1000);
+}

@@ -1,8 +1,29 @@
 import { z } from 'zod';
 
+const countSchema = z.coerce.number().int().positive();
+
 const settingsSchema = z.object({
   DATABASE_URL: z.url(),
+  DATABASE_POOL_SIZE: countSchema.min(4).default(20),
   PUBLIC_URL: z.url(),
+  /** Every hashing and encryption key is derived from this value. */
+  SECRET_KEY: z.string().min(32),
+  PROCESS_ROLE: z.enum(['all', 'api', 'worker']).default('all'),
+  HOST: z.string().default('127.0.0.1'),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
+  /** Comma-separated addresses or CIDR ranges whose `X-Forwarded-For` is trusted. */
+  TRUSTED_PROXIES: z.string().optional(),
+  WORKER_CONCURRENCY: countSchema.default(5),
+  LOG_LEVEL: z
+    .enum(['debug', 'info', 'warn', 'error', 'silent'])
+    .default('info'),
+  SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
+  MAIL_FROM: z.email().optional(),
+
+  TOKEN_LIFETIME_SECONDS: countSchema.default(1800),
+  CODES_PER_RECIPIENT_PER_HOUR: countSchema.default(10),
+  CODES_PER_CALLER_PER_HOUR: countSchema.default(300),
+  REQUESTS_PER_CALLER_PER_MINUTE: countSchema.default(6000),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;

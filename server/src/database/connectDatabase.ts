@@ -1,7 +1,10 @@
+import { userInfo } from 'node:os';
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import type { Database, Tables } from './tables';
+
+const CONNECTION_TIMEOUT_MS = 30_000;
 
 export interface DatabaseConnection {
   database: Database;
@@ -11,11 +14,25 @@ export interface DatabaseConnection {
 // The default parser turns a calendar date into local midnight, which shifts it between time zones.
 pg.types.setTypeParser(pg.types.builtins.DATE, value => value);
 
+/** Defaults the user to the operating system's, as libpq does. pg only reads `$USER`. */
+export function addDefaultUser(databaseUrl: string): string {
+  const url = new URL(databaseUrl);
+  if (!url.username && !url.searchParams.has('user')) {
+    url.searchParams.set('user', process.env.PGUSER || userInfo().username);
+  }
+  return url.href;
+}
+
 export function connectDatabase(
-  config: pg.PoolConfig,
+  config: pg.PoolConfig & { connectionString: string },
   logger: Logger,
 ): DatabaseConnection {
-  const pool = new pg.Pool(config);
+  const pool = new pg.Pool({
+    keepAlive: true,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    ...config,
+    connectionString: addDefaultUser(config.connectionString),
+  });
   const logError = (error: Error): void =>
     logger.error(error, 'PostgreSQL connection failed');
   // The pool only listens to idle clients; an unhandled error on a busy one would end the process.

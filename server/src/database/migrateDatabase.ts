@@ -5,7 +5,7 @@ import { Migrator, sql, type Migration } from 'kysely';
 import { resolveServerPath } from '../paths';
 import type { DatabaseConnection } from './connectDatabase';
 
-const MIGRATIONS_DIRECTORY = resolveServerPath('migrations');
+export const MIGRATIONS_DIRECTORY = resolveServerPath('migrations');
 
 async function getMigrations(): Promise<Record<string, Migration>> {
   const migrations: Record<string, Migration> = {};
@@ -28,7 +28,12 @@ export async function migrateDatabase({
   pool,
 }: DatabaseConnection): Promise<void> {
   await runMigrations({ pgPool: pool });
-  const migrator = new Migrator({ db: database, provider: { getMigrations } });
+  const migrator = new Migrator({
+    db: database,
+    provider: { getMigrations },
+    // Each feature numbers its migrations within its own range.
+    allowUnorderedMigrations: true,
+  });
   const { error } = await migrator.migrateToLatest();
   if (error) {
     throw error;

@@ -28,7 +28,8 @@ export function createJobHandler<Payload>(
 ): JobHandler {
   return {
     job,
-    run: (context, payload) => run(context, job.payloadSchema.parse(payload)),
+    run: async (context, payload) =>
+      run(context, job.payloadSchema.parse(payload)),
   };
 }
 

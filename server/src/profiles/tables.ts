@@ -15,6 +15,7 @@ export interface ProfilesTable {
   kycRejectReason: string | null;
   displayCurrency: Generated<Currency>;
   locale: Locale;
+  pinLockedUntil: Date | null;
   deletionRequestedAt: Date | null;
   createdAt: Date;
 }

@@ -1,0 +1,83 @@
+import { ApiError } from '@orilla/contract/errors';
+import DataLoader from 'dataloader';
+import type { ServerContext } from '../context';
+import { hashSecret } from './secrets';
+import type { Session } from './Session';
+
+export type Authenticator = (token: string) => Promise<Session>;
+
+interface SessionRow extends Session {
+  tokenIndex: number;
+  hasPendingRotation: boolean;
+}
+
+const MAX_BATCH_SIZE = 200;
+
+// `limit 1` keeps the cached plan an index lookup, however small the table was when it was planned.
+const FIND_SESSIONS = `
+  select token.position::int - 1 as "tokenIndex", session.*
+  from unnest($1::bytea[]) with ordinality as token (hash, position),
+  lateral (
+    select id, email, profile_id as "profileId", stage,
+      previous_refresh_token_hash is not null as "hasPendingRotation"
+    from sessions
+    where token_hash = token.hash and token_expires_at > $2
+    limit 1
+  ) as session`;
+
+async function findSessions(
+  { pool, clock }: ServerContext,
+  tokenHashes: readonly Buffer[],
+): Promise<(SessionRow | undefined)[]> {
+  const { rows } = await pool.query<SessionRow>({
+    name: 'find_sessions',
+    text: FIND_SESSIONS,
+    values: [tokenHashes, clock.now()],
+  });
+  const rowsByIndex = new Map(rows.map(row => [row.tokenIndex, row]));
+  return tokenHashes.map((_hash, index) => rowsByIndex.get(index));
+}
+
+/** The client has received the new tokens, so the previous refresh token is now spent. */
+async function completeRotation(
+  { database }: ServerContext,
+  tokenHash: Buffer,
+): Promise<void> {
+  await database
+    .updateTable('sessions')
+    .set({ previousRefreshTokenHash: null })
+    .where('tokenHash', '=', tokenHash)
+    .execute();
+}
+
+/** Concurrent lookups share one query. Nothing is cached, so a sign-out takes effect at once. */
+export function createAuthenticator(context: ServerContext): Authenticator {
+  const loader = new DataLoader(
+    (tokenHashes: readonly Buffer[]) => findSessions(context, tokenHashes),
+    {
+      cache: false,
+      maxBatchSize: MAX_BATCH_SIZE,
+      batchScheduleFn: dispatch => setImmediate(dispatch),
+    },
+  );
+
+  return async token => {
+    const tokenHash = hashSecret(token);
+    const row = await loader.load(tokenHash);
+    if (!row) {
+      throw new ApiError(
+        'unauthenticated',
+        'The token is invalid or has expired',
+      );
+    }
+    if (row.hasPendingRotation) {
+      await completeRotation(context, tokenHash);
+    }
+    return {
+      id: row.id,
+      email: row.email,
+      profileId: row.profileId,
+      stage: row.stage,
+    };
+  };
+}

@@ -1,0 +1,114 @@
+import { MAX_PIN_ATTEMPTS, PIN_LOCK_MINUTES } from '@orilla/contract/auth';
+import { ApiError } from '@orilla/contract/errors';
+import { addMinutes } from 'date-fns/addMinutes';
+import type { ServerContext } from '../context';
+import type { Database } from '../database/tables';
+import { endSessions } from './endSessions';
+import { matchesPinHash } from './pinHash';
+import { assertPinUnlocked, createPinLockedError } from './pinLock';
+import type { Session } from './Session';
+import { requireProfileId } from './sessionGuards';
+
+const MAX_CONSECUTIVE_LOCKS = 3;
+
+interface AttemptState {
+  failureCount: number;
+  lockCount: number;
+  pinLockedUntil: Date | null;
+}
+
+function selectPin(database: Database, profileId: string) {
+  return database
+    .selectFrom('profiles')
+    .innerJoin('pins', 'pins.profileId', 'profiles.id')
+    .select(['hash', 'failureCount', 'lockCount', 'pinLockedUntil', 'phone'])
+    .where('profiles.id', '=', profileId);
+}
+
+function getNextState(
+  state: AttemptState,
+  isCorrect: boolean,
+  now: Date,
+): AttemptState {
+  if (isCorrect) {
+    return { failureCount: 0, lockCount: 0, pinLockedUntil: null };
+  }
+  const failureCount = state.failureCount + 1;
+  if (failureCount < MAX_PIN_ATTEMPTS) {
+    return { failureCount, lockCount: state.lockCount, pinLockedUntil: null };
+  }
+  return {
+    failureCount: 0,
+    lockCount: state.lockCount + 1,
+    pinLockedUntil: addMinutes(now, PIN_LOCK_MINUTES),
+  };
+}
+
+/**
+ * Correct and incorrect attempts queue on the same row lock. One that finds the PIN locked
+ * throws `pin_locked` whatever its value, so concurrent requests gain no extra attempts.
+ */
+function recordAttempt(
+  { database, clock }: ServerContext,
+  profileId: string,
+  matchedHash: string | null,
+): Promise<AttemptState & { isCorrect: boolean }> {
+  return database.transaction().execute(async transaction => {
+    const current = await selectPin(transaction, profileId)
+      .forNoKeyUpdate()
+      .executeTakeFirstOrThrow();
+    assertPinUnlocked(current.pinLockedUntil, clock.now());
+
+    // The PIN may have been changed since it was compared.
+    const isCorrect = matchedHash === current.hash;
+    const { pinLockedUntil, ...counts } = getNextState(
+      current,
+      isCorrect,
+      clock.now(),
+    );
+    await transaction
+      .updateTable('pins')
+      .set(counts)
+      .where('profileId', '=', profileId)
+      .execute();
+    if (pinLockedUntil) {
+      await transaction
+        .updateTable('profiles')
+        .set({ pinLockedUntil })
+        .where('id', '=', profileId)
+        .execute();
+    }
+    return { ...counts, pinLockedUntil, isCorrect };
+  });
+}
+
+export async function verifyPin(
+  context: ServerContext,
+  session: Session,
+  pin: string,
+): Promise<void> {
+  const { database, clock, settings } = context;
+  const profileId = requireProfileId(session);
+  const stored = await selectPin(database, profileId).executeTakeFirstOrThrow();
+  assertPinUnlocked(stored.pinLockedUntil, clock.now());
+
+  // Argon2 is slow, so it runs before the row lock is taken.
+  const isMatch = await matchesPinHash(settings, pin, stored.hash);
+  const attempt = await recordAttempt(
+    context,
+    profileId,
+    isMatch ? stored.hash : null,
+  );
+  if (attempt.isCorrect) {
+    return;
+  }
+  if (!attempt.pinLockedUntil) {
+    throw new ApiError('pin_invalid', 'The PIN is incorrect', {
+      attemptsRemaining: MAX_PIN_ATTEMPTS - attempt.failureCount,
+    });
+  }
+  if (attempt.lockCount >= MAX_CONSECUTIVE_LOCKS) {
+    await endSessions(context, { id: session.id });
+  }
+  throw createPinLockedError(attempt.pinLockedUntil, clock.now());
+}

@@ -1,0 +1,46 @@
+import { ApiError } from '@orilla/contract/errors';
+import type { Access } from '@orilla/contract/route';
+import type { FastifyRequest } from 'fastify';
+import type { HolderSession, Session } from '../auth/Session';
+import { requireHolderSession } from '../auth/sessionGuards';
+
+/** The `session` that a handler receives at each access level. */
+export interface SessionByAccess {
+  public: null;
+  session: Session;
+  holder: HolderSession;
+  staff: never;
+  admin: never;
+}
+
+type Authorizers = {
+  [Level in Access]: (
+    request: FastifyRequest,
+  ) => Promise<SessionByAccess[Level]>;
+};
+
+const BEARER_PATTERN = /^Bearer +(\S+)$/i;
+
+async function authenticateBearer(request: FastifyRequest): Promise<Session> {
+  const token = request.headers.authorization?.match(BEARER_PATTERN)?.[1];
+  if (!token) {
+    throw new ApiError(
+      'unauthenticated',
+      'The "Authorization: Bearer" header is required',
+    );
+  }
+  return request.server.authenticate(token);
+}
+
+async function refuseStaffAccess(): Promise<never> {
+  throw new ApiError('unauthenticated', 'A staff session is required');
+}
+
+export const AUTHORIZERS: Authorizers = {
+  public: async () => null,
+  session: authenticateBearer,
+  holder: async request =>
+    requireHolderSession(await authenticateBearer(request)),
+  staff: refuseStaffAccess,
+  admin: refuseStaffAccess,
+};

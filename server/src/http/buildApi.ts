@@ -1,0 +1,95 @@
+import helmet from '@fastify/helmet';
+import swagger from '@fastify/swagger';
+import { ApiError } from '@orilla/contract/errors';
+import Fastify, { type FastifyError, type FastifyInstance } from 'fastify';
+import {
+  jsonSchemaTransform,
+  serializerCompiler,
+  validatorCompiler,
+} from 'fastify-type-provider-zod';
+import type { Logger } from 'pino';
+import { createAuthenticator } from '../auth/createAuthenticator';
+import type { ServerContext } from '../context';
+import type { Feature } from '../Feature';
+import { FEATURES } from '../features';
+import { sendConnectionError, sendError } from './errorHandling';
+
+const MAX_BODY_BYTES = 64 * 1024;
+const REQUEST_TIMEOUT_MS = 120_000;
+
+/** Many clients send `Content-Type: application/json` on requests that have no body. */
+function acceptEmptyJsonBodies(api: FastifyInstance): void {
+  api.addHook('onRequest', ({ headers }, _reply, done) => {
+    const isEmpty =
+      !headers['transfer-encoding'] &&
+      (headers['content-length'] ?? '0') === '0';
+    if (isEmpty && headers['content-type']) {
+      delete headers['content-type'];
+    }
+    done();
+  });
+}
+
+/** Logs the route's pattern: URLs, headers and bodies can hold secrets and personal data. */
+function logResponses(api: FastifyInstance, logger: Logger): void {
+  api.addHook('onResponse', (request, reply, done) => {
+    logger.info({
+      method: request.method,
+      route: request.routeOptions.url,
+      status: reply.statusCode,
+      durationMs: Math.round(reply.elapsedTime),
+    });
+    done();
+  });
+}
+
+export async function buildApi(
+  context: ServerContext,
+  features: Feature[] = FEATURES,
+): Promise<FastifyInstance> {
+  const { settings, logger } = context;
+  const api = Fastify({
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    trustProxy: settings.TRUSTED_PROXIES ?? false,
+    // Requests on open connections are still served during a graceful stop.
+    return503OnClosing: false,
+    frameworkErrors: (error, _request, reply) =>
+      sendError(logger, reply, error),
+    clientErrorHandler: sendConnectionError,
+  });
+
+  api.decorate('authenticate', createAuthenticator(context));
+  api.decorate('contractRoutes', []);
+  api.decorateRequest('session', null);
+  api.setValidatorCompiler(validatorCompiler);
+  api.setSerializerCompiler(serializerCompiler);
+  api.setErrorHandler<FastifyError>((error, _request, reply) =>
+    sendError(logger, reply, error),
+  );
+  api.setNotFoundHandler(async () => {
+    throw new ApiError('not_found', 'No route matches this method and path');
+  });
+  acceptEmptyJsonBodies(api);
+  logResponses(api, logger);
+
+  await api.register(helmet);
+  await api.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Orilla API', version: '1' },
+      servers: [{ url: settings.PUBLIC_URL }],
+      components: {
+        securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } },
+      },
+    },
+    transform: jsonSchemaTransform,
+  });
+
+  // Each feature has its own scope, so its hooks and body parsers affect no other.
+  for (const feature of features) {
+    await api.register(async scope => feature.registerRoutes?.(scope, context));
+  }
+  await api.ready();
+  return api;
+}

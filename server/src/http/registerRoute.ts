@@ -1,0 +1,88 @@
+import { errorBodySchema } from '@orilla/contract/errors';
+import {
+  IDEMPOTENCY_HEADER,
+  idempotencyKeySchema,
+  type Access,
+  type IdempotencyInput,
+  type ParsedRouteInput,
+  type Route,
+  type RouteOutput,
+} from '@orilla/contract/route';
+import type {
+  FastifyInstance,
+  FastifyReply,
+  FastifyRequest,
+  FastifySchema,
+} from 'fastify';
+import { z } from 'zod';
+import type { Authenticator } from '../auth/createAuthenticator';
+import { AUTHORIZERS, type SessionByAccess } from './authorizers';
+
+declare module 'fastify' {
+  interface FastifyInstance {
+    authenticate: Authenticator;
+    /** Every route that was added with `registerRoute`. */
+    contractRoutes: Route[];
+  }
+  interface FastifyRequest {
+    session: SessionByAccess[Access];
+  }
+}
+
+export type HandlerInput<R extends Route> = ParsedRouteInput<R> &
+  IdempotencyInput<R> & {
+    session: SessionByAccess[R['access']];
+    request: FastifyRequest;
+    reply: FastifyReply;
+  };
+
+const idempotencyHeadersSchema = z.looseObject({
+  [IDEMPOTENCY_HEADER]: idempotencyKeySchema,
+});
+
+function toFastifySchema(route: Route): FastifySchema {
+  return {
+    summary: route.summary,
+    description: `Access: ${route.access}`,
+    security: route.access === 'public' ? [] : [{ bearer: [] }],
+    ...(route.params && { params: route.params }),
+    ...(route.query && { querystring: route.query }),
+    ...(route.body && { body: route.body }),
+    ...(route.idempotent && { headers: idempotencyHeadersSchema }),
+    response: { 200: route.response, '4xx': errorBodySchema },
+  };
+}
+
+export function registerRoute<R extends Route>(
+  api: FastifyInstance,
+  route: R,
+  handler: (input: HandlerInput<R>) => Promise<RouteOutput<R>>,
+  options: { bodyLimit?: number } = {},
+): void {
+  const authorize = AUTHORIZERS[route.access];
+  api.contractRoutes.push(route);
+  api.route({
+    ...options,
+    method: route.method,
+    url: route.path,
+    schema: toFastifySchema(route),
+    // Access is checked before the body is read.
+    async onRequest(request) {
+      request.session = await authorize(request);
+    },
+    handler(request, reply) {
+      const { params, query, body, session, headers } = request;
+      const idempotencyKey = headers[IDEMPOTENCY_HEADER];
+      const input: unknown = {
+        params,
+        query,
+        body,
+        session,
+        idempotencyKey,
+        request,
+        reply,
+      };
+      return handler(input as HandlerInput<R>);
+    },
+  });
+}

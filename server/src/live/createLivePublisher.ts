@@ -1,0 +1,62 @@
+import type { LiveEvent } from '@orilla/contract/liveEvents';
+import type { Pool } from 'pg';
+import type { Logger } from 'pino';
+import { EVENT_CHANNEL, SESSION_END_CHANNEL } from './channels';
+import type { LivePublisher } from './LivePublisher';
+
+const BATCH_DELAY_MS = 20;
+const MAX_NOTIFY_BYTES = 7999;
+/** Sent in place of an event that NOTIFY cannot carry: it makes the client refetch. */
+const REFETCH_EVENT: LiveEvent = { type: 'ready' };
+
+/** NOTIFY takes a global lock until commit, so messages are sent in batches of their own. */
+export function createLivePublisher(pool: Pool, logger: Logger): LivePublisher {
+  const channels: string[] = [];
+  const payloads: string[] = [];
+  let lastBatch = Promise.resolve();
+
+  async function sendBatch(): Promise<void> {
+    if (payloads.length === 0) {
+      return;
+    }
+    try {
+      await pool.query({
+        name: 'notify_live',
+        text: 'select count(pg_notify(channel, payload)) from unnest($1::text[], $2::text[]) as message (channel, payload)',
+        values: [channels.splice(0), payloads.splice(0)],
+      });
+    } catch (error) {
+      logger.error(error, 'Failed to publish live events');
+    }
+  }
+
+  function flush(): Promise<void> {
+    // Chained, so that batches arrive in order.
+    lastBatch = lastBatch.then(sendBatch);
+    return lastBatch;
+  }
+
+  function enqueueMessage(channel: string, payload: string): void {
+    if (payloads.length === 0) {
+      setTimeout(flush, BATCH_DELAY_MS);
+    }
+    channels.push(channel);
+    payloads.push(payload);
+  }
+
+  return {
+    publish(profileId, event) {
+      const payload = profileId + JSON.stringify(event);
+      enqueueMessage(
+        EVENT_CHANNEL,
+        Buffer.byteLength(payload) <= MAX_NOTIFY_BYTES
+          ? payload
+          : profileId + JSON.stringify(REFETCH_EVENT),
+      );
+    },
+    disconnectSession(profileId, sessionId) {
+      enqueueMessage(SESSION_END_CHANNEL, profileId + sessionId);
+    },
+    flush,
+  };
+}

@@ -1,0 +1,50 @@
+import { ApiError } from '@orilla/contract/errors';
+import type { Profile } from '@orilla/contract/profile';
+import { v7 as uuidv7 } from 'uuid';
+import { hashPin } from '../auth/pinHash';
+import type { ServerContext } from '../context';
+import { toProfile } from './getProfile';
+
+/** The caller has verified `email` and `phone`. */
+export type NewProfile = Pick<
+  Profile,
+  | 'email'
+  | 'phone'
+  | 'fullName'
+  | 'birthDate'
+  | 'residenceCountry'
+  | 'homeCountry'
+  | 'locale'
+> & { pin: string };
+
+export async function createProfile(
+  { database, clock, settings }: ServerContext,
+  { pin, ...details }: NewProfile,
+): Promise<Profile> {
+  const hash = await hashPin(settings, pin);
+  return database.transaction().execute(async transaction => {
+    const row = await transaction
+      .insertInto('profiles')
+      .values({ ...details, id: uuidv7(), createdAt: clock.now() })
+      .onConflict(conflict => conflict.column('email').doNothing())
+      .returningAll()
+      .executeTakeFirst();
+    if (!row) {
+      throw new ApiError(
+        'profile_exists',
+        'This e-mail address already has a profile',
+      );
+    }
+    await transaction
+      .insertInto('pins')
+      .values({ profileId: row.id, hash })
+      .execute();
+    await transaction
+      .updateTable('sessions')
+      .set({ profileId: row.id, stage: 'pin_required', verifiedPhone: null })
+      .where('email', '=', row.email)
+      .where('profileId', 'is', null)
+      .execute();
+    return toProfile(row);
+  });
+}

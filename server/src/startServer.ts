@@ -1,0 +1,46 @@
+import type { FastifyInstance } from 'fastify';
+import type { ServerContext } from './context';
+import {
+  closeContext,
+  createContext,
+  type ServerDependencies,
+} from './createContext';
+import { migrateDatabase } from './database/migrateDatabase';
+import { buildApi } from './http/buildApi';
+import { startWorker, type Worker } from './jobs/startWorker';
+
+export interface RunningServer {
+  context: ServerContext;
+  /** Finishes the requests and jobs in progress, then closes every connection. */
+  stop(): Promise<void>;
+}
+
+/** Migrates the database, then starts the API, the worker or both, as `PROCESS_ROLE` says. */
+export async function startServer(
+  dependencies: ServerDependencies,
+): Promise<RunningServer> {
+  const context = createContext(dependencies);
+  const { PROCESS_ROLE, HOST, PORT } = context.settings;
+  let api: FastifyInstance | undefined;
+  let worker: Worker | undefined;
+
+  async function stop(): Promise<void> {
+    await Promise.all([api?.close(), worker?.stop()]);
+    await closeContext(context);
+  }
+
+  try {
+    await migrateDatabase(context);
+    if (PROCESS_ROLE !== 'worker') {
+      api = await buildApi(context);
+      await api.listen({ host: HOST, port: PORT });
+    }
+    if (PROCESS_ROLE !== 'api') {
+      worker = await startWorker(context);
+    }
+  } catch (error) {
+    await stop();
+    throw error;
+  }
+  return { context, stop };
+}

@@ -1,0 +1,62 @@
+import { randomUUID } from 'node:crypto';
+import type { Profile } from '@orilla/contract/profile';
+import type { FastifyInstance } from 'fastify';
+import { createSession } from '../../server/src/auth/createSession';
+import type { HolderSession } from '../../server/src/auth/Session';
+import type { ServerContext } from '../../server/src/context';
+import {
+  createProfile,
+  type NewProfile,
+} from '../../server/src/profiles/createProfile';
+import { createRequester, type Requester } from './createRequester';
+
+export type TestHolderOptions = Partial<NewProfile>;
+
+/** An onboarded holder with one session in which the PIN is proved. */
+export interface TestHolder {
+  profileId: string;
+  profile: Profile;
+  email: string;
+  pin: string;
+  token: string;
+  refreshToken: string;
+  session: HolderSession;
+  /** Sends a request with this holder's token. */
+  request: Requester;
+}
+
+export async function createTestHolder(
+  context: ServerContext,
+  api: FastifyInstance,
+  {
+    email = `${randomUUID()}@example.com`,
+    pin = '482915',
+    ...details
+  }: TestHolderOptions = {},
+): Promise<TestHolder> {
+  const profile = await createProfile(context, {
+    email,
+    pin,
+    fullName: 'Ana Ejemplo',
+    birthDate: '1990-05-17',
+    residenceCountry: 'ES',
+    homeCountry: 'AR',
+    phone: '+34612345678',
+    locale: 'en',
+    ...details,
+  });
+  const { sessionId, token, refreshToken } = await createSession(context, {
+    email,
+    isPinProved: true,
+  });
+  return {
+    profileId: profile.id,
+    profile,
+    email,
+    pin,
+    token,
+    refreshToken,
+    session: { id: sessionId, email, profileId: profile.id, stage: 'active' },
+    request: createRequester(api, token),
+  };
+}
