@@ -1,0 +1,36 @@
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useStore } from 'zustand';
+import type { SessionStore } from '../stores/sessionStore';
+import { useDevice } from './DeviceContext';
+import { SessionContext } from './SessionContext';
+
+interface SessionProviderProps {
+  store: SessionStore;
+  children: ReactNode;
+}
+
+/** Remounts `children` for each session, so no state passes between holders. */
+export default function SessionProvider({
+  store,
+  children,
+}: SessionProviderProps): ReactElement {
+  const { biometrics, crashReporter } = useDevice();
+  const isRestored = useStore(store, state => state.isRestored);
+  const sessionId = useStore(store, state => state.session?.id);
+
+  useEffect(() => {
+    store.getState().restoreSession().catch(crashReporter.reportError);
+
+    return store.subscribe((state, previousState) => {
+      if (previousState.session && !state.session) {
+        biometrics.removeSecret().catch(crashReporter.reportError);
+      }
+    });
+  }, [store, biometrics, crashReporter]);
+
+  return (
+    <SessionContext key={sessionId} value={store}>
+      {isRestored && children}
+    </SessionContext>
+  );
+}

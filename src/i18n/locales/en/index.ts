@@ -1,0 +1,5 @@
+import errors from './errors.json';
+
+export const en = {
+  errors,
+};

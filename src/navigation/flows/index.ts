@@ -1,0 +1,10 @@
+import { moneyScreens, type MoneyParams } from './money';
+import { walletScreens, type WalletParams } from './wallets';
+
+/** The routes that open over the tabs in an active session. */
+export type HolderParams = MoneyParams & WalletParams;
+
+export const holderScreens = {
+  ...moneyScreens,
+  ...walletScreens,
+};

@@ -1,0 +1,31 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+import type { ComponentType } from 'react';
+import type { HolderParams } from './flows';
+import type { TabParamList } from './tabs';
+
+/** Every route of the app, with its params. */
+export type RootStackParamList = HolderParams & {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+};
+
+export type RootNavigation = NativeStackNavigationProp<RootStackParamList>;
+
+export type ScreenProps<Name extends keyof RootStackParamList> =
+  NativeStackScreenProps<RootStackParamList, Name>;
+
+/** The component for each route in a flow's `Params`. */
+export type FlowScreens<Params> = {
+  [Name in keyof Params & keyof RootStackParamList]: ComponentType<
+    ScreenProps<Name>
+  >;
+};
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootStackParamList {}
+  }
+}

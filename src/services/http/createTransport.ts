@@ -1,0 +1,78 @@
+import {
+  ApiError,
+  errorBodySchema,
+  type ErrorCode,
+} from '@orilla/contract/errors';
+import {
+  buildPath,
+  IDEMPOTENCY_HEADER,
+  type Route,
+  type RouteOutput,
+} from '@orilla/contract/route';
+import axios, { type AxiosResponse } from 'axios';
+import { z } from 'zod';
+import { NetworkError } from '../ApiClient';
+
+const READ_TIMEOUT_MS = 10_000;
+const WRITE_TIMEOUT_MS = 30_000;
+
+// A newer server may send a code that this version of the app doesn't list.
+const refusalSchema = errorBodySchema.extend({ code: z.string() });
+
+export interface TransportRequest {
+  params?: Record<string, string>;
+  query?: unknown;
+  body?: unknown;
+  idempotencyKey?: string;
+  signal?: AbortSignal;
+  token?: string;
+}
+
+/** Sends one HTTP request, with no retry. */
+export type Transport = <R extends Route>(
+  route: R,
+  request: TransportRequest,
+) => Promise<RouteOutput<R>>;
+
+function parseResponse<Output>({ status, data }: AxiosResponse): Output {
+  if (status < 300 && typeof data === 'object' && data !== null) {
+    return data;
+  }
+  const refusal = refusalSchema.safeParse(data).data;
+  if (status < 500 && refusal) {
+    throw new ApiError(
+      refusal.code as ErrorCode,
+      refusal.message,
+      refusal.details,
+    );
+  }
+  // After a 5xx or a proxy's HTML page, the request may still have committed.
+  throw new NetworkError(`Unusable response with HTTP status ${status}`);
+}
+
+export function createTransport(apiUrl: string): Transport {
+  const http = axios.create({ baseURL: apiUrl, validateStatus: null });
+
+  return async (route, request) => {
+    const response = await http
+      .request({
+        method: route.method,
+        url: buildPath(route, request.params),
+        params: request.query,
+        data: request.body,
+        signal: request.signal,
+        timeout: route.method === 'GET' ? READ_TIMEOUT_MS : WRITE_TIMEOUT_MS,
+        headers: {
+          Authorization: request.token && `Bearer ${request.token}`,
+          // `false` stops axios from labelling an empty POST as a form.
+          'Content-Type': request.body !== undefined && 'application/json',
+          [IDEMPOTENCY_HEADER]: request.idempotencyKey,
+        },
+      })
+      .catch((error: Error) => {
+        // No `cause`: an axios error holds the token and the request body.
+        throw new NetworkError(error.message);
+      });
+    return parseResponse(response);
+  };
+}

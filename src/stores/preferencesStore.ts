@@ -1,0 +1,35 @@
+import { LOCALES, type Locale } from '@orilla/contract/common';
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { findBestLanguageTag } from 'react-native-localize';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+export type Appearance = 'system' | 'light' | 'dark';
+
+interface PreferencesState {
+  language: Locale;
+  appearance: Appearance;
+  hideBalances: boolean;
+  setLanguage(language: Locale): void;
+  setAppearance(appearance: Appearance): void;
+  toggleHideBalances(): void;
+}
+
+/** Preferences belong to the device, so they outlive a session. */
+export const usePreferencesStore = create<PreferencesState>()(
+  persist(
+    set => ({
+      language: findBestLanguageTag(LOCALES)?.languageTag ?? 'en',
+      appearance: 'system',
+      hideBalances: false,
+      setLanguage: language => set({ language }),
+      setAppearance: appearance => set({ appearance }),
+      toggleHideBalances: () =>
+        set(state => ({ hideBalances: !state.hideBalances })),
+    }),
+    {
+      name: 'preferences',
+      storage: createJSONStorage(() => createAsyncStorage('device')),
+    },
+  ),
+);
