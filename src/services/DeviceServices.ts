@@ -52,18 +52,22 @@ export interface LocalFile {
   mimeType: string;
 }
 
+export interface CropLabels {
+  title: string;
+  confirm: string;
+  cancel: string;
+}
+
 /** Both methods resolve to null if the user cancels. */
 export interface Images {
   pickImage(): Promise<LocalFile | null>;
-  cropImage(
-    image: LocalFile,
-    labels: { title: string; confirm: string; cancel: string },
-  ): Promise<LocalFile | null>;
+  cropImage(image: LocalFile, labels: CropLabels): Promise<LocalFile | null>;
 }
 
 /** Dismissing the share sheet is not an error. */
 export interface Sharing {
   shareText(text: string): Promise<void>;
+  /** Shares a PNG; `fileName` has no extension. */
   shareViewAsImage(
     view: RefObject<View | null>,
     fileName: string,

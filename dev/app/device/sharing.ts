@@ -1,0 +1,25 @@
+import { captureRef } from 'react-native-view-shot';
+import type { Sharing } from '../../../src/services/DeviceServices';
+
+function downloadFile(url: string, fileName: string): void {
+  const link = document.createElement('a');
+  link.href = url;
+  link.download = fileName;
+  link.click();
+}
+
+export const sharing: Sharing = {
+  async shareText(text) {
+    downloadFile(
+      `data:text/plain;charset=utf-8,${encodeURIComponent(text)}`,
+      'orilla.txt',
+    );
+  },
+
+  async shareViewAsImage(view, fileName) {
+    downloadFile(
+      await captureRef(view, { result: 'data-uri' }),
+      `${fileName}.png`,
+    );
+  },
+};

@@ -1,0 +1,17 @@
+import { createRoot } from 'react-dom/client';
+import App from '../../App';
+import { createBackend } from '../../src/services/createBackend';
+import { installAirplaneMode } from './device/airplaneMode';
+import { browserDevice } from './device/browserDevice';
+import { listenForPhoneSettings } from './device/phoneSettingsStore';
+import './page.css';
+
+const apiUrl = `${window.location.origin}/api`;
+const backend = createBackend(apiUrl, browserDevice.secureStorage);
+
+listenForPhoneSettings();
+installAirplaneMode();
+
+createRoot(document.getElementById('root')!).render(
+  <App {...backend} device={browserDevice} />,
+);

@@ -1,0 +1,7 @@
+function removeQueryAndFragment(url: string): string {
+  return url.replace(/[?#].*$/, '');
+}
+
+export function isCheckoutReturnUrl(url: string, returnUrl: string): boolean {
+  return removeQueryAndFragment(url) === removeQueryAndFragment(returnUrl);
+}
