@@ -1,0 +1,77 @@
+import Big from 'big.js';
+import { Decimal, toAmountString } from './amount';
+import { DECIMAL_PLACES, type Currency } from './currency';
+
+/** Two currencies and their prices in units per euro. */
+export interface PricedPair {
+  from: Currency;
+  to: Currency;
+  fromPrice: string;
+  toPrice: string;
+}
+
+/** One `base` unit costs `rate` units of `counter`. */
+export interface DisplayRate {
+  base: Currency;
+  counter: Currency;
+  rate: string;
+}
+
+const MIN_RATE_DIGITS = 12;
+const DISPLAY_RATE_DIGITS = 6;
+
+const CeilingDecimal = Big();
+CeilingDecimal.strict = true;
+CeilingDecimal.DP = 60;
+CeilingDecimal.RM = Big.roundUp;
+
+/** Converts at the exact ratio of the prices and rounds only the result down. */
+export function convertAmount(fromAmount: string, pair: PricedPair): string {
+  return toAmountString(
+    new Decimal(fromAmount).times(pair.toPrice).div(pair.fromPrice),
+    pair.to,
+  );
+}
+
+/** Returns the least amount that `convertAmount` turns into `targetAmount` or more. */
+export function getRequiredFromAmount(
+  targetAmount: string,
+  pair: PricedPair,
+): string {
+  return new CeilingDecimal(targetAmount)
+    .times(pair.fromPrice)
+    .div(pair.toPrice)
+    .toFixed(DECIMAL_PLACES[pair.from]);
+}
+
+/**
+ * Returns the ratio of the prices, rounded up to enough significant digits that
+ * `round_down(fromAmount × rate)` equals `convertAmount(fromAmount, pair)`.
+ */
+export function getQuoteRate(fromAmount: string, pair: PricedPair): string {
+  const toAmount = convertAmount(fromAmount, pair);
+  const ratio = new CeilingDecimal(pair.toPrice).div(pair.fromPrice);
+  for (let digits = MIN_RATE_DIGITS; digits < ratio.c.length; digits++) {
+    const rate = ratio.prec(digits);
+    if (toAmountString(rate.times(fromAmount), pair.to) === toAmount) {
+      return rate.toFixed();
+    }
+  }
+  return ratio.toFixed();
+}
+
+/** Shortens a quote's rate, with the more valuable currency as the base. */
+export function getDisplayRate(quote: {
+  from: Currency;
+  to: Currency;
+  rate: string;
+}): DisplayRate {
+  const rate = new Decimal(quote.rate);
+  return rate.gte('1')
+    ? { base: quote.from, counter: quote.to, rate: shortenRate(rate) }
+    : { base: quote.to, counter: quote.from, rate: shortenRate(rate.pow(-1)) };
+}
+
+function shortenRate(rate: Decimal): string {
+  return rate.prec(DISPLAY_RATE_DIGITS, Big.roundHalfUp).toFixed();
+}
