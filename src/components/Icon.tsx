@@ -1,0 +1,32 @@
+import {
+  MaterialDesignIcons,
+  type MaterialDesignIconsIconName,
+} from '@react-native-vector-icons/material-design-icons/static';
+import type { ReactElement } from 'react';
+import { useTheme } from '../theme';
+
+export type IconName = MaterialDesignIconsIconName;
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  /** A colour value from the theme; defaults to the text colour. */
+  color?: string;
+}
+
+export default function Icon({
+  name,
+  size = 24,
+  color,
+}: IconProps): ReactElement {
+  const { colors } = useTheme();
+
+  return (
+    <MaterialDesignIcons
+      aria-hidden
+      name={name}
+      size={size}
+      color={color ?? colors.text}
+    />
+  );
+}

@@ -1,0 +1,98 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { layout, spacing, useTheme } from '../theme';
+import Icon, { type IconName } from './Icon';
+import RoundIcon from './RoundIcon';
+import Text from './Text';
+import Touchable from './Touchable';
+
+interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  left?: ReactNode;
+  value?: string;
+  /** Replaces the chevron. */
+  right?: ReactNode;
+  /** When defined, the row is a radio button. */
+  selected?: boolean;
+  variant?: 'default' | 'danger';
+  disabled?: boolean;
+  onPress?(): void;
+}
+
+export default function ListRow({
+  title,
+  subtitle,
+  icon,
+  left,
+  value,
+  right,
+  selected,
+  variant = 'default',
+  disabled,
+  onPress,
+}: ListRowProps): ReactElement {
+  const { colors } = useTheme();
+  const isDanger = variant === 'danger';
+  const isRadio = selected !== undefined;
+  const hasChevron = onPress && !right && !isRadio && !isDanger;
+
+  const content = (
+    <>
+      {icon && <RoundIcon icon={icon} tone={isDanger ? 'error' : 'neutral'} />}
+      {left}
+      <View style={styles.titles}>
+        <Text variant="bodyStrong" color={isDanger ? 'error' : 'text'}>
+          {title}
+        </Text>
+        {!!subtitle && (
+          <Text variant="caption" color="muted">
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {!!value && (
+        <Text color="muted" align="right" style={styles.value}>
+          {value}
+        </Text>
+      )}
+      {right}
+      {selected && (
+        <Icon name="check-circle" size={22} color={colors.primary} />
+      )}
+      {hasChevron && (
+        <Icon name="chevron-right" size={22} color={colors.muted} />
+      )}
+    </>
+  );
+
+  if (!onPress) {
+    return <View style={styles.row}>{content}</View>;
+  }
+  return (
+    <Touchable
+      role={isRadio ? 'radio' : 'button'}
+      aria-checked={selected}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={styles.row}
+      pressedStyle={{ backgroundColor: colors.fill }}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: layout.controlHeight,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: layout.rowGap,
+    paddingHorizontal: spacing.md,
+    paddingVertical: layout.rowGap,
+  },
+  titles: { flex: 1 },
+  value: { maxWidth: '45%' },
+});

@@ -1,0 +1,73 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { FlatList, StyleSheet, type ListRenderItem } from 'react-native';
+import { useRefreshControl } from '../hooks/useRefreshControl';
+import { spacing } from '../theme';
+import type { PagedQueryState } from '../types/QueryState';
+import PagedListFooter from './PagedListFooter';
+import QueryFallback from './QueryFallback';
+
+/** The height of the mounted rows, in viewports. */
+const WINDOW_SIZE = 7;
+
+interface PagedListProps<Item> {
+  query: PagedQueryState<Item>;
+  renderItem: ListRenderItem<Item>;
+  header?: ReactElement;
+  empty: ReactElement;
+  /** Defaults to refetching `query`. */
+  onRefresh?(): unknown;
+}
+
+/** A virtualised list that fills a `Screen` with `scrollable={false}`. */
+export default function PagedList<Item extends { id: string }>({
+  query,
+  renderItem,
+  header,
+  empty,
+  onRefresh = query.refetch,
+}: PagedListProps<Item>): ReactElement {
+  const { data, hasNextPage, isFetching, fetchNextPage } = query;
+  const refreshControl = useRefreshControl(onRefresh);
+  const [isEndReached, setIsEndReached] = useState(false);
+
+  // `fetchNextPage` cancels a running refetch, so the request waits for it.
+  useEffect(() => {
+    if (isEndReached && !isFetching) {
+      setIsEndReached(false);
+      if (hasNextPage) {
+        void fetchNextPage();
+      }
+    }
+  }, [isEndReached, isFetching, hasNextPage, fetchNextPage]);
+
+  return (
+    <FlatList
+      data={data}
+      renderItem={renderItem}
+      keyExtractor={item => item.id}
+      ListHeaderComponent={header}
+      ListEmptyComponent={data ? empty : <QueryFallback query={query} />}
+      ListFooterComponent={
+        hasNextPage ? <PagedListFooter query={query} /> : undefined
+      }
+      onEndReached={() => setIsEndReached(hasNextPage)}
+      onEndReachedThreshold={1}
+      initialNumToRender={12}
+      windowSize={WINDOW_SIZE}
+      refreshControl={refreshControl}
+      keyboardShouldPersistTaps="handled"
+      style={styles.list}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  // Moves the Screen's padding inside the scrolling area.
+  list: { marginHorizontal: -spacing.md, marginBottom: -spacing.md },
+  content: {
+    flexGrow: 1,
+    paddingHorizontal: spacing.md,
+    paddingBottom: spacing.md,
+  },
+});

@@ -1,0 +1,65 @@
+import { createContext, useContext, type ReactElement } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
+import Modal from 'react-native-modal';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { useModalQueue } from '../hooks/useModalQueue';
+import { duration } from '../theme';
+import SheetPanel, { type SheetPanelProps } from './SheetPanel';
+
+const IsInsideSheetContext = createContext(false);
+
+// react-native-modal replaces a duration of 0 with its default.
+const REDUCED_MOTION_DURATION = 1;
+
+interface SheetProps extends SheetPanelProps {
+  visible: boolean;
+  /** Called when the closing animation has ended. */
+  onHidden?(): void;
+}
+
+export default function Sheet({
+  visible,
+  onHidden,
+  ...panelProps
+}: SheetProps): ReactElement {
+  const frame = useSafeAreaFrame();
+  const timing = useReducedMotion() ? REDUCED_MOTION_DURATION : duration.fast;
+  // A nested sheet is presented by its parent sheet, so it needs no queue.
+  const isNested = useContext(IsInsideSheetContext);
+  const { canPresent, markHidden } = useModalQueue(visible && !isNested);
+
+  function handleHide(): void {
+    markHidden();
+    if (!visible) {
+      onHidden?.();
+    }
+  }
+
+  return (
+    <Modal
+      isVisible={isNested ? visible : canPresent}
+      onBackdropPress={panelProps.onClose}
+      onBackButtonPress={panelProps.onClose}
+      onModalWillHide={Keyboard.dismiss}
+      onModalHide={handleHide}
+      animationInTiming={timing}
+      animationOutTiming={timing}
+      backdropTransitionInTiming={timing}
+      backdropTransitionOutTiming={timing}
+      backdropOpacity={0.55}
+      deviceHeight={frame.height}
+      deviceWidth={frame.width}
+      statusBarTranslucent
+      style={styles.modal}
+    >
+      <IsInsideSheetContext value>
+        <SheetPanel {...panelProps} />
+      </IsInsideSheetContext>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  modal: { margin: 0 },
+});

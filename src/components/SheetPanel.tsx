@@ -1,0 +1,115 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Animated,
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDragToDismiss } from '../hooks/useDragToDismiss';
+import { contentColumn, radius, spacing, useTheme } from '../theme';
+import IconButton from './IconButton';
+import Text from './Text';
+
+export interface SheetPanelProps {
+  title?: string;
+  onClose(): void;
+  footer?: ReactNode;
+  /** Pass false when a child scrolls, such as a virtualised list. */
+  scrollable?: boolean;
+  /** Keeps the height constant while the content changes. */
+  fullHeight?: boolean;
+  children?: ReactNode;
+}
+
+export default function SheetPanel({
+  title,
+  onClose,
+  footer,
+  scrollable = true,
+  fullHeight = false,
+  children,
+}: SheetPanelProps): ReactElement {
+  const { t } = useTranslation('common');
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const { translateY, panHandlers } = useDragToDismiss(onClose);
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.container, { paddingTop: insets.top + spacing.lg }]}
+    >
+      <Animated.View
+        onAccessibilityEscape={onClose}
+        style={[
+          styles.panel,
+          fullHeight && styles.fullHeight,
+          {
+            backgroundColor: colors.sheet,
+            paddingBottom: insets.bottom,
+            transform: [{ translateY }],
+          },
+        ]}
+      >
+        <View {...panHandlers}>
+          <View
+            style={[styles.grabber, { backgroundColor: colors.hairline }]}
+          />
+          <View style={styles.header}>
+            {!!title && (
+              <Text role="heading" variant="heading" style={styles.title}>
+                {title}
+              </Text>
+            )}
+            <IconButton icon="close" label={t('close')} onPress={onClose} />
+          </View>
+        </View>
+        {scrollable ? (
+          <ScrollView
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[styles.content, styles.fixedContent]}>{children}</View>
+        )}
+        {!!footer && <View style={styles.footer}>{footer}</View>}
+      </Animated.View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  panel: {
+    ...contentColumn,
+    flexShrink: 1,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+  },
+  fullHeight: { flexGrow: 1 },
+  grabber: {
+    width: 40,
+    height: 4,
+    alignSelf: 'center',
+    marginTop: spacing.sm,
+    borderRadius: radius.pill,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingTop: spacing.xs,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.sm,
+  },
+  title: { flex: 1 },
+  content: { gap: spacing.md, padding: spacing.md, paddingTop: spacing.xs },
+  fixedContent: { flexGrow: 1, flexShrink: 1 },
+  footer: { gap: spacing.sm, padding: spacing.md, paddingTop: spacing.xs },
+});

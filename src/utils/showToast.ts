@@ -1,0 +1,17 @@
+import { AccessibilityInfo } from 'react-native';
+import Toast from 'react-native-toast-message';
+import type { Tone } from '../theme';
+
+export interface ToastContent {
+  tone?: Tone;
+  title: string;
+  message?: string;
+  onPress?(): void;
+}
+
+export function showToast(content: ToastContent): void {
+  Toast.show({ type: 'card', props: content });
+  AccessibilityInfo.announceForAccessibility(
+    [content.title, content.message].filter(Boolean).join('. '),
+  );
+}
