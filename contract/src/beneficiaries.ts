@@ -33,7 +33,24 @@ export const beneficiarySchema = z.object({
 });
 export type Beneficiary = z.infer<typeof beneficiarySchema>;
 
-export const beneficiaryNameSchema = createLineSchema(140);
+export const MAX_BENEFICIARY_COUNT = 1000;
+export const MAX_BENEFICIARY_NAME_LENGTH = 140;
+export const MAX_ACCOUNT_TEXT_LENGTH = 1000;
+
+export const beneficiaryNameSchema = createLineSchema(
+  MAX_BENEFICIARY_NAME_LENGTH,
+);
+
+export const beneficiaryRequestSchema = z.object({
+  name: beneficiaryNameSchema,
+  kind: beneficiaryKindSchema,
+  accountRef: z.string().min(1).max(MAX_ACCOUNT_TEXT_LENGTH),
+  currency: currencySchema,
+  country: countrySchema.optional(),
+  network: networkSchema.optional(),
+  taxId: createLineSchema(40).optional(),
+});
+export type BeneficiaryRequest = z.infer<typeof beneficiaryRequestSchema>;
 
 export const payeeCheckSchema = z.object({
   result: z.enum([
@@ -61,17 +78,10 @@ export const beneficiaryRoutes = {
   createBeneficiary: defineRoute({
     method: 'POST',
     path: '/beneficiaries',
-    summary: 'Save a beneficiary',
+    summary:
+      'Save a beneficiary, or update the one that has this account and currency',
     access: 'holder',
-    body: z.object({
-      name: beneficiaryNameSchema,
-      kind: beneficiaryKindSchema,
-      accountRef: z.string().min(1).max(1000),
-      currency: currencySchema,
-      country: countrySchema.optional(),
-      network: networkSchema.optional(),
-      taxId: createLineSchema(40).optional(),
-    }),
+    body: beneficiaryRequestSchema,
     response: beneficiarySchema,
   }),
   renameBeneficiary: defineRoute({
