@@ -3,6 +3,7 @@ import { createLineSchema, emptySchema, localeSchema } from './common';
 import { defineRoute } from './route';
 
 export const CODE_LENGTH = 6;
+export const CODE_LIFETIME_MINUTES = 10;
 export const PIN_LENGTH = 6;
 export const MAX_PIN_ATTEMPTS = 5;
 export const PIN_LOCK_MINUTES = 15;
@@ -13,7 +14,11 @@ export const emailSchema = z
   .toLowerCase()
   .max(254)
   .check(z.email());
-export const codeSchema = z.string().length(CODE_LENGTH).regex(/^\d+$/);
+export const codeSchema = z
+  .string()
+  .overwrite(code => code.replace(/[\s-]/g, ''))
+  .length(CODE_LENGTH)
+  .regex(/^\d+$/);
 export const pinSchema = z.string().length(PIN_LENGTH).regex(/^\d+$/);
 export const secretSchema = z.string().regex(/^[\w.-]{1,256}$/);
 
@@ -39,6 +44,7 @@ export const sessionTokensSchema = z.object({
 export type SessionTokens = z.infer<typeof sessionTokensSchema>;
 
 export const codeDeliverySchema = z.object({ resendAfterSeconds: z.int() });
+export type CodeDelivery = z.infer<typeof codeDeliverySchema>;
 
 export const authRoutes = {
   requestCode: defineRoute({
@@ -83,6 +89,21 @@ export const authRoutes = {
     access: 'session',
     body: z.object({ confirmation: confirmationSchema }),
     response: z.object({ stage: sessionStageSchema }),
+  }),
+  requestSmsCode: defineRoute({
+    method: 'POST',
+    path: '/auth/sms/request',
+    summary: "Text a code to the holder's phone, after `sms_code_required`",
+    access: 'session',
+    response: codeDeliverySchema,
+  }),
+  verifySmsCode: defineRoute({
+    method: 'POST',
+    path: '/auth/sms/verify',
+    summary: 'Allow further PIN attempts in this session',
+    access: 'session',
+    body: z.object({ code: codeSchema }),
+    response: emptySchema,
   }),
   createDeviceSecret: defineRoute({
     method: 'POST',

@@ -13,6 +13,8 @@ export const ERROR_STATUS = {
 
   code_invalid: 422,
   code_expired: 422,
+  code_undeliverable: 424,
+  sms_code_required: 403,
   onboarding_required: 403,
   pin_required: 403,
   pin_invalid: 422,

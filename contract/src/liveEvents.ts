@@ -6,6 +6,9 @@ export const LIVE_SOCKET_PATH = '/live';
 /** Close code for a socket whose token is invalid or whose session has ended. */
 export const UNAUTHENTICATED_CLOSE_CODE = 4401;
 
+/** Close code that asks the client to connect again ("Try Again Later"). */
+export const RECONNECT_CLOSE_CODE = 1013;
+
 /** The client's first message. A token in the URL would reach access logs. */
 export const liveHandshakeSchema = z.object({ token: z.string() });
 

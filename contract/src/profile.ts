@@ -38,11 +38,25 @@ export const profileSchema = z.object({
 });
 export type Profile = z.infer<typeof profileSchema>;
 
+export const MINIMUM_AGE = 18;
+const EARLIEST_BIRTH_DATE = '1900-01-01';
+
+/** Compares calendar dates in UTC. A 29 February birthday falls on 1 March in other years. */
+export function isAdult(birthDate: string, now: Date): boolean {
+  const monthAndDay = now.toISOString().slice(5, 10);
+  return birthDate <= `${now.getUTCFullYear() - MINIMUM_AGE}-${monthAndDay}`;
+}
+
 export const phoneInputSchema = createLineSchema(40);
 
 export const personalDetailsSchema = z.object({
   fullName: createLineSchema(140),
-  birthDate: z.iso.date(),
+  birthDate: z.iso
+    .date()
+    .refine(
+      date => date >= EARLIEST_BIRTH_DATE,
+      `Must be ${EARLIEST_BIRTH_DATE} or later`,
+    ),
   residenceCountry: countrySchema,
   homeCountry: countrySchema,
 });

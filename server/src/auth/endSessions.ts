@@ -1,7 +1,9 @@
 import type { ServerContext } from '../context';
 
 export type SessionFilter =
-  { id: string; profileId?: string } | { profileId: string };
+  | { id: string; profileId?: string }
+  | { profileId: string }
+  | { refreshFamilyHash: Buffer };
 
 /** Revokes the tokens and device secrets of the matching sessions and closes their sockets. */
 export async function endSessions(

@@ -4,6 +4,7 @@ import { addMinutes } from 'date-fns/addMinutes';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/tables';
 import { endSessions } from './endSessions';
+import { getVerifiedPhone } from './phoneVerification';
 import { matchesPinHash } from './pinHash';
 import { assertPinUnlocked, createPinLockedError } from './pinLock';
 import type { Session } from './Session';
@@ -91,6 +92,16 @@ export async function verifyPin(
   const profileId = requireProfileId(session);
   const stored = await selectPin(database, profileId).executeTakeFirstOrThrow();
   assertPinUnlocked(stored.pinLockedUntil, clock.now());
+  if (
+    stored.lockCount >= MAX_CONSECUTIVE_LOCKS &&
+    session.stage !== 'active' &&
+    (await getVerifiedPhone(database, session.id)) !== stored.phone
+  ) {
+    throw new ApiError(
+      'sms_code_required',
+      'Further PIN attempts require an SMS code',
+    );
+  }
 
   // Argon2 is slow, so it runs before the row lock is taken.
   const isMatch = await matchesPinHash(settings, pin, stored.hash);

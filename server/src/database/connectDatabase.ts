@@ -29,6 +29,7 @@ export function connectDatabase(
 ): DatabaseConnection {
   const pool = new pg.Pool({
     keepAlive: true,
+    keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     ...config,
     connectionString: addDefaultUser(config.connectionString),

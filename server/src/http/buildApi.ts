@@ -1,5 +1,6 @@
 import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
+import websocket from '@fastify/websocket';
 import { ApiError } from '@orilla/contract/errors';
 import Fastify, { type FastifyError, type FastifyInstance } from 'fastify';
 import {
@@ -13,8 +14,10 @@ import type { ServerContext } from '../context';
 import type { Feature } from '../Feature';
 import { FEATURES } from '../features';
 import { sendConnectionError, sendError } from './errorHandling';
+import { limitRequestRate } from './limitRequestRate';
 
 const MAX_BODY_BYTES = 64 * 1024;
+const MAX_SOCKET_MESSAGE_BYTES = 1024;
 const REQUEST_TIMEOUT_MS = 120_000;
 
 /** Many clients send `Content-Type: application/json` on requests that have no body. */
@@ -74,6 +77,10 @@ export async function buildApi(
   logResponses(api, logger);
 
   await api.register(helmet);
+  await api.register(websocket, {
+    options: { maxPayload: MAX_SOCKET_MESSAGE_BYTES },
+  });
+  await limitRequestRate(api, settings.REQUESTS_PER_CALLER_PER_MINUTE);
   await api.register(swagger, {
     openapi: {
       openapi: '3.1.0',

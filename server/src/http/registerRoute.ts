@@ -67,7 +67,8 @@ export function registerRoute<R extends Route>(
     url: route.path,
     schema: toFastifySchema(route),
     // Access is checked before the body is read.
-    async onRequest(request) {
+    async onRequest(request, reply) {
+      reply.header('cache-control', 'no-store');
       request.session = await authorize(request);
     },
     handler(request, reply) {

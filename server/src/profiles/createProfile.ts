@@ -41,7 +41,7 @@ export async function createProfile(
       .execute();
     await transaction
       .updateTable('sessions')
-      .set({ profileId: row.id, stage: 'pin_required', verifiedPhone: null })
+      .set({ profileId: row.id, stage: 'pin_required' })
       .where('email', '=', row.email)
       .where('profileId', 'is', null)
       .execute();

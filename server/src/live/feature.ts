@@ -1,0 +1,4 @@
+import type { Feature } from '../Feature';
+import { registerLiveRoutes } from './routes';
+
+export const liveFeature: Feature = { registerRoutes: registerLiveRoutes };

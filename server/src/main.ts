@@ -1,0 +1,42 @@
+import { destination } from 'pino';
+import { systemClock } from './clock';
+import { createLogger } from './logger';
+import { createRails } from './rails/createRails';
+import { parseSettings } from './settings';
+import { startServer } from './startServer';
+
+const STOP_TIMEOUT_MS = 25_000;
+
+function waitForStopSignal(): Promise<NodeJS.Signals> {
+  return new Promise(resolve => {
+    process.on('SIGINT', resolve).on('SIGTERM', resolve);
+  });
+}
+
+function exitWithError(error: NodeJS.ErrnoException): never {
+  // A refused connection is an AggregateError with a code and no message.
+  console.error(`Orilla stopped: ${error.message || error.code}`);
+  process.exit(1);
+}
+
+async function runServer(): Promise<void> {
+  const settings = parseSettings(process.env);
+  const logger = createLogger(settings.LOG_LEVEL, destination({ sync: false }));
+  const server = await startServer({
+    settings,
+    rails: createRails(settings),
+    clock: systemClock,
+    logger,
+  });
+  logger.info({ role: settings.PROCESS_ROLE, port: settings.PORT }, 'Started');
+
+  logger.info({ signal: await waitForStopSignal() }, 'Stopping');
+  setTimeout(
+    exitWithError,
+    STOP_TIMEOUT_MS,
+    new Error(`Graceful stop exceeded ${STOP_TIMEOUT_MS} ms`),
+  ).unref();
+  await server.stop();
+}
+
+runServer().catch(exitWithError);

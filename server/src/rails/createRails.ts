@@ -1,0 +1,16 @@
+import type { Settings } from '../settings';
+import { createSmtpMailRail } from './mail/createSmtpMailRail';
+import type { Rails } from './Rails';
+
+/** Builds the real adapter of each rail that has settings. Mail is required: sign-in needs it. */
+export function createRails(settings: Settings): Rails {
+  if (!settings.SMTP_URL || !settings.MAIL_FROM) {
+    throw new Error('Invalid settings: SMTP_URL and MAIL_FROM are required');
+  }
+  return {
+    mail: createSmtpMailRail({
+      url: settings.SMTP_URL,
+      from: settings.MAIL_FROM,
+    }),
+  };
+}
