@@ -35,13 +35,16 @@ export const ERROR_STATUS = {
   wallet_frozen: 409,
   account_in_debt: 409,
   account_locked: 423,
+  unverified_limit_exceeded: 422,
   rail_unavailable: 409,
 
   rate_unavailable: 409,
   quote_expired: 409,
   quote_used: 409,
   currency_mismatch: 422,
+  exchange_limit_exceeded: 422,
   withdrawal_count_exceeded: 422,
+  own_address: 422,
 
   account_invalid: 422,
 } as const;

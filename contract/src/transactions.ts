@@ -43,6 +43,7 @@ export const failureReasonSchema = z.enum([
   'rejected_by_rail',
   'wallet_frozen',
   'account_locked',
+  'account_in_debt',
   'recalled',
   'dropped_by_network',
 ]);

@@ -12,6 +12,8 @@ create table profiles (
   display_currency text not null default 'EUR',
   locale text not null,
   pin_locked_until timestamptz,
+  -- While set, no money leaves any of the holder's wallets.
+  locked_at timestamptz,
   deletion_requested_at timestamptz,
   created_at timestamptz not null
 );

@@ -1,3 +1,4 @@
+import { amountSchema } from '@orilla/contract/amount';
 import { z } from 'zod';
 
 const countSchema = z.coerce.number().int().positive();
@@ -24,6 +25,16 @@ const settingsSchema = z.object({
   CODES_PER_RECIPIENT_PER_HOUR: countSchema.default(10),
   CODES_PER_CALLER_PER_HOUR: countSchema.default(300),
   REQUESTS_PER_CALLER_PER_MINUTE: countSchema.default(6000),
+
+  MARKET_PRICE_MAX_AGE_SECONDS: countSchema.default(300),
+  /** The default spans a long weekend. */
+  TREASURY_PRICE_MAX_AGE_HOURS: countSchema.default(96),
+  /** What one holder may exchange in a UTC day. */
+  DAILY_EXCHANGE_LIMIT_EUR: amountSchema.default('250000'),
+  /** What may leave an account in 30 days until its holder's identity is approved. */
+  UNVERIFIED_LIMIT_EUR: amountSchema.default('1000'),
+  STABLECOIN_MINIMUM_PAYOUT: amountSchema.default('10'),
+  STABLECOIN_PAYOUTS_PER_DAY: countSchema.default(20),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { Profile } from '@orilla/contract/profile';
+import type { KycStatus, Profile } from '@orilla/contract/profile';
 import type { FastifyInstance } from 'fastify';
 import { createSession } from '../../server/src/auth/createSession';
 import type { HolderSession } from '../../server/src/auth/Session';
@@ -9,8 +9,12 @@ import {
   type NewProfile,
 } from '../../server/src/profiles/createProfile';
 import { createRequester, type Requester } from './createRequester';
+import { fundWallets, type Balances } from './fundWallets';
 
-export type TestHolderOptions = Partial<NewProfile>;
+export interface TestHolderOptions extends Partial<NewProfile> {
+  balances?: Balances;
+  kycStatus?: KycStatus;
+}
 
 /** An onboarded holder with one session in which the PIN is proved. */
 export interface TestHolder {
@@ -31,6 +35,8 @@ export async function createTestHolder(
   {
     email = `${randomUUID()}@example.com`,
     pin = '482915',
+    balances = {},
+    kycStatus = 'none',
     ...details
   }: TestHolderOptions = {},
 ): Promise<TestHolder> {
@@ -45,13 +51,19 @@ export async function createTestHolder(
     locale: 'en',
     ...details,
   });
+  await context.database
+    .updateTable('profiles')
+    .set({ kycStatus })
+    .where('id', '=', profile.id)
+    .execute();
+  await fundWallets(context, profile.id, balances);
   const { sessionId, token, refreshToken } = await createSession(context, {
     email,
     isPinProved: true,
   });
   return {
     profileId: profile.id,
-    profile,
+    profile: { ...profile, kycStatus },
     email,
     pin,
     token,

@@ -3,6 +3,7 @@ import type { Profile } from '@orilla/contract/profile';
 import { v7 as uuidv7 } from 'uuid';
 import { hashPin } from '../auth/pinHash';
 import type { ServerContext } from '../context';
+import { createWallets } from '../wallets/createWallets';
 import { toProfile } from './getProfile';
 
 /** The caller has verified `email` and `phone`. */
@@ -39,6 +40,7 @@ export async function createProfile(
       .insertInto('pins')
       .values({ profileId: row.id, hash })
       .execute();
+    await createWallets(transaction, row.id);
     await transaction
       .updateTable('sessions')
       .set({ profileId: row.id, stage: 'pin_required' })

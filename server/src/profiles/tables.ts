@@ -16,6 +16,7 @@ export interface ProfilesTable {
   displayCurrency: Generated<Currency>;
   locale: Locale;
   pinLockedUntil: Date | null;
+  lockedAt: Date | null;
   deletionRequestedAt: Date | null;
   createdAt: Date;
 }

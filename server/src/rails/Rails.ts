@@ -3,6 +3,7 @@ import type { DepositAddressRail } from './chains/DepositAddressRail';
 import type { LocalDepositRail } from './localDeposits/LocalDepositRail';
 import type { MailRail } from './mail/MailRail';
 import type { PayeeNameRail } from './payeeNames/PayeeNameRail';
+import type { PayoutRail, PayoutRailName } from './payout/PayoutRail';
 import type { CollectionAccount } from './sepa/CollectionAccount';
 import type { SmsRail } from './sms/SmsRail';
 
@@ -11,6 +12,7 @@ export interface Rails {
   mail: MailRail;
   sms?: SmsRail;
   payeeNames?: PayeeNameRail;
+  payouts?: Partial<Record<PayoutRailName, PayoutRail>>;
   collectionAccount?: CollectionAccount;
   localDeposits?: LocalDepositRail;
   depositAddresses?: Partial<Record<Network, DepositAddressRail>>;

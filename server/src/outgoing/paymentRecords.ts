@@ -1,0 +1,82 @@
+import type { Updateable } from 'kysely';
+import { v7 as uuidv7 } from 'uuid';
+import type { ServerContext } from '../context';
+import { getTransactionRow } from '../ledger/posting';
+import type { TransactionRow } from '../ledger/tables';
+import { withLedger, type Ledger } from '../ledger/withLedger';
+import type {
+  OutgoingPaymentEventRow,
+  OutgoingPaymentRow,
+  OutgoingPaymentsTable,
+  PaymentFlag,
+} from './tables';
+
+export interface LockedPayment {
+  payment: OutgoingPaymentRow;
+  transaction: TransactionRow;
+}
+
+/** Runs `operation` under the lock of the payment's holder. Returns undefined for an unknown id. */
+export async function withLockedPayment<Result>(
+  context: ServerContext,
+  paymentId: string,
+  operation: (ledger: Ledger, locked: LockedPayment) => Promise<Result>,
+): Promise<Result | undefined> {
+  const owner = await context.database
+    .selectFrom('outgoingPayments')
+    .select('profileId')
+    .where('id', '=', paymentId)
+    .executeTakeFirst();
+  if (!owner) {
+    return undefined;
+  }
+  return withLedger(context, [owner.profileId], async ledger => {
+    const payment = await ledger.database
+      .selectFrom('outgoingPayments')
+      .selectAll()
+      .where('id', '=', paymentId)
+      .executeTakeFirstOrThrow();
+    const transaction = await getTransactionRow(ledger, paymentId);
+    return operation(ledger, { payment, transaction });
+  });
+}
+
+export async function updatePayment(
+  { database }: Ledger,
+  paymentId: string,
+  changes: Updateable<OutgoingPaymentsTable>,
+): Promise<void> {
+  await database
+    .updateTable('outgoingPayments')
+    .set(changes)
+    .where('id', '=', paymentId)
+    .execute();
+}
+
+export async function recordPaymentEvent(
+  { database, clock }: Pick<ServerContext, 'database' | 'clock'>,
+  paymentId: string,
+  type: OutgoingPaymentEventRow['type'],
+): Promise<void> {
+  await database
+    .insertInto('outgoingPaymentEvents')
+    .values({ id: uuidv7(), paymentId, type, createdAt: clock.now() })
+    .execute();
+}
+
+/** Brings a payment to the agents' attention, once for each flag. */
+export async function flagPayment(
+  ledger: Ledger,
+  payment: OutgoingPaymentRow,
+  flag: PaymentFlag,
+): Promise<void> {
+  if (payment.flag === flag) {
+    return;
+  }
+  await updatePayment(ledger, payment.id, { flag });
+  await recordPaymentEvent(ledger, payment.id, flag);
+  ledger.logger.error(
+    { paymentId: payment.id, rail: payment.rail, flag },
+    'Outgoing payment needs an agent',
+  );
+}
