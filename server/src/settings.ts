@@ -20,6 +20,13 @@ const settingsSchema = z.object({
     .default('info'),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
   MAIL_FROM: z.email().optional(),
+  PARTNER_URL: z.url({ protocol: /^https?$/ }).optional(),
+  PARTNER_API_KEY: z.string().min(16).optional(),
+  /** A Standard Webhooks secret: `whsec_` and at least 24 bytes in base64. */
+  PARTNER_WEBHOOK_SECRET: z
+    .string()
+    .regex(/^whsec_[A-Za-z\d+/]{32,}={0,2}$/)
+    .optional(),
 
   TOKEN_LIFETIME_SECONDS: countSchema.default(1800),
   CODES_PER_RECIPIENT_PER_HOUR: countSchema.default(10),
