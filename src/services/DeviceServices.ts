@@ -24,6 +24,7 @@ export type BiometricResult =
 /** Stores one secret that only a biometric prompt releases. */
 export interface Biometrics {
   getBiometryKind(): Promise<BiometryKind | null>;
+  /** Android shows the prompt, and rejects if it is dismissed. */
   storeSecret(secret: string, prompt: BiometricPrompt): Promise<void>;
   readSecret(prompt: BiometricPrompt): Promise<BiometricResult>;
   removeSecret(): Promise<void>;
@@ -43,7 +44,7 @@ export interface Coordinates {
 }
 
 export interface Geolocation {
-  /** Reads the position once; rejects if there is no reading. */
+  /** Reads the position once. Rejects without the location permission or a reading. */
   getCoordinates(): Promise<Coordinates>;
 }
 
@@ -61,6 +62,7 @@ export interface CropLabels {
 /** Both methods resolve to null if the user cancels. */
 export interface Images {
   pickImage(): Promise<LocalFile | null>;
+  /** Crops to the shape of a passport page. */
   cropImage(image: LocalFile, labels: CropLabels): Promise<LocalFile | null>;
 }
 
@@ -141,6 +143,7 @@ export interface DeviceServices {
   Gradient: ComponentType<GradientProps>;
   /** A modal picker that is open while it is mounted. */
   DatePicker: ComponentType<DatePickerProps>;
+  /** Mount `Camera` and `QrScanner` only after the camera permission is granted. */
   Camera: ComponentType<CameraProps>;
   QrScanner: ComponentType<QrScannerProps>;
   CheckoutView: ComponentType<CheckoutViewProps>;
