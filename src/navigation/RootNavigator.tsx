@@ -1,4 +1,3 @@
-import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactElement } from 'react';
 import { holderScreens } from './flows';
@@ -25,12 +24,10 @@ function renderGroup(
 
 export default function RootNavigator(): ReactElement {
   return (
-    <NavigationContainer>
-      <Stack.Navigator
-        screenOptions={{ headerShown: false, animation: 'slide_from_right' }}
-      >
-        {renderGroup({ Tabs: TabNavigator, ...holderScreens })}
-      </Stack.Navigator>
-    </NavigationContainer>
+    <Stack.Navigator
+      screenOptions={{ headerShown: false, animation: 'slide_from_right' }}
+    >
+      {renderGroup({ Tabs: TabNavigator, ...holderScreens })}
+    </Stack.Navigator>
   );
 }

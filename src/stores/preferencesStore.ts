@@ -29,6 +29,7 @@ export const usePreferencesStore = create<PreferencesState>()(
     }),
     {
       name: 'preferences',
+      skipHydration: true,
       storage: createJSONStorage(() => createAsyncStorage('device')),
     },
   ),

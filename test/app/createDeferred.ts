@@ -1,0 +1,7 @@
+export function createDeferred<Value>() {
+  let resolve!: (value: Value) => void;
+  const promise = new Promise<Value>(resolvePromise => {
+    resolve = resolvePromise;
+  });
+  return { promise, resolve };
+}
