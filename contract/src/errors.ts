@@ -47,6 +47,7 @@ export const ERROR_STATUS = {
   own_address: 422,
 
   account_invalid: 422,
+  beneficiary_limit_reached: 422,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUS;

@@ -1,4 +1,5 @@
 import { authFeature } from './auth/feature';
+import { beneficiariesFeature } from './beneficiaries/feature';
 import type { Feature } from './Feature';
 import { httpFeature } from './http/feature';
 import { liveFeature } from './live/feature';
@@ -8,5 +9,6 @@ export const FEATURES: Feature[] = [
   httpFeature,
   authFeature,
   profilesFeature,
+  beneficiariesFeature,
   liveFeature,
 ];
