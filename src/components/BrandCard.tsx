@@ -3,6 +3,9 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useDevice } from '../contexts/DeviceContext';
 import { brandColors, radius, useTheme } from '../theme';
 
+/** How far the sun reaches in from the right edge. */
+export const SUN_WIDTH = 88;
+
 interface BrandCardProps {
   children: ReactNode;
   style?: StyleProp<ViewStyle>;
@@ -42,10 +45,10 @@ const styles = StyleSheet.create({
   outlined: { borderWidth: 1 },
   sun: {
     position: 'absolute',
-    top: -76,
-    right: -28,
-    width: 120,
-    height: 120,
+    top: -62,
+    right: SUN_WIDTH - 132,
+    width: 132,
+    height: 132,
     borderRadius: radius.pill,
     backgroundColor: brandColors.gold,
   },

@@ -6,6 +6,13 @@ import RoundIcon from './RoundIcon';
 import Text from './Text';
 import Touchable from './Touchable';
 
+function getChevronIcon(expanded: boolean | undefined): IconName {
+  if (expanded === undefined) {
+    return 'chevron-right';
+  }
+  return expanded ? 'chevron-up' : 'chevron-down';
+}
+
 interface ListRowProps {
   title: string;
   subtitle?: string;
@@ -16,6 +23,8 @@ interface ListRowProps {
   right?: ReactNode;
   /** When defined, the row is a radio button. */
   selected?: boolean;
+  /** When defined, the row shows and hides the content below it. */
+  expanded?: boolean;
   variant?: 'default' | 'danger';
   disabled?: boolean;
   onPress?(): void;
@@ -29,6 +38,7 @@ export default function ListRow({
   value,
   right,
   selected,
+  expanded,
   variant = 'default',
   disabled,
   onPress,
@@ -62,7 +72,7 @@ export default function ListRow({
         <Icon name="check-circle" size={22} color={colors.primary} />
       )}
       {hasChevron && (
-        <Icon name="chevron-right" size={22} color={colors.muted} />
+        <Icon name={getChevronIcon(expanded)} size={22} color={colors.muted} />
       )}
     </>
   );
@@ -74,6 +84,7 @@ export default function ListRow({
     <Touchable
       role={isRadio ? 'radio' : 'button'}
       aria-checked={selected}
+      aria-expanded={expanded}
       disabled={disabled}
       onPress={() => onPress()}
       style={styles.row}

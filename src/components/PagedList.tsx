@@ -9,7 +9,7 @@ import QueryFallback from './QueryFallback';
 /** The height of the mounted rows, in viewports. */
 const WINDOW_SIZE = 7;
 
-interface PagedListProps<Item> {
+export interface PagedListProps<Item> {
   query: PagedQueryState<Item>;
   renderItem: ListRenderItem<Item>;
   header?: ReactElement;

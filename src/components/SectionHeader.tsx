@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { layout, spacing } from '../theme';
 import type { Action } from '../types/Action';
@@ -8,11 +8,13 @@ import TextLink from './TextLink';
 interface SectionHeaderProps {
   title: string;
   action?: Action;
+  right?: ReactNode;
 }
 
 export default function SectionHeader({
   title,
   action,
+  right,
 }: SectionHeaderProps): ReactElement {
   return (
     <View style={styles.header}>
@@ -20,6 +22,7 @@ export default function SectionHeader({
         {title}
       </Text>
       {action && <TextLink {...action} />}
+      {right}
     </View>
   );
 }

@@ -1,9 +1,15 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, { ZoomIn } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import { duration, type Tone } from '../theme';
 import type { IconName } from './Icon';
 import RoundIcon from './RoundIcon';
+
+const INITIAL_SCALE = 0.6;
 
 interface StatusMedallionProps {
   icon: IconName;
@@ -14,13 +20,19 @@ export default function StatusMedallion({
   icon,
   tone,
 }: StatusMedallionProps): ReactElement {
-  // The key replays the animation when the status changes.
+  const scale = useSharedValue(INITIAL_SCALE);
+  const scaleStyle = useAnimatedStyle(() => ({
+    transform: [{ scale: scale.value }],
+  }));
+
+  // Replays whenever the status, and so the icon, changes.
+  useEffect(() => {
+    scale.value = INITIAL_SCALE;
+    scale.value = withTiming(1, { duration: duration.normal });
+  }, [icon, scale]);
+
   return (
-    <Animated.View
-      key={icon}
-      entering={ZoomIn.duration(duration.normal)}
-      style={styles.medallion}
-    >
+    <Animated.View style={[styles.medallion, scaleStyle]}>
       <RoundIcon icon={icon} tone={tone} size={64} />
     </Animated.View>
   );

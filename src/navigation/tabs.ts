@@ -1,4 +1,6 @@
 import type { ComponentType } from 'react';
+import ActivityScreen from '../screens/activity/ActivityScreen';
+import HomeScreen from '../screens/home/HomeScreen';
 
 export type TabParamList = {
   Home: undefined;
@@ -11,4 +13,7 @@ interface Tab {
   component: ComponentType;
 }
 
-export const TABS: Tab[] = [];
+export const TABS: Tab[] = [
+  { name: 'Home', component: HomeScreen },
+  { name: 'Activity', component: ActivityScreen },
+];

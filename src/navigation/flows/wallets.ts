@@ -1,4 +1,6 @@
 import type { Currency } from '@orilla/contract/currency';
+import ReceiptScreen from '../../screens/receipt/ReceiptScreen';
+import WalletDetailScreen from '../../screens/wallet/WalletDetailScreen';
 import type { FlowScreens } from '../types';
 
 export type WalletParams = {
@@ -6,4 +8,7 @@ export type WalletParams = {
   Receipt: { transactionId: string };
 };
 
-export const walletScreens: Partial<FlowScreens<WalletParams>> = {};
+export const walletScreens: FlowScreens<WalletParams> = {
+  WalletDetail: WalletDetailScreen,
+  Receipt: ReceiptScreen,
+};

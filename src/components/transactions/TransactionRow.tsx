@@ -1,0 +1,79 @@
+import type { Transaction } from '@orilla/contract/transactions';
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useDateFormat } from '../../hooks/useDateFormat';
+import { spacing } from '../../theme';
+import { isOutgoing, isVoided } from '../../utils/transactions';
+import Balance from '../Balance';
+import MoneyRow from '../MoneyRow';
+import RoundIcon from '../RoundIcon';
+import Text, { type TextProps } from '../Text';
+import { getTransactionTitle } from './getTransactionTitle';
+import { STATUS_ICONS, TYPE_ICONS } from './transactionIcons';
+import TransactionStatusBadge from './TransactionStatusBadge';
+
+function getAmountColor(transaction: Transaction): TextProps['color'] {
+  if (isVoided(transaction)) {
+    return 'muted';
+  }
+  const isCredited =
+    transaction.status === 'completed' && !isOutgoing(transaction);
+  return isCredited ? 'success' : 'text';
+}
+
+interface TransactionRowProps {
+  transaction: Transaction;
+  /** Pass false under a day heading. */
+  showDay?: boolean;
+}
+
+function TransactionRow({
+  transaction,
+  showDay = true,
+}: TransactionRowProps): ReactElement {
+  const { t } = useTranslation('activity');
+  const { navigate } = useNavigation();
+  const { formatDateTime, formatTime } = useDateFormat();
+  const { id, type, status, amount, currency, createdAt } = transaction;
+  const icon = isVoided(transaction) ? STATUS_ICONS[status] : TYPE_ICONS[type];
+
+  return (
+    <MoneyRow
+      icon={<RoundIcon {...icon} />}
+      title={getTransactionTitle(transaction, t)}
+      amount={
+        <Balance
+          amount={amount}
+          currency={currency}
+          showSign
+          variant="bodyStrong"
+          color={getAmountColor(transaction)}
+          style={isVoided(transaction) && styles.voided}
+        />
+      }
+      detail={
+        <Text variant="caption" color="muted">
+          {showDay
+            ? formatDateTime(createdAt)
+            : `${t(`types.${type}`)} · ${formatTime(createdAt)}`}
+        </Text>
+      }
+      amountDetail={
+        status !== 'completed' && (
+          <TransactionStatusBadge transaction={transaction} />
+        )
+      }
+      onPress={() => navigate('Receipt', { transactionId: id })}
+      style={styles.row}
+    />
+  );
+}
+
+export default memo(TransactionRow);
+
+const styles = StyleSheet.create({
+  row: { marginHorizontal: -spacing.md },
+  voided: { textDecorationLine: 'line-through' },
+});

@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import IconButton from '../../components/IconButton';
+import ListGroup from '../../components/ListGroup';
+import QueryView from '../../components/QueryView';
+import Screen from '../../components/Screen';
+import StaleDataNotice from '../../components/StaleDataNotice';
+import MoneyActions from '../../components/wallets/MoneyActions';
+import { useTransactions } from '../../hooks/activity/useTransactions';
+import { useProfile } from '../../hooks/useProfile';
+import { useWallets } from '../../hooks/wallets/useWallets';
+import { usePreferencesStore } from '../../stores/preferencesStore';
+import FirstDepositPrompt from './FirstDepositPrompt';
+import HomeSkeleton from './HomeSkeleton';
+import RecentActivity from './RecentActivity';
+import TotalValueCard from './TotalValueCard';
+import WalletRow from './WalletRow';
+
+export default function HomeScreen(): ReactElement {
+  const { t } = useTranslation('home');
+  const walletsQuery = useWallets();
+  const transactionsQuery = useTransactions();
+  const firstName = useProfile().data?.fullName.split(/\s/)[0];
+  const { hideBalances, toggleHideBalances } = usePreferencesStore();
+  const isNewAccount = transactionsQuery.data?.length === 0;
+
+  return (
+    <Screen
+      variant="large"
+      title={firstName ? t('greeting', { name: firstName }) : t('title')}
+      headerRight={
+        <IconButton
+          icon={hideBalances ? 'eye-off-outline' : 'eye-outline'}
+          label={t(hideBalances ? 'showBalances' : 'hideBalances')}
+          onPress={toggleHideBalances}
+        />
+      }
+      onRefresh={() =>
+        Promise.all([walletsQuery.refetch(), transactionsQuery.refetch()])
+      }
+      contentStyle={styles.content}
+    >
+      <StaleDataNotice query={walletsQuery} />
+      <QueryView query={walletsQuery} skeleton={<HomeSkeleton />}>
+        {walletList => (
+          <>
+            <TotalValueCard walletList={walletList} />
+            <MoneyActions />
+            {isNewAccount && <FirstDepositPrompt />}
+            <ListGroup>
+              {walletList.items.map(wallet => (
+                <WalletRow
+                  key={wallet.id}
+                  wallet={wallet}
+                  displayCurrency={walletList.displayCurrency}
+                />
+              ))}
+            </ListGroup>
+            {!isNewAccount && <RecentActivity query={transactionsQuery} />}
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: 0 },
+});

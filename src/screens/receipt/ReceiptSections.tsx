@@ -1,0 +1,38 @@
+import type { Receipt } from '@orilla/contract/transactions';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Logo from '../../components/Logo';
+import { isVoided } from '../../utils/transactions';
+import BeneficiarySection from './BeneficiarySection';
+import ConversionSection from './ConversionSection';
+import FailureNotice from './FailureNotice';
+import ReceiptTimeline from './ReceiptTimeline';
+import TransactionSection from './TransactionSection';
+
+interface ReceiptSectionsProps {
+  receipt: Receipt;
+}
+
+/** Renders one section for each optional part of the receipt. */
+export default function ReceiptSections({
+  receipt,
+}: ReceiptSectionsProps): ReactElement {
+  const { conversion, beneficiary } = receipt;
+
+  return (
+    <>
+      {isVoided(receipt) && <FailureNotice transaction={receipt} />}
+      <ReceiptTimeline receipt={receipt} />
+      {conversion && <ConversionSection conversion={conversion} />}
+      {beneficiary && <BeneficiarySection beneficiary={beneficiary} />}
+      <TransactionSection transaction={receipt} />
+      <View style={styles.logo}>
+        <Logo size={24} showWordmark />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  logo: { alignItems: 'center' },
+});
