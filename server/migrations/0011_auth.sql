@@ -3,7 +3,9 @@ create table pins (
   hash text not null,
   failure_count integer not null default 0,
   -- Locks since the last correct PIN.
-  lock_count integer not null default 0
+  lock_count integer not null default 0,
+  -- Failures of new sign-ins since one last succeeded.
+  sign_in_failure_count integer not null default 0
 );
 
 -- One row for each sign-in. Ending a sign-in deletes its row.

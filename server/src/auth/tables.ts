@@ -6,6 +6,7 @@ export interface PinsTable {
   hash: string;
   failureCount: Generated<number>;
   lockCount: Generated<number>;
+  signInFailureCount: Generated<number>;
 }
 
 export interface SessionsTable {

@@ -1,48 +1,33 @@
-import { MAX_PIN_ATTEMPTS, PIN_LOCK_MINUTES } from '@orilla/contract/auth';
+import { MAX_PIN_ATTEMPTS } from '@orilla/contract/auth';
 import { ApiError } from '@orilla/contract/errors';
-import { addMinutes } from 'date-fns/addMinutes';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/tables';
 import { endSessions } from './endSessions';
 import { getVerifiedPhone } from './phoneVerification';
+import {
+  applyPinAttempt,
+  isSmsCodeRequired,
+  MAX_CONSECUTIVE_LOCKS,
+  type PinState,
+} from './pinAttempts';
 import { matchesPinHash } from './pinHash';
 import { assertPinUnlocked, createPinLockedError } from './pinLock';
 import type { Session } from './Session';
 import { requireProfileId } from './sessionGuards';
 
-const MAX_CONSECUTIVE_LOCKS = 3;
-
-interface AttemptState {
-  failureCount: number;
-  lockCount: number;
-  pinLockedUntil: Date | null;
-}
-
 function selectPin(database: Database, profileId: string) {
   return database
     .selectFrom('profiles')
     .innerJoin('pins', 'pins.profileId', 'profiles.id')
-    .select(['hash', 'failureCount', 'lockCount', 'pinLockedUntil', 'phone'])
+    .select([
+      'hash',
+      'failureCount',
+      'lockCount',
+      'signInFailureCount',
+      'pinLockedUntil',
+      'phone',
+    ])
     .where('profiles.id', '=', profileId);
-}
-
-function getNextState(
-  state: AttemptState,
-  isCorrect: boolean,
-  now: Date,
-): AttemptState {
-  if (isCorrect) {
-    return { failureCount: 0, lockCount: 0, pinLockedUntil: null };
-  }
-  const failureCount = state.failureCount + 1;
-  if (failureCount < MAX_PIN_ATTEMPTS) {
-    return { failureCount, lockCount: state.lockCount, pinLockedUntil: null };
-  }
-  return {
-    failureCount: 0,
-    lockCount: state.lockCount + 1,
-    pinLockedUntil: addMinutes(now, PIN_LOCK_MINUTES),
-  };
 }
 
 /**
@@ -52,8 +37,8 @@ function getNextState(
 function recordAttempt(
   { database, clock }: ServerContext,
   profileId: string,
-  matchedHash: string | null,
-): Promise<AttemptState & { isCorrect: boolean }> {
+  { matchedHash, isSignIn }: { matchedHash: string | null; isSignIn: boolean },
+): Promise<PinState & { isCorrect: boolean }> {
   return database.transaction().execute(async transaction => {
     const current = await selectPin(transaction, profileId)
       .forNoKeyUpdate()
@@ -62,9 +47,9 @@ function recordAttempt(
 
     // The PIN may have been changed since it was compared.
     const isCorrect = matchedHash === current.hash;
-    const { pinLockedUntil, ...counts } = getNextState(
+    const { pinLockedUntil, ...counts } = applyPinAttempt(
       current,
-      isCorrect,
+      { isCorrect, isSignIn },
       clock.now(),
     );
     await transaction
@@ -92,9 +77,10 @@ export async function verifyPin(
   const profileId = requireProfileId(session);
   const stored = await selectPin(database, profileId).executeTakeFirstOrThrow();
   assertPinUnlocked(stored.pinLockedUntil, clock.now());
+  const isSignIn = session.stage !== 'active';
   if (
-    stored.lockCount >= MAX_CONSECUTIVE_LOCKS &&
-    session.stage !== 'active' &&
+    isSignIn &&
+    isSmsCodeRequired(stored) &&
     (await getVerifiedPhone(database, session.id)) !== stored.phone
   ) {
     throw new ApiError(
@@ -105,11 +91,10 @@ export async function verifyPin(
 
   // Argon2 is slow, so it runs before the row lock is taken.
   const isMatch = await matchesPinHash(settings, pin, stored.hash);
-  const attempt = await recordAttempt(
-    context,
-    profileId,
-    isMatch ? stored.hash : null,
-  );
+  const attempt = await recordAttempt(context, profileId, {
+    matchedHash: isMatch ? stored.hash : null,
+    isSignIn,
+  });
   if (attempt.isCorrect) {
     return;
   }
