@@ -1,11 +1,32 @@
+import type { Beneficiary } from '@orilla/contract/beneficiaries';
 import type { Currency } from '@orilla/contract/currency';
+import type { Checkout } from '@orilla/contract/deposits';
+import CheckoutScreen from '../../screens/deposit/CheckoutScreen';
+import DepositScreen from '../../screens/deposit/DepositScreen';
+import ExchangeScreen from '../../screens/exchange/ExchangeScreen';
+import RequestStatusScreen from '../../screens/moneyRequest/RequestStatusScreen';
+import type { PayoutDraft, PayoutPrefill } from '../../types/Payout';
 import type { FlowScreens } from '../types';
 
+/** With a `beneficiary` the flow skips to the amount. `amount` is in the beneficiary's currency. */
+type PayoutEntryParams =
+  | { currency?: Currency; beneficiary?: Beneficiary; amount?: string }
+  | undefined;
+
 export type MoneyParams = {
-  Deposit: { currency?: Currency } | undefined;
-  Withdraw: { currency?: Currency } | undefined;
+  Deposit: { currency?: Currency; amount?: string } | undefined;
+  Checkout: { checkout: Checkout };
   Exchange: { currency?: Currency } | undefined;
-  Send: { currency?: Currency } | undefined;
+  Send: PayoutEntryParams;
+  Withdraw: PayoutEntryParams;
+  PayoutAmount: PayoutPrefill;
+  PayoutReview: PayoutDraft;
+  RequestStatus: { idempotencyKey: string };
 };
 
-export const moneyScreens: Partial<FlowScreens<MoneyParams>> = {};
+export const moneyScreens: Partial<FlowScreens<MoneyParams>> = {
+  Deposit: DepositScreen,
+  Checkout: CheckoutScreen,
+  Exchange: ExchangeScreen,
+  RequestStatus: RequestStatusScreen,
+};

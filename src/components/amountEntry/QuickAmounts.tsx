@@ -1,0 +1,62 @@
+import type { Currency } from '@orilla/contract/currency';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useAmountFormat } from '../../hooks/useAmountFormat';
+import { spacing } from '../../theme';
+import { PRESET_AMOUNTS } from '../../utils/presetAmounts';
+import Chip from '../Chip';
+
+/** The other units are too wide for four chips in a row. */
+const CURRENCIES_WITH_SHORT_UNIT: readonly Currency[] = ['EUR', 'PEN'];
+
+interface QuickAmountsProps {
+  currency: Currency;
+  disabled: boolean;
+  onSelect(amount: string): void;
+  onMax?(): void;
+}
+
+export default function QuickAmounts({
+  currency,
+  disabled,
+  onSelect,
+  onMax,
+}: QuickAmountsProps): ReactElement {
+  const { t } = useTranslation('amountEntry');
+  const { formatAmount, formatSpokenAmount } = useAmountFormat();
+  const showUnit = CURRENCIES_WITH_SHORT_UNIT.includes(currency);
+
+  return (
+    <View style={styles.row}>
+      {PRESET_AMOUNTS[currency].map(amount => (
+        <Chip
+          key={amount}
+          label={formatAmount(amount, currency, {
+            precision: 'minimal',
+            showUnit,
+          })}
+          aria-label={formatSpokenAmount(amount, currency, {
+            precision: 'minimal',
+          })}
+          disabled={disabled}
+          onPress={() => onSelect(amount)}
+          style={styles.chip}
+        />
+      ))}
+      {onMax && (
+        <Chip
+          label={t('max')}
+          disabled={disabled}
+          onPress={onMax}
+          style={styles.chip}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  chip: { flexGrow: 1, minWidth: '18%', paddingHorizontal: spacing.xs },
+});

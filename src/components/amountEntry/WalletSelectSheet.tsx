@@ -1,0 +1,43 @@
+import type { Currency } from '@orilla/contract/currency';
+import type { Wallet } from '@orilla/contract/wallets';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAmountFormat } from '../../hooks/useAmountFormat';
+import { useWallets } from '../../hooks/wallets/useWallets';
+import CurrencyIcon from '../CurrencyIcon';
+import SelectSheet, { type SelectOption } from '../SelectSheet';
+
+interface WalletSelectSheetProps {
+  visible: boolean;
+  title: string;
+  value: Currency;
+  onSelect(currency: Currency): void;
+  onClose(): void;
+}
+
+export default function WalletSelectSheet(
+  sheetProps: WalletSelectSheetProps,
+): ReactElement {
+  const { t } = useTranslation(['amountEntry', 'common']);
+  const { formatAmount } = useAmountFormat();
+  const wallets = useWallets().data?.items ?? [];
+
+  function createOption({
+    currency,
+    status,
+    availableBalance,
+  }: Wallet): SelectOption<Currency> {
+    return {
+      value: currency,
+      label: t(`common:currencies.${currency}`),
+      description:
+        status === 'active'
+          ? t('available', { amount: formatAmount(availableBalance, currency) })
+          : t(`walletStatus.${status}`),
+      left: <CurrencyIcon currency={currency} />,
+      disabled: status !== 'active',
+    };
+  }
+
+  return <SelectSheet {...sheetProps} options={wallets.map(createOption)} />;
+}

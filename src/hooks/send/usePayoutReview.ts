@@ -1,0 +1,91 @@
+import { beneficiaryRoutes } from '@orilla/contract/beneficiaries';
+import { payoutRoutes } from '@orilla/contract/payouts';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useApi } from '../../contexts/ApiContext';
+import { hasErrorCode } from '../../services/hasErrorCode';
+import type { PayoutDraft } from '../../types/Payout';
+import { useMoneyRequest } from '../moneyRequest/useMoneyRequest';
+import { useConversion, type QuotedConversion } from '../quote/useConversion';
+import { useAmountFormat } from '../useAmountFormat';
+import { useApiQuery } from '../useApiQuery';
+import { usePayoutCheck, type PayoutCheck } from './usePayoutCheck';
+
+interface PayoutReview {
+  conversion: QuotedConversion;
+  check: PayoutCheck;
+  /** The quote that the holder first reviewed has expired. */
+  isRequoted: boolean;
+  canConfirm: boolean;
+  isSubmitting: boolean;
+  error: Error | null;
+  confirmPayout(): void;
+}
+
+export function usePayoutReview({
+  kind,
+  beneficiary,
+  terms,
+}: PayoutDraft): PayoutReview {
+  const { t } = useTranslation('send');
+  const api = useApi();
+  const { formatAmount } = useAmountFormat();
+  const moneyRequest = useMoneyRequest();
+  const { submit, isSubmitting, error } = moneyRequest;
+  const conversion = useConversion(terms, moneyRequest);
+  const check = usePayoutCheck(beneficiary, conversion, { isSubmitting });
+  const payeeCheck = useApiQuery(beneficiaryRoutes.checkPayee, {
+    params: { id: beneficiary.id },
+  });
+  const { id: beneficiaryId, name, currency } = beneficiary;
+  const { toAmount: amount, liveQuote } = conversion;
+
+  const [isRequoted, setIsRequoted] = useState(false);
+  const isQuoteRefused = hasErrorCode(error, 'quote_expired');
+  if (!isRequoted && (isQuoteRefused || liveQuote.status === 'expired')) {
+    setIsRequoted(true);
+  }
+
+  const isPriced = terms.from === terms.to || liveQuote.status === 'valid';
+  const isPayeeChecked =
+    !payeeCheck.isPending && payeeCheck.data?.result !== 'account_not_found';
+  const canConfirm = check.isAllowed && isPriced && isPayeeChecked;
+
+  function confirmPayout(): void {
+    if (!canConfirm || amount === null) {
+      return;
+    }
+    // The request keeps this quote even if it expires while the PIN is typed.
+    const funding = liveQuote.quote
+      ? { quoteId: liveQuote.quote.id }
+      : { amount };
+    submit({
+      confirmationTitle: t(`confirmation.${kind}`, {
+        amount: formatAmount(amount, currency),
+        name,
+      }),
+      async sendConfirmed(idempotencyKey, confirmation) {
+        const transaction = await (kind === 'withdrawal'
+          ? api.request(payoutRoutes.createWithdrawal, {
+              body: { beneficiaryId, currency, amount, confirmation },
+              idempotencyKey,
+            })
+          : api.request(payoutRoutes.createTransfer, {
+              body: { beneficiaryId, ...funding, confirmation },
+              idempotencyKey,
+            }));
+        return transaction.id;
+      },
+    });
+  }
+
+  return {
+    conversion,
+    check,
+    isRequoted,
+    canConfirm,
+    isSubmitting,
+    error: isQuoteRefused ? null : error,
+    confirmPayout,
+  };
+}
