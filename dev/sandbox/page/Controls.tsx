@@ -1,0 +1,47 @@
+import { useState, type ReactElement } from 'react';
+import { accountCalls } from '../accounts/contract';
+import DepositPanel from './panels/DepositPanel';
+import PayoutsPanel from './panels/PayoutsPanel';
+import PhonePanel from './panels/PhonePanel';
+import RatesPanel from './panels/RatesPanel';
+import { useSandboxQuery } from './sandboxQueries';
+
+export default function Controls(): ReactElement {
+  const { data } = useSandboxQuery(accountCalls.listAccounts, {});
+  const latestEmail = data?.items[0]?.email;
+  // A selection lasts until another holder signs in.
+  const [selection, setSelection] = useState({ latestEmail, email: '' });
+  const email =
+    selection.latestEmail === latestEmail ? selection.email : latestEmail;
+
+  return (
+    <aside className="column" aria-label="Outside world">
+      <header className="banner">
+        <h2>The outside world</h2>
+        <label>
+          Play the banks and networks for
+          <select
+            value={email}
+            onChange={event =>
+              setSelection({ latestEmail, email: event.target.value })
+            }
+          >
+            {data?.items.map(account => (
+              <option key={account.email} value={account.email}>
+                {account.fullName} · {account.email}
+              </option>
+            ))}
+          </select>
+        </label>
+      </header>
+      {email && (
+        <>
+          <DepositPanel email={email} />
+          <PayoutsPanel email={email} />
+        </>
+      )}
+      <PhonePanel />
+      <RatesPanel />
+    </aside>
+  );
+}

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { sandboxCalls } from '../contract';
+import Controls from './Controls';
+import markUrl from './mark.svg';
+import InboxPanel from './panels/InboxPanel';
+import LoginsPanel from './panels/LoginsPanel';
+import PhoneFrame from './PhoneFrame';
+import { useSandboxQuery } from './sandboxQueries';
+
+export default function SandboxPage(): ReactElement {
+  const { data: urls, isError } = useSandboxQuery(sandboxCalls.getUrls, {});
+
+  return (
+    <div className="sandbox">
+      <aside className="column" aria-label="Logins and inbox">
+        <header className="brand">
+          <img src={markUrl} alt="" width={44} height={44} />
+          <div className="grow">
+            <h1>Orilla sandbox</h1>
+            <p className="muted">The real app and ledger. No real money.</p>
+          </div>
+        </header>
+        {isError && (
+          <p className="notice error" role="alert">
+            The sandbox is not answering. Start it with npm run dev.
+          </p>
+        )}
+        <LoginsPanel />
+        <InboxPanel />
+        {urls && (
+          <nav className="links">
+            <a href={urls.app} target="_blank">
+              App in its own tab
+            </a>
+            <a href={`${urls.api}/openapi.json`} target="_blank">
+              OpenAPI
+            </a>
+          </nav>
+        )}
+      </aside>
+      <main>{urls && <PhoneFrame appUrl={urls.app} />}</main>
+      <Controls />
+    </div>
+  );
+}

@@ -1,0 +1,100 @@
+import type { ReactElement } from 'react';
+import {
+  payoutCalls,
+  type PayoutScenario,
+  type PayoutSummary,
+  type SettledStatus,
+} from '../../payouts/contract';
+import ErrorNotice from '../components/ErrorNotice';
+import Panel from '../components/Panel';
+import PillSwitch from '../components/PillSwitch';
+import { formatAmount } from '../formatAmount';
+import { useSandboxMutation, useSandboxQuery } from '../sandboxQueries';
+
+const SCENARIO_OPTIONS: { value: PayoutScenario; label: string }[] = [
+  { value: 'complete', label: 'Arrives' },
+  { value: 'fail', label: 'Fails' },
+  { value: 'delay', label: 'Waits' },
+  { value: 'return', label: 'Returns' },
+];
+
+interface StatusView {
+  label: string;
+  tone: 'warning' | 'success' | 'error';
+  actions: { label: string; status: SettledStatus }[];
+}
+
+const STATUS_VIEWS: Record<PayoutSummary['status'], StatusView> = {
+  pending: {
+    label: 'Pending',
+    tone: 'warning',
+    actions: [
+      { label: 'Complete', status: 'completed' },
+      { label: 'Fail', status: 'failed' },
+    ],
+  },
+  completed: {
+    label: 'Completed',
+    tone: 'success',
+    actions: [{ label: 'Return', status: 'returned' }],
+  },
+  failed: { label: 'Failed', tone: 'error', actions: [] },
+  returned: { label: 'Returned', tone: 'error', actions: [] },
+};
+
+interface PayoutsPanelProps {
+  email: string;
+}
+
+export default function PayoutsPanel({
+  email,
+}: PayoutsPanelProps): ReactElement {
+  const { data } = useSandboxQuery(payoutCalls.listPayouts, {
+    query: { email },
+  });
+  const nextScenario = useSandboxMutation(payoutCalls.setNextScenario);
+  const settlement = useSandboxMutation(payoutCalls.settlePayout);
+
+  return (
+    <Panel title="Money leaves" icon="tray-arrow-up" initiallyOpen>
+      <PillSwitch
+        label="The next payout"
+        options={SCENARIO_OPTIONS}
+        value={data?.nextScenario ?? 'complete'}
+        onChange={scenario =>
+          nextScenario.mutate({ body: { email, scenario } })
+        }
+      />
+      <ErrorNotice error={nextScenario.error ?? settlement.error} />
+      <ul className="rows">
+        {data?.items.map(({ id, amount, currency, payeeName, status }) => (
+          <li key={id} className="row">
+            <div className="grow">
+              <strong>{formatAmount(amount, currency)}</strong>
+              <p className="muted truncate">
+                <span className={`badge ${STATUS_VIEWS[status].tone}`}>
+                  {STATUS_VIEWS[status].label}
+                </span>{' '}
+                {payeeName}
+              </p>
+            </div>
+            {STATUS_VIEWS[status].actions.map(action => (
+              <button
+                key={action.status}
+                type="button"
+                onClick={() =>
+                  settlement.mutate({
+                    params: { id },
+                    body: { status: action.status },
+                  })
+                }
+              >
+                {action.label}
+              </button>
+            ))}
+          </li>
+        ))}
+      </ul>
+    </Panel>
+  );
+}

@@ -1,0 +1,1 @@
+create table if not exists sandbox.pinned_rates (currency text primary key);

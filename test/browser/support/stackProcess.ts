@@ -1,0 +1,34 @@
+import { once } from 'node:events';
+import { preview } from 'vite';
+import { APP_SITE } from '../../../dev/buildSite';
+import { startStack } from '../../../dev/startStack';
+import { createTestDatabase } from '../../server/createTestDatabase';
+
+// Ctrl-C reaches this process too; it still waits for its parent and drops the database.
+process.on('SIGINT', () => {});
+const parentDisconnected = once(process, 'disconnect');
+
+const database = await createTestDatabase();
+try {
+  const stack = await startStack({
+    environment: { DATABASE_URL: database.url, DATABASE_POOL_SIZE: '10' },
+    pageDirectory: process.env.SANDBOX_PAGE_DIRECTORY,
+  });
+  const app = await preview({
+    configFile: APP_SITE.configFile,
+    logLevel: 'silent',
+    build: { outDir: process.env.APP_DIRECTORY },
+    preview: {
+      port: stack.ports.app,
+      proxy: { '/api': { target: stack.urls.api } },
+    },
+  });
+  process.send!(stack.urls);
+
+  await parentDisconnected;
+  await app.close();
+  await stack.stop();
+} finally {
+  await database.drop();
+}
+process.exit();
