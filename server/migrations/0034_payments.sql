@@ -29,3 +29,11 @@ create table outgoing_payment_events (
   created_at timestamptz not null
 );
 create index on outgoing_payment_events (payment_id, id);
+
+create table payouts (
+  id uuid primary key references outgoing_payments,
+  profile_id uuid not null references profiles,
+  beneficiary_id uuid not null references beneficiaries,
+  created_at timestamptz not null
+);
+create index on payouts (profile_id, created_at);

@@ -1,9 +1,15 @@
 import { authFeature } from './auth/feature';
 import { beneficiariesFeature } from './beneficiaries/feature';
+import { exchangeFeature } from './exchange/feature';
 import type { Feature } from './Feature';
 import { httpFeature } from './http/feature';
+import { incomingFeature } from './incoming/feature';
 import { liveFeature } from './live/feature';
+import { outgoingFeature } from './outgoing/feature';
+import { payoutsFeature } from './payouts/feature';
 import { profilesFeature } from './profiles/feature';
+import { transactionsFeature } from './transactions/feature';
+import { walletsFeature } from './wallets/feature';
 
 export const FEATURES: Feature[] = [
   httpFeature,
@@ -11,4 +17,10 @@ export const FEATURES: Feature[] = [
   profilesFeature,
   beneficiariesFeature,
   liveFeature,
+  walletsFeature,
+  transactionsFeature,
+  exchangeFeature,
+  incomingFeature,
+  outgoingFeature,
+  payoutsFeature,
 ];

@@ -8,6 +8,7 @@ import {
 } from '../ledger/posting';
 import type { TransactionRow } from '../ledger/tables';
 import { withLedger, type Ledger } from '../ledger/withLedger';
+import { creditDeposit } from './creditDeposit';
 import {
   findDeposit,
   insertDeposit,
@@ -56,14 +57,20 @@ export async function receiveDeposit(
     status: queued ? 'pending' : 'completed',
     queued,
   });
-  if (transaction) {
-    assertCreditFits(wallet, amount);
+  if (!transaction) {
+    return undefined;
+  }
+  assertCreditFits(wallet, amount);
+  const from = `rail:${rail}` as const;
+  if (queued) {
     await postJournal(ledger, {
-      from: `rail:${rail}`,
-      to: queued ? 'queued_deposits' : transaction,
+      from,
+      to: 'queued_deposits',
       currency,
       amount,
     });
+  } else {
+    await creditDeposit(ledger, transaction, from);
   }
   return transaction;
 }

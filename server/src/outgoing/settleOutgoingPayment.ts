@@ -3,6 +3,7 @@ import type { ServerContext } from '../context';
 import { negateAmount, type Movement } from '../ledger/journal';
 import { postJournal, updateTransaction } from '../ledger/posting';
 import type { Ledger } from '../ledger/withLedger';
+import { OUTGOING_KINDS } from './kinds';
 import type { PaymentOutcome } from './OutgoingKind';
 import {
   flagPayment,
@@ -58,7 +59,7 @@ export async function applyPaymentOutcome(
   for (const direction of transition) {
     await postJournal(ledger, buildMovement(locked, direction));
   }
-  await updateTransaction(ledger, transaction, {
+  const settled = await updateTransaction(ledger, transaction, {
     status: outcome.status,
     heldAmount: '0',
     ...(outcome.status === 'completed'
@@ -67,6 +68,7 @@ export async function applyPaymentOutcome(
   });
   await updatePayment(ledger, payment.id, { flag: null });
   await recordPaymentEvent(ledger, payment.id, outcome.status);
+  await OUTGOING_KINDS[payment.kind].onSettled?.(ledger, settled);
 }
 
 /**

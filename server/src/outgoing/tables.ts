@@ -1,4 +1,5 @@
 import type { Generated, Selectable } from 'kysely';
+import type { OutgoingKindName } from './kinds';
 
 /** `conflict`: the rail reported both that the payment completed and that it failed. */
 export type PaymentFlag = 'overdue' | 'conflict';
@@ -6,7 +7,7 @@ export type PaymentFlag = 'overdue' | 'conflict';
 export interface OutgoingPaymentsTable {
   id: string;
   profileId: string;
-  kind: string;
+  kind: OutgoingKindName;
   rail: string;
   attemptCount: Generated<number>;
   submittedAt: Date | null;

@@ -24,6 +24,8 @@ export interface Payout {
  * learns an outcome later, from an event, a file or a block, passes it to `settleOutgoingPayment`.
  */
 export interface PayoutRail {
+  /** The canonical address that a chain pays from, which is refused as a payee. */
+  senderAddress?: string;
   /**
    * Takes durable responsibility for `payout`, such as by adding it to the next file batch.
    * Repeated and concurrent calls with the same `payout.id` must pay once.

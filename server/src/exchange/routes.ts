@@ -1,0 +1,20 @@
+import { exchangeRoutes } from '@orilla/contract/exchange';
+import type { FastifyInstance } from 'fastify';
+import type { ServerContext } from '../context';
+import { registerRoute } from '../http/registerRoute';
+import { createExchangeHandler } from './createExchangeHandler';
+import { createQuote } from './createQuote';
+
+export function registerExchangeRoutes(
+  api: FastifyInstance,
+  context: ServerContext,
+): void {
+  registerRoute(api, exchangeRoutes.createQuote, ({ session, body }) =>
+    createQuote(context, session.profileId, body),
+  );
+  registerRoute(
+    api,
+    exchangeRoutes.createExchange,
+    createExchangeHandler(context),
+  );
+}

@@ -1,0 +1,105 @@
+import type { ServerContext } from '../context';
+import { createBatchLoader } from '../database/createBatchLoader';
+import type { Account } from './account';
+import { publishTransactions, type Posting } from './posting';
+
+/** Every row of `posting` belongs to the holder of `account`, the snapshot it was decided on. */
+interface OptimisticPosting<Table extends keyof Posting> {
+  account: Pick<Account, 'profileId' | 'version'>;
+  posting: Posting & Required<Pick<Posting, Table>>;
+}
+
+/** Resolves to false, having written nothing, if the holder is locked or has changed. */
+export type PostIfUnchanged<Table extends keyof Posting> = (
+  request: OptimisticPosting<Table>,
+) => Promise<boolean>;
+
+const snakeCaseNames = new Map<string, string>();
+
+function toSnakeCase(name: string): string {
+  let snakeCaseName = snakeCaseNames.get(name);
+  if (!snakeCaseName) {
+    snakeCaseName = name.replace(/[A-Z]/g, '_$&').toLowerCase();
+    snakeCaseNames.set(name, snakeCaseName);
+  }
+  return snakeCaseName;
+}
+
+function toColumnValues(row: object): Record<string, unknown> {
+  const columnValues: Record<string, unknown> = {};
+  for (const [name, value] of Object.entries(row)) {
+    columnValues[toSnakeCase(name)] = value;
+  }
+  return columnValues;
+}
+
+/** `skip locked` keeps one busy holder from stalling the batch, and batches from deadlocking. */
+function buildStatement(tableNames: string[]): string {
+  const inserts = tableNames.map(
+    (table, index) => `
+      new_${table} as (
+        insert into ${table}
+        select * from json_populate_recordset(null::${table}, $${index + 2})
+        where profile_id = any (array(select id from unchanged))
+      )`,
+  );
+  return `
+    with unchanged as (
+      update profiles set locked_at = locked_at
+      where id = any (array(
+        select (
+          select id from profiles where id = expected.id and xmin = expected.version
+          for no key update skip locked
+        )
+        from json_to_recordset($1) as expected (id uuid, version xid)
+      ))
+      returning id
+    ), ${inserts.join(',')}
+    select id from unchanged`;
+}
+
+/**
+ * The alternative to `withLedger` and `post` for a hot route: the concurrent postings of distinct
+ * holders to `tables` share one prepared statement and one commit.
+ */
+export function createOptimisticPoster<Table extends keyof Posting>(
+  { pool, live }: ServerContext,
+  statementName: string,
+  tables: Table[],
+): PostIfUnchanged<Table> {
+  const text = buildStatement(tables.map(toSnakeCase));
+
+  return createBatchLoader(
+    async (requests: readonly OptimisticPosting<Table>[]) => {
+      // Each posting outdates its holder's snapshot, so a batch takes one for each holder.
+      const candidates = [
+        ...new Map(
+          requests.map(request => [request.account.profileId, request]),
+        ).values(),
+      ];
+      const versions = candidates.map(({ account }) => ({
+        id: account.profileId,
+        version: account.version,
+      }));
+      const rowsByTable = tables.map(table =>
+        candidates
+          .flatMap<object>(({ posting }) => posting[table] ?? [])
+          .map(toColumnValues),
+      );
+      const { rows } = await pool.query<{ id: string }>({
+        name: statementName,
+        text,
+        values: [versions, ...rowsByTable].map(value => JSON.stringify(value)),
+      });
+
+      const unchangedIds = new Set(rows.map(row => row.id));
+      const posted = new Set(
+        candidates.filter(({ account }) => unchangedIds.has(account.profileId)),
+      );
+      for (const { posting } of posted) {
+        publishTransactions(live, posting.transactions);
+      }
+      return requests.map(request => posted.has(request));
+    },
+  );
+}

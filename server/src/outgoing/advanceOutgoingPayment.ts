@@ -1,0 +1,158 @@
+import { ApiError, type ErrorCode } from '@orilla/contract/errors';
+import type { FailureReason } from '@orilla/contract/transactions';
+import type { ServerContext } from '../context';
+import { getAccount } from '../ledger/account';
+import { assertOutflowsAllowed } from '../ledger/guards';
+import type { TransactionRow } from '../ledger/tables';
+import type { Ledger } from '../ledger/withLedger';
+import { OUTGOING_KINDS } from './kinds';
+import type { SubmissionResult } from './OutgoingKind';
+import {
+  flagPayment,
+  recordPaymentEvent,
+  updatePayment,
+  withLockedPayment,
+  type LockedPayment,
+} from './paymentRecords';
+import { scheduleAttempt } from './scheduleAttempt';
+import {
+  applyPaymentOutcome,
+  settleOutgoingPayment,
+} from './settleOutgoingPayment';
+import type { OutgoingPaymentRow } from './tables';
+
+const FIRST_ENQUIRY_DELAY_SECONDS = 15;
+const MAX_ENQUIRY_DELAY_SECONDS = 900;
+const POSTPONEMENT_SECONDS = 30;
+
+/** The refusals that fail an unsubmitted payment. The others, such as maintenance, postpone it. */
+const FAILURE_REASONS: Partial<Record<ErrorCode, FailureReason>> = {
+  account_locked: 'account_locked',
+  account_in_debt: 'account_in_debt',
+  wallet_frozen: 'wallet_frozen',
+};
+
+function getEnquiryDelaySeconds(attemptCount: number): number {
+  return Math.min(
+    FIRST_ENQUIRY_DELAY_SECONDS * 2 ** attemptCount,
+    MAX_ENQUIRY_DELAY_SECONDS,
+  );
+}
+
+async function findRefusal(
+  ledger: Ledger,
+  { profileId, currency }: TransactionRow,
+): Promise<ErrorCode | undefined> {
+  try {
+    assertOutflowsAllowed(
+      await getAccount(ledger, profileId),
+      currency,
+      ledger.now,
+    );
+    return undefined;
+  } catch (error) {
+    if (error instanceof ApiError) {
+      return error.code;
+    }
+    throw error;
+  }
+}
+
+/**
+ * Records an attempt and schedules the next one before the rail is called, so that a crash at any
+ * later point leads to an enquiry. Returns the payment as it was, or undefined if no call is due.
+ */
+async function beginAttempt(
+  ledger: Ledger,
+  locked: LockedPayment,
+): Promise<OutgoingPaymentRow | undefined> {
+  const { database, now } = ledger;
+  const { payment, transaction } = locked;
+  if (transaction.status !== 'pending') {
+    return undefined;
+  }
+
+  const refusal = payment.submittedAt
+    ? undefined
+    : await findRefusal(ledger, transaction);
+  if (refusal) {
+    const reason = FAILURE_REASONS[refusal];
+    if (reason) {
+      await applyPaymentOutcome(ledger, locked, { status: 'failed', reason });
+    } else {
+      await scheduleAttempt(database, payment.id, POSTPONEMENT_SECONDS);
+      await flagIfOverdue(ledger, locked);
+    }
+    return undefined;
+  }
+
+  await updatePayment(ledger, payment.id, {
+    submittedAt: payment.submittedAt ?? now,
+    attemptCount: payment.attemptCount + 1,
+  });
+  await scheduleAttempt(
+    database,
+    payment.id,
+    getEnquiryDelaySeconds(payment.attemptCount),
+  );
+  if (!payment.submittedAt) {
+    await recordPaymentEvent(ledger, payment.id, 'submitted');
+    ledger.live.publish(payment.profileId, {
+      type: 'changed',
+      paths: [`/transactions/${payment.id}`],
+    });
+  }
+  return payment;
+}
+
+async function flagIfOverdue(
+  ledger: Ledger,
+  { payment, transaction }: LockedPayment,
+): Promise<void> {
+  if (transaction.status === 'pending' && payment.expectedAt < ledger.now) {
+    await flagPayment(ledger, payment, 'overdue');
+  }
+}
+
+async function submitOrEnquire(
+  context: ServerContext,
+  payment: OutgoingPaymentRow,
+): Promise<SubmissionResult> {
+  const kind = OUTGOING_KINDS[payment.kind];
+  try {
+    if (payment.submittedAt) {
+      const result = await kind.enquire(context, payment);
+      if (result.status !== 'unknown') {
+        return result;
+      }
+      await recordPaymentEvent(context, payment.id, 'resubmitted');
+    }
+    return await kind.submit(context, payment);
+  } catch (error) {
+    // The rail may have paid, so the hold stays. HTTP errors carry the request, and so the payee.
+    const cause = error instanceof Error ? error.message : String(error);
+    context.logger.warn(
+      { paymentId: payment.id, rail: payment.rail, cause },
+      'Rail did not answer',
+    );
+    await recordPaymentEvent(context, payment.id, 'unanswered');
+    return { status: 'pending' };
+  }
+}
+
+/** Submits a payment or asks its rail about it, and applies the answer. */
+export async function advanceOutgoingPayment(
+  context: ServerContext,
+  { paymentId }: { paymentId: string },
+): Promise<void> {
+  const payment = await withLockedPayment(context, paymentId, beginAttempt);
+  if (!payment) {
+    return;
+  }
+  const result = await submitOrEnquire(context, payment);
+  if (result.status === 'pending') {
+    await withLockedPayment(context, paymentId, flagIfOverdue);
+  } else {
+    await settleOutgoingPayment(context, paymentId, result);
+  }
+}
