@@ -7,7 +7,7 @@ import QueryView from '../../components/QueryView';
 import Screen from '../../components/Screen';
 import StaleDataNotice from '../../components/StaleDataNotice';
 import MoneyActions from '../../components/wallets/MoneyActions';
-import { useTransactions } from '../../hooks/activity/useTransactions';
+import { useRecentTransactions } from '../../hooks/activity/useRecentTransactions';
 import { useProfile } from '../../hooks/useProfile';
 import { useWallets } from '../../hooks/wallets/useWallets';
 import { usePreferencesStore } from '../../stores/preferencesStore';
@@ -20,7 +20,7 @@ import WalletRow from './WalletRow';
 export default function HomeScreen(): ReactElement {
   const { t } = useTranslation('home');
   const walletsQuery = useWallets();
-  const transactionsQuery = useTransactions();
+  const transactionsQuery = useRecentTransactions();
   const firstName = useProfile().data?.fullName.split(/\s/)[0];
   const { hideBalances, toggleHideBalances } = usePreferencesStore();
   const isNewAccount = transactionsQuery.data?.length === 0;
