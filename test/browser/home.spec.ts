@@ -94,6 +94,15 @@ test('wallet detail separates held from available money', async ({
   ).toBeVisible();
 });
 
+test('wallet detail shows the deposit instructions', async ({ app, page }) => {
+  await app.openAsNewHolder();
+  await page.getByRole('button', { name: /^Euro/ }).click();
+
+  await page.getByRole('button', { name: /^Deposit details/ }).click();
+
+  await expect(page.getByRole('button', { name: 'Copy IBAN' })).toBeVisible();
+});
+
 test.describe('on a phone set to Argentina', () => {
   test.use({ locale: 'es-AR' });
 

@@ -15,6 +15,7 @@ import { useTransactions } from '../../hooks/activity/useTransactions';
 import { useWallet } from '../../hooks/wallets/useWallet';
 import type { ScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme';
+import DepositDetailsSection from './DepositDetailsSection';
 import WalletBalance from './WalletBalance';
 import WalletNotices from './WalletNotices';
 
@@ -55,6 +56,7 @@ export default function WalletDetailScreen({
                   currency={currency}
                   disabled={wallet.status !== 'active'}
                 />
+                <DepositDetailsSection currency={currency} />
                 <SectionHeader
                   title={t('activity:title')}
                   right={
