@@ -1,5 +1,6 @@
 import { authFeature } from './auth/feature';
 import { beneficiariesFeature } from './beneficiaries/feature';
+import { depositsFeature } from './deposits/feature';
 import { exchangeFeature } from './exchange/feature';
 import type { Feature } from './Feature';
 import { httpFeature } from './http/feature';
@@ -8,6 +9,7 @@ import { liveFeature } from './live/feature';
 import { outgoingFeature } from './outgoing/feature';
 import { payoutsFeature } from './payouts/feature';
 import { profilesFeature } from './profiles/feature';
+import { partnerFeature } from './rails/partner/feature';
 import { transactionsFeature } from './transactions/feature';
 import { walletsFeature } from './wallets/feature';
 
@@ -23,4 +25,6 @@ export const FEATURES: Feature[] = [
   incomingFeature,
   outgoingFeature,
   payoutsFeature,
+  depositsFeature,
+  partnerFeature,
 ];

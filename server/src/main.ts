@@ -24,7 +24,7 @@ async function runServer(): Promise<void> {
   const logger = createLogger(settings.LOG_LEVEL, destination({ sync: false }));
   const server = await startServer({
     settings,
-    rails: createRails(settings),
+    rails: createRails(settings, logger),
     clock: systemClock,
     logger,
   });

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { createLogger } from './logger';
 import { createRails } from './rails/createRails';
 import { parseSettings } from './settings';
 
@@ -18,5 +19,7 @@ test.each([
 });
 
 test('production rails need an SMTP server', () => {
-  expect(() => createRails(parseSettings(ENVIRONMENT))).toThrow('SMTP_URL');
+  expect(() =>
+    createRails(parseSettings(ENVIRONMENT), createLogger('silent')),
+  ).toThrow('SMTP_URL');
 });

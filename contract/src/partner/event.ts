@@ -1,13 +1,6 @@
 import { z } from 'zod';
 import { createLineSchema } from '../common';
-
-/** The server's path that receives every event, signed with Standard Webhooks. */
-export const PARTNER_EVENTS_PATH = '/partner/events';
-
-export const eventEnvelopeSchema = z.object({
-  type: createLineSchema(100),
-  data: z.unknown(),
-});
+import { defineRoute } from '../route';
 
 /** Events are delivered at least once and in any order. */
 export interface PartnerEvent<Data = unknown> {
@@ -21,3 +14,12 @@ export function definePartnerEvent<Data>(
 ): PartnerEvent<Data> {
   return event;
 }
+
+export const partnerEventRoute = defineRoute({
+  method: 'POST',
+  path: '/partner/events',
+  summary: 'Receive an event of the partner, signed with Standard Webhooks',
+  access: 'public',
+  body: z.object({ type: createLineSchema(100), data: z.unknown() }),
+  response: z.record(z.string(), z.unknown()),
+});

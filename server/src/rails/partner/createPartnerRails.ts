@@ -4,14 +4,24 @@ import type { Logger } from 'pino';
 import type { Settings } from '../../settings';
 import type { Rails } from '../Rails';
 import { createPartnerClient } from './createPartnerClient';
+import { createPartnerPayoutRail } from './createPartnerPayoutRail';
 
 /** Returns the rails that the partner API serves, or none if it has no settings. */
 export function createPartnerRails(
-  { PARTNER_URL: url, PARTNER_API_KEY: apiKey }: Settings,
+  {
+    PARTNER_URL: url,
+    PARTNER_API_KEY: apiKey,
+    PARTNER_WEBHOOK_SECRET: secret,
+  }: Settings,
   logger: Logger,
 ): Partial<Rails> {
-  if (!url || !apiKey) {
+  if (!url) {
     return {};
+  }
+  if (!apiKey || !secret) {
+    throw new Error(
+      'Invalid settings: PARTNER_URL requires PARTNER_API_KEY and PARTNER_WEBHOOK_SECRET',
+    );
   }
   const partner = createPartnerClient({ url, apiKey }, logger);
   return {
@@ -20,6 +30,10 @@ export function createPartnerRails(
         partner.request(partnerDepositRoutes.openAccount, { body }),
       createCheckout: body =>
         partner.request(partnerDepositRoutes.createCheckout, { body }),
+    },
+    payouts: {
+      AR: createPartnerPayoutRail(partner, 'ARS'),
+      PE: createPartnerPayoutRail(partner, 'PEN'),
     },
     payeeNames: {
       checkPayeeName: body =>

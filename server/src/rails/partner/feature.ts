@@ -1,0 +1,45 @@
+import { ApiError } from '@orilla/contract/errors';
+import { partnerEventRoute } from '@orilla/contract/partner/event';
+import type { FastifyRequest } from 'fastify';
+import { Webhook } from 'standardwebhooks';
+import type { Feature } from '../../Feature';
+import { registerRoute } from '../../http/registerRoute';
+import { requireRail } from '../requireRail';
+import { receivePartnerEvent } from './receivePartnerEvent';
+
+function parseSignedBody(
+  secret: string | undefined,
+  request: FastifyRequest,
+  body: Buffer,
+): unknown {
+  const webhook = new Webhook(requireRail(secret, 'partner events'));
+  try {
+    return webhook.verify(body, request.headers as Record<string, string>);
+  } catch (error) {
+    throw error instanceof SyntaxError
+      ? new ApiError('invalid_request', 'The body is not valid JSON')
+      : new ApiError(
+          'unauthenticated',
+          'The signature is missing, invalid or too old',
+        );
+  }
+}
+
+export const partnerFeature: Feature = {
+  registerRoutes(api, context) {
+    // The signature covers the raw bytes, so the scope's only body parser verifies it.
+    api.removeAllContentTypeParsers();
+    api.addContentTypeParser(
+      'application/json',
+      { parseAs: 'buffer' },
+      async (request: FastifyRequest, body: Buffer) =>
+        parseSignedBody(context.settings.PARTNER_WEBHOOK_SECRET, request, body),
+    );
+    registerRoute(api, partnerEventRoute, ({ body, request }) =>
+      receivePartnerEvent(context, {
+        ...body,
+        id: String(request.headers['webhook-id']),
+      }),
+    );
+  },
+};
