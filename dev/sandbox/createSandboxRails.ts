@@ -1,8 +1,40 @@
+import type { Network } from '@orilla/contract/currency';
 import type { ServerContext } from '../../server/src/context';
+import type { DepositAddressRail } from '../../server/src/rails/chains/DepositAddressRail';
 import { createPartnerRails } from '../../server/src/rails/partner/createPartnerRails';
 import type { Rails } from '../../server/src/rails/Rails';
+import { deriveChainAddress, deriveIban, SANDBOX_BIC } from './accountNumbers';
+import { createPayoutStandIn } from './payouts/createPayoutStandIn';
+
+function createAddressStandIn(network: Network): DepositAddressRail {
+  return {
+    deriveAddress: index => deriveChainAddress(network, `deposit/${index}`),
+  };
+}
 
 /** The partner's rails are the production adapters; the others are stand-ins. */
-export function createSandboxRails(context: ServerContext): Partial<Rails> {
-  return createPartnerRails(context.settings, context.logger);
+export function createSandboxRails({
+  database,
+  settings,
+  logger,
+}: ServerContext): Partial<Rails> {
+  const partnerRails = createPartnerRails(settings, logger);
+  return {
+    ...partnerRails,
+    payouts: {
+      ...partnerRails.payouts,
+      SEPA: createPayoutStandIn(database, 'SEPA'),
+      TRC20: createPayoutStandIn(database, 'TRC20'),
+      ERC20: createPayoutStandIn(database, 'ERC20'),
+    },
+    collectionAccount: {
+      holderName: 'Orilla Client Funds',
+      iban: deriveIban('collection'),
+      bic: SANDBOX_BIC,
+    },
+    depositAddresses: {
+      TRC20: createAddressStandIn('TRC20'),
+      ERC20: createAddressStandIn('ERC20'),
+    },
+  };
 }

@@ -1,11 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import {
-  eventEnvelopeSchema,
-  PARTNER_EVENTS_PATH,
+  partnerEventRoute,
   type PartnerEvent,
 } from '@orilla/contract/partner/event';
 import axios from 'axios';
-import { Webhook } from 'standardwebhooks';
 import { z } from 'zod';
 import type { ServerContext } from '../../../server/src/context';
 import type { Database } from '../../../server/src/database/tables';
@@ -15,8 +13,9 @@ import {
   enqueueJob,
   type Job,
 } from '../../../server/src/jobs/job';
+import { signPartnerEvent } from './signPartnerEvent';
 
-const deliverySchema = eventEnvelopeSchema.extend({ id: z.string() });
+const deliverySchema = partnerEventRoute.body.extend({ id: z.string() });
 type Delivery = z.infer<typeof deliverySchema>;
 
 const deliverEventJob: Job<Delivery> = {
@@ -27,21 +26,16 @@ const deliverEventJob: Job<Delivery> = {
 /** Signs and posts one event now, and returns the server's response body. */
 export async function deliverPartnerEvent(
   { settings }: ServerContext,
-  { id, ...envelope }: Delivery,
+  delivery: Delivery,
 ): Promise<unknown> {
-  const body = JSON.stringify(envelope);
-  // The signature library compares the timestamp with the system's time.
-  const sentAt = new Date();
-  const webhook = new Webhook(settings.PARTNER_WEBHOOK_SECRET!);
-  const response = await axios.post(PARTNER_EVENTS_PATH, body, {
+  const { body, headers } = signPartnerEvent(
+    settings.PARTNER_WEBHOOK_SECRET!,
+    delivery,
+  );
+  const response = await axios.post(partnerEventRoute.path, body, {
     baseURL: settings.PUBLIC_URL,
     proxy: false,
-    headers: {
-      'content-type': 'application/json',
-      'webhook-id': id,
-      'webhook-timestamp': Math.floor(sentAt.getTime() / 1000),
-      'webhook-signature': webhook.sign(id, sentAt, body),
-    },
+    headers,
   });
   return response.data;
 }

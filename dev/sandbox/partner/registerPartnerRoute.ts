@@ -10,10 +10,12 @@ import { PartnerRefusal } from '../../../server/src/rails/partner/PartnerClient'
 
 export const PARTNER_PATH_PREFIX = '/partner';
 
-const REFUSAL_STATUS_BY_CODE: Record<string, number> = {
-  not_found: 404,
-  duplicate: 409,
-};
+function getRefusalStatus({ code }: PartnerRefusal): number {
+  if (code === 'duplicate') {
+    return 409;
+  }
+  return code.endsWith('not_found') ? 404 : 422;
+}
 
 /** Serves one operation of the partner API. `handler` throws `PartnerRefusal` to decline. */
 export function registerPartnerRoute<E extends Endpoint>(
@@ -41,7 +43,7 @@ export function registerPartnerRoute<E extends Endpoint>(
         if (!(error instanceof PartnerRefusal)) {
           throw error;
         }
-        reply.status(REFUSAL_STATUS_BY_CODE[error.code] ?? 422);
+        reply.status(getRefusalStatus(error));
         return { code: error.code, message: error.message };
       }
     },

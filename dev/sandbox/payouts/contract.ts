@@ -8,7 +8,7 @@ import { z } from 'zod';
 const payoutScenarioSchema = z.enum(['complete', 'fail', 'delay', 'return']);
 export type PayoutScenario = z.infer<typeof payoutScenarioSchema>;
 
-export const settledStatusSchema = z.enum(['completed', 'failed', 'returned']);
+export const settledStatusSchema = z.enum(['completed', 'failed', 'reversed']);
 export type SettledStatus = z.infer<typeof settledStatusSchema>;
 
 const payoutSummarySchema = z.object({

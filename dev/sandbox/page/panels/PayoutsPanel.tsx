@@ -36,10 +36,10 @@ const STATUS_VIEWS: Record<PayoutSummary['status'], StatusView> = {
   completed: {
     label: 'Completed',
     tone: 'success',
-    actions: [{ label: 'Return', status: 'returned' }],
+    actions: [{ label: 'Return', status: 'reversed' }],
   },
   failed: { label: 'Failed', tone: 'error', actions: [] },
-  returned: { label: 'Returned', tone: 'error', actions: [] },
+  reversed: { label: 'Returned', tone: 'error', actions: [] },
 };
 
 interface PayoutsPanelProps {
