@@ -6,6 +6,7 @@ import { parseSettings } from './settings';
 import { startServer } from './startServer';
 
 const STOP_TIMEOUT_MS = 25_000;
+const LOG_BUFFERING = { sync: false, minLength: 4096, periodicFlush: 1000 };
 
 function waitForStopSignal(): Promise<NodeJS.Signals> {
   return new Promise(resolve => {
@@ -21,7 +22,7 @@ function exitWithError(error: NodeJS.ErrnoException): never {
 
 async function runServer(): Promise<void> {
   const settings = parseSettings(process.env);
-  const logger = createLogger(settings.LOG_LEVEL, destination({ sync: false }));
+  const logger = createLogger(settings.LOG_LEVEL, destination(LOG_BUFFERING));
   const server = await startServer({
     settings,
     rails: createRails(settings, logger),

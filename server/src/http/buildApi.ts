@@ -79,6 +79,10 @@ export async function buildApi(
   await api.register(helmet);
   await api.register(websocket, {
     options: { maxPayload: MAX_SOCKET_MESSAGE_BYTES },
+    // A closing handshake with an unreachable phone would delay the stop by 30 s.
+    async preClose() {
+      api.websocketServer.clients.forEach(socket => socket.terminate());
+    },
   });
   await limitRequestRate(api, settings.REQUESTS_PER_CALLER_PER_MINUTE);
   await api.register(swagger, {

@@ -36,6 +36,14 @@ export type HandlerInput<R extends Route> = ParsedRouteInput<R> &
     reply: FastifyReply;
   };
 
+// helmet serves pages. It rebuilds a dozen headers for each request, and data needs only these.
+const SECURITY_HEADERS = {
+  'cache-control': 'no-store',
+  'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
+  'strict-transport-security': 'max-age=31536000; includeSubDomains',
+  'x-content-type-options': 'nosniff',
+};
+
 const idempotencyHeadersSchema = z.looseObject({
   [IDEMPOTENCY_HEADER]: idempotencyKeySchema,
 });
@@ -66,9 +74,10 @@ export function registerRoute<R extends Route>(
     method: route.method,
     url: route.path,
     schema: toFastifySchema(route),
+    helmet: false,
     // Access is checked before the body is read.
     async onRequest(request, reply) {
-      reply.header('cache-control', 'no-store');
+      reply.headers(SECURITY_HEADERS);
       request.session = await authorize(request);
     },
     handler(request, reply) {
