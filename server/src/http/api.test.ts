@@ -60,6 +60,7 @@ test('a body over 64 KiB is refused', async () => {
 test.each([
   ['/unknown', 404, 'not_found'],
   ['/%E0%A4%A', 400, 'invalid_request'],
+  [`/transactions/${'a'.repeat(101)}`, 400, 'invalid_request'],
   ['/live', 400, 'invalid_request'],
 ])('GET %s answers %i %s', async (url, status, code) => {
   const response = await server.api.inject(url);

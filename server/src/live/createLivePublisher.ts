@@ -1,7 +1,11 @@
 import type { LiveEvent } from '@orilla/contract/liveEvents';
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
-import { EVENT_CHANNEL, SESSION_END_CHANNEL } from './channels';
+import {
+  BROADCAST_PROFILE_ID,
+  EVENT_CHANNEL,
+  SESSION_END_CHANNEL,
+} from './channels';
 import type { LivePublisher } from './LivePublisher';
 
 const BATCH_DELAY_MS = 20;
@@ -44,16 +48,19 @@ export function createLivePublisher(pool: Pool, logger: Logger): LivePublisher {
     payloads.push(payload);
   }
 
+  function publish(profileId: string, event: LiveEvent): void {
+    const payload = profileId + JSON.stringify(event);
+    enqueueMessage(
+      EVENT_CHANNEL,
+      Buffer.byteLength(payload) <= MAX_NOTIFY_BYTES
+        ? payload
+        : profileId + JSON.stringify(REFETCH_EVENT),
+    );
+  }
+
   return {
-    publish(profileId, event) {
-      const payload = profileId + JSON.stringify(event);
-      enqueueMessage(
-        EVENT_CHANNEL,
-        Buffer.byteLength(payload) <= MAX_NOTIFY_BYTES
-          ? payload
-          : profileId + JSON.stringify(REFETCH_EVENT),
-      );
-    },
+    publish,
+    broadcast: event => publish(BROADCAST_PROFILE_ID, event),
     disconnectSession(profileId, sessionId) {
       enqueueMessage(SESSION_END_CHANNEL, profileId + sessionId);
     },

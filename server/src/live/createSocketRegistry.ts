@@ -4,6 +4,7 @@ import {
   UNAUTHENTICATED_CLOSE_CODE,
 } from '@orilla/contract/liveEvents';
 import type { HolderSession } from '../auth/Session';
+import { BROADCAST_PROFILE_ID } from './channels';
 
 /** This process's subscribed sockets. */
 export interface SocketRegistry {
@@ -27,6 +28,15 @@ export function createSocketRegistry(): SocketRegistry {
     }
   }
 
+  function getRecipients(profileId: string): WebSocket[] {
+    if (profileId === BROADCAST_PROFILE_ID) {
+      return [...socketsByProfile.values()].flatMap(sockets => [
+        ...sockets.keys(),
+      ]);
+    }
+    return [...(socketsByProfile.get(profileId)?.keys() ?? [])];
+  }
+
   return {
     addSocket({ id, profileId }, socket) {
       const sockets =
@@ -43,7 +53,7 @@ export function createSocketRegistry(): SocketRegistry {
       }
     },
     sendMessage(profileId, message) {
-      for (const [socket] of socketsByProfile.get(profileId) ?? []) {
+      for (const socket of getRecipients(profileId)) {
         if (socket.bufferedAmount > MAX_BUFFERED_BYTES) {
           socket.terminate();
         } else {

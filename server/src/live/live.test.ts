@@ -31,6 +31,14 @@ test("a socket receives only its own holder's events", async () => {
   expect(await holder.socket.waitForEvents(2)).toEqual([READY, CHANGED]);
 });
 
+test('a broadcast reaches every holder', async () => {
+  const holders = [await connectHolder(), await connectHolder()];
+  live.broadcast(CHANGED);
+  for (const { socket } of holders) {
+    expect(await socket.waitForEvents(2)).toEqual([READY, CHANGED]);
+  }
+});
+
 test('a burst of events arrives in order', async () => {
   const { profileId, socket } = await connectHolder();
   const events = Array.from({ length: 500 }, (_, index) => ({
