@@ -4,6 +4,7 @@ import { createBackend } from '../../src/services/createBackend';
 import { installAirplaneMode } from './device/airplaneMode';
 import { browserDevice } from './device/browserDevice';
 import { listenForPhoneSettings } from './device/phoneSettingsStore';
+import { startLinkedSession } from './startLinkedSession';
 import './page.css';
 
 const apiUrl = `${window.location.origin}/api`;
@@ -11,6 +12,9 @@ const backend = createBackend(apiUrl, browserDevice.secureStorage);
 
 listenForPhoneSettings();
 installAirplaneMode();
+// A sign-in link differs from the current URL only in its fragment.
+window.addEventListener('hashchange', () => window.location.reload());
+await startLinkedSession(backend.sessionStore);
 
 createRoot(document.getElementById('root')!).render(
   <App {...backend} device={browserDevice} />,

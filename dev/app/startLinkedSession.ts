@@ -1,0 +1,14 @@
+import type { SessionStore } from '../../src/stores/sessionStore';
+
+/** Signs in with the tokens in `#token=…&refreshToken=…`, as sample logins and tests do. */
+export async function startLinkedSession(
+  sessionStore: SessionStore,
+): Promise<void> {
+  const parameters = new URLSearchParams(window.location.hash.slice(1));
+  const token = parameters.get('token');
+  const refreshToken = parameters.get('refreshToken');
+  if (token && refreshToken) {
+    window.history.replaceState(null, '', '/');
+    await sessionStore.startSession({ token, refreshToken, stage: 'active' });
+  }
+}
