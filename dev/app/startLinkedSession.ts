@@ -9,6 +9,8 @@ export async function startLinkedSession(
   const refreshToken = parameters.get('refreshToken');
   if (token && refreshToken) {
     window.history.replaceState(null, '', '/');
-    await sessionStore.startSession({ token, refreshToken, stage: 'active' });
+    await sessionStore
+      .getState()
+      .startSession({ token, refreshToken, stage: 'active' });
   }
 }
