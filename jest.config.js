@@ -1,5 +1,6 @@
 // These packages publish ES modules or Flow, which Jest can't load untransformed.
 const TRANSFORMED_PACKAGES = [
+  '@bugsnag/',
   '@noble/',
   '@react-native',
   '@react-navigation/',
@@ -9,13 +10,14 @@ const TRANSFORMED_PACKAGES = [
   'uuid/',
 ];
 
-module.exports = {
+const sharedConfig = {
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver',
   roots: ['<rootDir>/src', '<rootDir>/test/app'],
   setupFiles: [
     'react-native-gesture-handler/jestSetup',
     '<rootDir>/test/app/mockNativeModules.ts',
+    '<rootDir>/test/app/mockDeviceModules.ts',
   ],
   setupFilesAfterEnv: ['<rootDir>/test/app/resetAppState.ts'],
   transformIgnorePatterns: [
@@ -23,6 +25,18 @@ module.exports = {
   ],
   fakeTimers: { enableGlobally: true },
   clearMocks: true,
+};
+
+module.exports = {
+  projects: [
+    { ...sharedConfig, displayName: 'ios' },
+    {
+      ...sharedConfig,
+      displayName: 'android',
+      haste: { defaultPlatform: 'android', platforms: ['android', 'native'] },
+      testMatch: ['**/phoneEntry.test.tsx'],
+    },
+  ],
   // The first render of a file also transforms React Native's lazy imports.
   testTimeout: 120_000,
 };
