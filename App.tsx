@@ -1,8 +1,11 @@
 import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+import ToastHost from './src/components/ToastHost';
 import AppProviders from './src/contexts/AppProviders';
 import RootNavigator from './src/navigation/RootNavigator';
 import type { Backend } from './src/services/createBackend';
 import type { DeviceServices } from './src/services/DeviceServices';
+import HolderSync from './src/socket/HolderSync';
 
 interface AppProps extends Backend {
   device: DeviceServices;
@@ -10,12 +13,17 @@ interface AppProps extends Backend {
 
 export default function App({
   api,
+  connectLive,
   sessionStore,
   device,
 }: AppProps): ReactElement {
+  const stage = useStore(sessionStore, state => state.session?.stage);
+
   return (
     <AppProviders api={api} sessionStore={sessionStore} device={device}>
       <RootNavigator />
+      {stage === 'active' && <HolderSync connectLive={connectLive} />}
+      <ToastHost />
     </AppProviders>
   );
 }

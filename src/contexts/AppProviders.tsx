@@ -1,12 +1,13 @@
-import { NavigationContainer } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import NavigationProvider from '../navigation/NavigationProvider';
 import type { ApiClient } from '../services/ApiClient';
 import type { DeviceServices } from '../services/DeviceServices';
 import type { SessionStore } from '../stores/sessionStore';
 import ApiProvider from './ApiProvider';
 import { DeviceContext } from './DeviceContext';
+import PinPromptProvider from './PinPromptProvider';
 import PreferencesProvider from './PreferencesProvider';
 import QueryProvider from './QueryProvider';
 import SessionProvider from './SessionProvider';
@@ -32,7 +33,9 @@ export default function AppProviders({
             <ApiProvider api={api}>
               <SessionProvider store={sessionStore}>
                 <QueryProvider>
-                  <NavigationContainer>{children}</NavigationContainer>
+                  <NavigationProvider>
+                    <PinPromptProvider>{children}</PinPromptProvider>
+                  </NavigationProvider>
                 </QueryProvider>
               </SessionProvider>
             </ApiProvider>

@@ -1,4 +1,6 @@
 import type { ComponentType } from 'react';
+import type { IconName } from '../components/Icon';
+import AccountScreen from '../screens/account/AccountScreen';
 import ActivityScreen from '../screens/activity/ActivityScreen';
 import HomeScreen from '../screens/home/HomeScreen';
 
@@ -8,12 +10,30 @@ export type TabParamList = {
   Account: undefined;
 };
 
-interface Tab {
+export interface Tab {
   name: keyof TabParamList;
   component: ComponentType;
+  icon: IconName;
+  focusedIcon: IconName;
 }
 
 export const TABS: Tab[] = [
-  { name: 'Home', component: HomeScreen },
-  { name: 'Activity', component: ActivityScreen },
+  {
+    name: 'Home',
+    component: HomeScreen,
+    icon: 'home-outline',
+    focusedIcon: 'home',
+  },
+  {
+    name: 'Activity',
+    component: ActivityScreen,
+    icon: 'history',
+    focusedIcon: 'history',
+  },
+  {
+    name: 'Account',
+    component: AccountScreen,
+    icon: 'account-outline',
+    focusedIcon: 'account',
+  },
 ];

@@ -5,12 +5,17 @@ import type {
 } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 import type { HolderParams } from './flows';
+import type { PinProofParams, SignInParams } from './flows/auth';
+import type { OnboardingParams } from './flows/onboarding';
 import type { TabParamList } from './tabs';
 
 /** Every route of the app, with its params. */
-export type RootStackParamList = HolderParams & {
-  Tabs: NavigatorScreenParams<TabParamList> | undefined;
-};
+export type RootStackParamList = SignInParams &
+  PinProofParams &
+  OnboardingParams &
+  HolderParams & {
+    Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  };
 
 export type RootNavigation = NativeStackNavigationProp<RootStackParamList>;
 

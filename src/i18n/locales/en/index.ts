@@ -1,29 +1,39 @@
+import account from './account.json';
 import activity from './activity.json';
 import amountEntry from './amountEntry.json';
+import auth from './auth.json';
 import common from './common.json';
 import deposit from './deposit.json';
 import device from './device.json';
 import errors from './errors.json';
 import exchange from './exchange.json';
 import home from './home.json';
+import live from './live.json';
 import moneyRequest from './moneyRequest.json';
+import onboarding from './onboarding.json';
 import quote from './quote.json';
 import receipt from './receipt.json';
 import send from './send.json';
+import tabs from './tabs.json';
 import wallets from './wallets.json';
 
 export const en = {
+  account,
   activity,
   amountEntry,
+  auth,
   common,
   deposit,
   device,
   errors,
   exchange,
   home,
+  live,
   moneyRequest,
+  onboarding,
   quote,
   receipt,
   send,
+  tabs,
   wallets,
 };

@@ -1,0 +1,28 @@
+import { LOCALES } from '@orilla/contract/common';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { LANGUAGE_NAMES } from '../i18n/languageNames';
+import { usePreferencesStore } from '../stores/preferencesStore';
+import SelectSheet from './SelectSheet';
+
+const OPTIONS = LOCALES.map(value => ({ value, label: LANGUAGE_NAMES[value] }));
+
+interface LanguageSheetProps {
+  visible: boolean;
+  onClose(): void;
+}
+
+export default function LanguageSheet(props: LanguageSheetProps): ReactElement {
+  const { t } = useTranslation('account');
+  const { language, setLanguage } = usePreferencesStore();
+
+  return (
+    <SelectSheet
+      {...props}
+      title={t('language')}
+      options={OPTIONS}
+      value={language}
+      onSelect={setLanguage}
+    />
+  );
+}

@@ -1,0 +1,7 @@
+import type { Locale } from '@orilla/contract/common';
+
+/** Each name is in its own language, so it is never translated. */
+export const LANGUAGE_NAMES: Record<Locale, string> = {
+  en: 'English',
+  es: 'Español',
+};

@@ -1,0 +1,17 @@
+import type { PersonalDetails } from '../../hooks/onboarding/useCreateProfile';
+import CreatePinScreen from '../../screens/onboarding/CreatePinScreen';
+import PersonalDetailsScreen from '../../screens/onboarding/PersonalDetailsScreen';
+import VerifyPhoneScreen from '../../screens/onboarding/VerifyPhoneScreen';
+import type { FlowScreens } from '../types';
+
+export type OnboardingParams = {
+  PersonalDetails: undefined;
+  VerifyPhone: { details: PersonalDetails };
+  CreatePin: { details: PersonalDetails };
+};
+
+export const onboardingScreens: FlowScreens<OnboardingParams> = {
+  PersonalDetails: PersonalDetailsScreen,
+  VerifyPhone: VerifyPhoneScreen,
+  CreatePin: CreatePinScreen,
+};

@@ -1,0 +1,35 @@
+import type {
+  Transaction,
+  TransactionType,
+} from '@orilla/contract/transactions';
+
+export type TransactionNotice =
+  'received' | 'incoming' | 'queued' | 'delivered' | 'failed' | 'reversed';
+
+const INCOMING_TYPES: TransactionType[] = ['deposit', 'transfer_in', 'refund'];
+const OUTGOING_TYPES: TransactionType[] = [
+  'withdrawal',
+  'transfer_out',
+  'bill',
+  'topup',
+];
+
+/** Returns null for a change that the holder has just made, such as an exchange. */
+export function getTransactionNotice({
+  type,
+  status,
+  queued,
+}: Transaction): TransactionNotice | null {
+  if (status === 'failed' || status === 'reversed') {
+    return status;
+  }
+  if (INCOMING_TYPES.includes(type)) {
+    if (status === 'completed') {
+      return 'received';
+    }
+    return queued ? 'queued' : 'incoming';
+  }
+  return OUTGOING_TYPES.includes(type) && status === 'completed'
+    ? 'delivered'
+    : null;
+}

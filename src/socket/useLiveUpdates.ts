@@ -1,0 +1,46 @@
+import type { LiveEvent } from '@orilla/contract/liveEvents';
+import { transactionRoutes } from '@orilla/contract/transactions';
+import { walletRoutes } from '@orilla/contract/wallets';
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
+import { useAppState } from '../hooks/useAppState';
+import { useIsOnline } from '../hooks/useIsOnline';
+import { invalidatePaths } from '../services/query/queryKeys';
+import type { LiveConnector } from './LiveConnector';
+import { useTransactionToast } from './useTransactionToast';
+
+const ALL_PATHS = ['/'];
+const MONEY_PATHS = [
+  walletRoutes.listWallets.path,
+  transactionRoutes.listTransactions.path,
+];
+
+/** Keeps the query cache current while the app is online and in the foreground. */
+export function useLiveUpdates(connectLive: LiveConnector): void {
+  const queryClient = useQueryClient();
+  const showTransactionToast = useTransactionToast();
+  const isOnline = useIsOnline();
+  const isInBackground = useAppState() === 'background';
+
+  const handleEvent = useEffectEvent((event: LiveEvent) => {
+    switch (event.type) {
+      case 'ready':
+        return invalidatePaths(queryClient, ALL_PATHS);
+      case 'changed':
+        return invalidatePaths(queryClient, event.paths);
+      case 'transaction':
+        invalidatePaths(queryClient, MONEY_PATHS);
+        return showTransactionToast(event.transaction);
+    }
+  });
+
+  useEffect(() => {
+    if (isOnline && !isInBackground) {
+      return connectLive({
+        onEvent: event => handleEvent(event),
+        // The refetch detects a lost connection, and polls where sockets are blocked.
+        onDisconnect: () => invalidatePaths(queryClient, MONEY_PATHS),
+      });
+    }
+  }, [connectLive, queryClient, isOnline, isInBackground]);
+}
