@@ -2,6 +2,7 @@ import { createServer } from 'vite';
 import { APP_SITE, buildSite, SANDBOX_SITE } from './buildSite';
 import { ensureDatabase } from './ensureDatabase';
 import { DEFAULT_API_PORT, getPorts } from './ports';
+import { loadSamples } from './samples/loadSamples';
 import { startStack } from './startStack';
 
 const databaseUrl =
@@ -30,10 +31,15 @@ function reportStartError(error: NodeJS.ErrnoException): never {
 
 async function startDevelopment(): Promise<void> {
   await ensureDatabase(databaseUrl).catch(reportDatabaseError);
-  const app = await createServer({ configFile: APP_SITE.configFile });
+  console.log('Starting Orilla…');
+  const app = await createServer({
+    configFile: APP_SITE.configFile,
+    logLevel: 'warn',
+  });
   const [pageDirectory] = await Promise.all([
     buildSite(SANDBOX_SITE),
     app.listen(),
+    loadSamples(databaseUrl),
   ]);
   const stack = await startStack({ environment, ports, pageDirectory });
   console.log(`\nOrilla is running. Open ${stack.urls.sandbox}\n`);

@@ -8,7 +8,7 @@ export const SAMPLE_ACCOUNTS = {
   lucia: {
     email: 'lucia@example.com',
     fullName: 'Lucía Ejemplo',
-    description: 'Works in Madrid, sends pesos home',
+    description: 'In Madrid, sends pesos home',
     birthDate: '1994-03-12',
     residenceCountry: 'ES',
     homeCountry: 'AR',
@@ -18,7 +18,7 @@ export const SAMPLE_ACCOUNTS = {
   mateo: {
     email: 'mateo@example.com',
     fullName: 'Mateo Muestra',
-    description: 'Freelancer from Lima, paid in USDT',
+    description: 'From Lima, paid in USDT',
     birthDate: '1990-09-27',
     residenceCountry: 'PT',
     homeCountry: 'PE',
@@ -28,7 +28,7 @@ export const SAMPLE_ACCOUNTS = {
   sofia: {
     email: 'sofia@example.com',
     fullName: 'Sofía Prueba',
-    description: 'Student, identity not yet verified',
+    description: 'Student, not yet verified',
     birthDate: '2004-06-05',
     residenceCountry: 'IT',
     homeCountry: 'AR',

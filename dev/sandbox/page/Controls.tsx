@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { accountCalls } from '../accounts/contract';
 import DepositPanel from './panels/DepositPanel';
+import PayeesPanel from './panels/PayeesPanel';
 import PayoutsPanel from './panels/PayoutsPanel';
 import PhonePanel from './panels/PhonePanel';
 import RatesPanel from './panels/RatesPanel';
@@ -40,6 +41,7 @@ export default function Controls(): ReactElement {
           <PayoutsPanel email={email} />
         </>
       )}
+      <PayeesPanel />
       <PhonePanel />
       <RatesPanel />
     </aside>

@@ -1,14 +1,18 @@
-import type { ReactElement } from 'react';
+import type { SessionTokens } from '@orilla/contract/auth';
+import { useState, type ReactElement } from 'react';
+import { accountCalls, buildSignedInUrl } from '../accounts/contract';
 import { sandboxCalls } from '../contract';
 import Controls from './Controls';
 import markUrl from './mark.svg';
 import InboxPanel from './panels/InboxPanel';
 import LoginsPanel from './panels/LoginsPanel';
 import PhoneFrame from './PhoneFrame';
-import { useSandboxQuery } from './sandboxQueries';
+import { useSandboxMutation, useSandboxQuery } from './sandboxQueries';
 
 export default function SandboxPage(): ReactElement {
   const { data: urls, isError } = useSandboxQuery(sandboxCalls.getUrls, {});
+  const signIn = useSandboxMutation(accountCalls.createSession);
+  const [tokens, setTokens] = useState<SessionTokens>();
 
   return (
     <div className="sandbox">
@@ -25,7 +29,11 @@ export default function SandboxPage(): ReactElement {
             The sandbox is not answering. Start it with npm run dev.
           </p>
         )}
-        <LoginsPanel />
+        <LoginsPanel
+          onOpen={email =>
+            signIn.mutate({ body: { email } }, { onSuccess: setTokens })
+          }
+        />
         <InboxPanel />
         {urls && (
           <nav className="links">
@@ -38,7 +46,14 @@ export default function SandboxPage(): ReactElement {
           </nav>
         )}
       </aside>
-      <main>{urls && <PhoneFrame appUrl={urls.app} />}</main>
+      <main>
+        {urls && (
+          <PhoneFrame
+            key={tokens?.token}
+            appUrl={tokens ? buildSignedInUrl(urls.app, tokens) : urls.app}
+          />
+        )}
+      </main>
       <Controls />
     </div>
   );

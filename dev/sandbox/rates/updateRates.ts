@@ -5,8 +5,8 @@ import type { ServerContext } from '../../../server/src/context';
 import type { Database } from '../../../server/src/database/tables';
 import { setPrices } from '../../../server/src/rates/setPrices';
 import type { PricedCurrency } from '../../../server/src/rates/tables';
-import { pricedCurrencySchema, type Rate } from './contract';
-import { simulatePrice } from './simulatePrice';
+import type { Rate } from './contract';
+import { simulatePrices } from './simulatePrices';
 
 type Prices = Partial<Record<PricedCurrency, string>>;
 
@@ -29,10 +29,7 @@ export async function refreshRates(context: ServerContext): Promise<void> {
   await context.database.transaction().execute(async database => {
     // Without the lock, a price set meanwhile would be overwritten with the one read here.
     await sql`lock table prices in exclusive mode`.execute(database);
-    const prices: Prices = {};
-    for (const currency of pricedCurrencySchema.options) {
-      prices[currency] = simulatePrice(currency, context.clock.now());
-    }
+    const prices = simulatePrices(context.clock.now());
     for (const rate of await listRates(database)) {
       if (rate.pinned || !isStablecoin(rate.currency)) {
         prices[rate.currency] = rate.unitsPerEuro;

@@ -1,32 +1,24 @@
 import { expect } from '@playwright/test';
 import {
-  createJsonClient,
-  type JsonClient,
-} from '../../../dev/createJsonClient';
+  createSandboxClient,
+  type SandboxClient,
+} from '../../../dev/createSandboxClient';
 import type { Urls } from '../../../dev/ports';
-import {
-  accountCalls,
-  type Account,
-  type AccountRequest,
-} from '../../../dev/sandbox/accounts/contract';
 import { findCode, messageCalls } from '../../../dev/sandbox/messages/contract';
 
-/** `request` calls the API as this holder, in a session apart from the app's. */
-export type Holder = Account & JsonClient;
+export type { Holder } from '../../../dev/createSandboxClient';
 
-/** `request` makes any sandbox call. */
-export interface SandboxDriver extends JsonClient {
-  createHolder(account?: AccountRequest): Promise<Holder>;
+export interface SandboxDriver extends SandboxClient {
   /** Waits for a code to an e-mail address or a phone that no earlier call has returned. */
   readCode(recipient: string): Promise<string>;
 }
 
 export function createSandboxDriver(urls: Urls): SandboxDriver {
-  const { request } = createJsonClient(urls.sandbox);
+  const client = createSandboxClient(urls);
   const readMessageIds = new Set<string>();
 
   async function findUnreadCode(to: string): Promise<string | undefined> {
-    const { items } = await request(messageCalls.listMessages, {
+    const { items } = await client.request(messageCalls.listMessages, {
       query: { to },
     });
     const message = items.find(findCode);
@@ -38,11 +30,7 @@ export function createSandboxDriver(urls: Urls): SandboxDriver {
   }
 
   return {
-    request,
-    async createHolder(body = {}) {
-      const account = await request(accountCalls.createAccount, { body });
-      return { ...account, ...createJsonClient(urls.api, account.token) };
-    },
+    ...client,
     async readCode(recipient) {
       let code: string | undefined;
       await expect

@@ -4,27 +4,35 @@ import { SANDBOX_PIN } from '../../accounts/contract';
 import CopyButton from '../components/CopyButton';
 import Panel from '../components/Panel';
 
-export default function LoginsPanel(): ReactElement {
+interface LoginsPanelProps {
+  onOpen(email: string): void;
+}
+
+export default function LoginsPanel({
+  onOpen,
+}: LoginsPanelProps): ReactElement {
   return (
     <Panel
       title="Sample accounts"
       icon="account-multiple-outline"
       initiallyOpen
     >
-      <p className="muted">
-        Sign in with one of these, or sign up with any other address.
-      </p>
+      <p className="muted">Open one of these, or sign up with any address.</p>
       <ul className="rows">
         {Object.values(SAMPLE_ACCOUNTS).map(account => (
           <li key={account.email} className="row">
-            <span className="avatar" aria-hidden>
-              {account.fullName[0]}
-            </span>
             <div className="grow">
               <strong>{account.email}</strong>
               <p className="muted">{account.description}</p>
             </div>
             <CopyButton text={account.email} />
+            <button
+              type="button"
+              aria-label={`Open the app as ${account.fullName}`}
+              onClick={() => onOpen(account.email)}
+            >
+              Open
+            </button>
           </li>
         ))}
         <li className="row">

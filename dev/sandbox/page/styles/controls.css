@@ -108,6 +108,13 @@ select {
   text-overflow: ellipsis;
 }
 
+select {
+  padding-right: 36px;
+  appearance: none;
+  background: var(--surface) url('./chevron.svg') no-repeat right 10px center /
+    20px;
+}
+
 button {
   font-weight: 600;
   cursor: pointer;

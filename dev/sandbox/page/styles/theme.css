@@ -27,7 +27,8 @@
   src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
 }
 
-:root {
+:root,
+.banner {
   color-scheme: light dark;
   --backdrop: light-dark(#f2f2f7, #0b0e11);
   --surface: light-dark(#ffffff, #181a20);

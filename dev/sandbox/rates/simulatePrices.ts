@@ -17,8 +17,7 @@ const WAVES = [
   { periodHours: 0.7, amplitude: 0.0004 },
 ];
 
-/** Returns an invented price in units per euro, within 2% of the currency's base price. */
-export function simulatePrice(currency: PricedCurrency, time: Date): string {
+function simulatePrice(currency: PricedCurrency, time: Date): string {
   const { basePrice, decimalPlaces, phase } = MARKETS[currency];
   const hours = time.getTime() / millisecondsInHour;
   const factor = WAVES.reduce(
@@ -27,4 +26,14 @@ export function simulatePrice(currency: PricedCurrency, time: Date): string {
     1,
   );
   return new Decimal(basePrice).times(factor.toFixed(6)).toFixed(decimalPlaces);
+}
+
+/** Returns invented prices in units per euro, within 2% of the base prices. */
+export function simulatePrices(time: Date): Record<PricedCurrency, string> {
+  return {
+    ARS: simulatePrice('ARS', time),
+    PEN: simulatePrice('PEN', time),
+    USDT: simulatePrice('USDT', time),
+    USDC: simulatePrice('USDC', time),
+  };
 }
