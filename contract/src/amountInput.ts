@@ -38,7 +38,7 @@ export function parseAmountInput(
   input: string,
   currency: Currency,
 ): ParsedAmount {
-  const text = normalizePastedText(input);
+  const text = normalizePastedText(input).replace(/^\+ ?/, '');
   const ownUnitPattern = UNIT_PATTERNS[currency];
   const hasUnit = Object.values(UNIT_PATTERNS).some(unit => unit.test(text));
   if (hasUnit && !ownUnitPattern.test(text)) {
@@ -62,7 +62,7 @@ export function parseDecimalInput(
   if (/^[-\u2212\u2013]/.test(text)) {
     return { status: 'invalid', error: 'negative' };
   }
-  const values = parseCandidates(text.replace(/^\+ ?/, ''));
+  const values = parseCandidates(text);
   if (values.length === 0) {
     return { status: 'invalid', error: 'not_a_number' };
   }

@@ -20,15 +20,26 @@ export interface DisplayRate {
 const MIN_RATE_DIGITS = 12;
 const DISPLAY_RATE_DIGITS = 6;
 
-const CeilingDecimal = Big();
-CeilingDecimal.strict = true;
-CeilingDecimal.DP = 60;
-CeilingDecimal.RM = Big.roundUp;
+// The cost of a division grows with its places, and no currency needs more than these.
+const FloorDecimal = createDecimal(8, Big.roundDown);
+// Enough places for the rate of any `numeric(20, 8)` amount and prices.
+const CeilingDecimal = createDecimal(60, Big.roundUp);
+
+function createDecimal(
+  divisionPlaces: number,
+  roundingMode: Big.RoundingMode,
+): Big.BigConstructor {
+  return Object.assign(Big(), {
+    strict: true,
+    DP: divisionPlaces,
+    RM: roundingMode,
+  });
+}
 
 /** Converts at the exact ratio of the prices and rounds only the result down. */
 export function convertAmount(fromAmount: string, pair: PricedPair): string {
   return toAmountString(
-    new Decimal(fromAmount).times(pair.toPrice).div(pair.fromPrice),
+    new FloorDecimal(fromAmount).times(pair.toPrice).div(pair.fromPrice),
     pair.to,
   );
 }

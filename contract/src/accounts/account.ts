@@ -33,16 +33,17 @@ export type AccountProblem =
   | 'unsupported_token'
   | 'invalid_payment_request';
 
-/** What a payment URI or QR code states besides the account. */
-export interface PaymentRequest {
+/** The optional fields are those that a payment URI or QR code states. */
+export interface ValidAccount {
+  status: 'valid';
+  account: Account;
   currency?: Currency;
   amount?: string;
   name?: string;
 }
 
 export type ParsedAccount =
-  | ({ status: 'valid'; account: Account } & PaymentRequest)
-  | { status: 'invalid'; problem: AccountProblem };
+  ValidAccount | { status: 'invalid'; problem: AccountProblem };
 
 const BANK_CURRENCIES = { iban: 'EUR', ar_cbu: 'ARS', pe_cci: 'PEN' } as const;
 
@@ -54,8 +55,13 @@ export function rejectAccount(problem: AccountProblem): ParsedAccount {
   return { status: 'invalid', problem };
 }
 
-/** Returns the currencies that the account can receive. */
-export function getAccountCurrencies({ kind, network }: Account): Currency[] {
+export function getPayableCurrencies({
+  account: { kind, network },
+  currency,
+}: ValidAccount): Currency[] {
+  if (currency) {
+    return [currency];
+  }
   if (kind !== 'crypto') {
     return [BANK_CURRENCIES[kind]];
   }

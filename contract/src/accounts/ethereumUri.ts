@@ -3,10 +3,10 @@ import { DECIMAL_PLACES, type Stablecoin } from '../currency';
 import { rejectAccount, type ParsedAccount } from './account';
 import { findErc20Token, parseEvmAddress } from './evm';
 
-const MAINNET_CHAIN_ID = '1';
+const MAINNET_CHAIN_ID = 1;
 // ethereum:[pay-]target[@chainId][/functionName][?query]
 const URI_PATTERN =
-  /^ethereum:(?:pay-)?([^@/?]+)(?:@(\d+))?(?:\/([^?]*))?(?:\?(.*))?$/i;
+  /^ethereum:(?:pay-)?([^@/?]+)(?:@(\w+))?(?:\/([^?]*))?(?:\?(.*))?$/i;
 const NUMBER_PATTERN = /^\d{1,30}(?:\.\d{1,30})?(?:e\+?\d{1,2})?$/i;
 
 /** Parses an EIP-681 URI that names an address or a transfer of a supported token. */
@@ -17,7 +17,8 @@ export function parseEthereumUri(uri: string): ParsedAccount {
   if (target === undefined || parameters === null) {
     return rejectAccount('invalid_payment_request');
   }
-  if (chainId !== MAINNET_CHAIN_ID) {
+  // Some wallets write the chain id in hexadecimal.
+  if (Number(chainId) !== MAINNET_CHAIN_ID) {
     return rejectAccount('unsupported_chain');
   }
   const isEtherRequested = /[1-9]/.test(parameters.get('value') ?? '');

@@ -15,7 +15,7 @@ const SEPARATOR_PATTERN = /[ .\u2010-\u2015-]/g;
 const LABEL_PATTERN = /^(?:iban|cbu|cvu|cci)(?:[: ]+|(?=[\w ]{18}))/i;
 // These chains share Ethereum's address format, so only the surrounding text identifies them.
 const OTHER_EVM_CHAIN_PATTERN =
-  /\b(?:bep[ -]?20|bsc|bnb|smart ?chain|polygon|matic|arbitrum|arb1|optimism|oeth|avalanche|avax|base|celo)\b/i;
+  /\b(?:bep[ -]?20|bsc|bnb|smart ?chain|polygon|matic|arbitrum|arb1|optimism|oeth|avalanche|avax|base|celo)\b|(?:eip155:|@)(?!1\b)\d+\b/i;
 const OTHER_CHAIN_URI_PATTERN = /^(?:bitcoin|lightning|litecoin|solana|ton):/i;
 // An alias with fewer digits may begin like an IBAN, as "mc1985" does.
 const MIN_IBAN_DIGIT_COUNT = 7;
@@ -74,7 +74,12 @@ function parseAccountRef(text: string): ParsedAccount {
   if (/^t\w{29,35}$/i.test(compact)) {
     return parseTronAddress(compact);
   }
-  if (hasIbanShape(compact) && digitCount >= MIN_IBAN_DIGIT_COUNT) {
+  const hasDottedWord = /\.[a-z]{3}/.test(text);
+  if (
+    hasIbanShape(compact) &&
+    digitCount >= MIN_IBAN_DIGIT_COUNT &&
+    !hasDottedWord
+  ) {
     return parseIban(compact);
   }
   return digitCount > MAX_ALIAS_DIGIT_COUNT

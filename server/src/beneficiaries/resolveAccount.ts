@@ -1,5 +1,5 @@
 import {
-  getAccountCurrencies,
+  getPayableCurrencies,
   type Account,
 } from '@orilla/contract/accounts/account';
 import { normalizeCuit } from '@orilla/contract/accounts/cuit';
@@ -28,9 +28,7 @@ export function resolveAccount(
       );
     }
   }
-  const currencies = parsed.currency
-    ? [parsed.currency]
-    : getAccountCurrencies(account);
+  const currencies = getPayableCurrencies(parsed);
   if (!currencies.includes(request.currency)) {
     throw new ApiError(
       'currency_mismatch',
