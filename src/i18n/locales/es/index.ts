@@ -2,6 +2,7 @@ import account from './account.json';
 import activity from './activity.json';
 import amountEntry from './amountEntry.json';
 import auth from './auth.json';
+import beneficiaries from './beneficiaries.json';
 import common from './common.json';
 import deposit from './deposit.json';
 import device from './device.json';
@@ -22,6 +23,7 @@ export const es = {
   activity,
   amountEntry,
   auth,
+  beneficiaries,
   common,
   deposit,
   device,
