@@ -37,19 +37,22 @@ export function getDefaultSource(
   return isCovered ? target : (findLargestBalance(wallets) ?? target);
 }
 
-/** Euros go to the home currency, and anything else goes to euros. */
+/** Prefers to buy euros, then the home currency, then a stablecoin. */
 export function getDefaultExchangePair(
   wallets: readonly Wallet[],
   homeCountry: string,
   from: Currency = findLargestBalance(wallets) ?? 'EUR',
 ): CurrencyPair {
-  if (from !== 'EUR') {
-    return { from, to: 'EUR' };
-  }
-  const homeWallet = wallets.find(
-    wallet =>
-      wallet.currency === HOME_CURRENCIES[homeCountry] &&
-      wallet.status === 'active',
+  const candidates: Currency[] = [
+    'EUR',
+    HOME_CURRENCIES[homeCountry] ?? 'USDT',
+    'USDT',
+  ];
+  const inactiveCurrencies = wallets
+    .filter(wallet => wallet.status !== 'active')
+    .map(wallet => wallet.currency);
+  const to = candidates.find(
+    currency => currency !== from && !inactiveCurrencies.includes(currency),
   );
-  return { from, to: homeWallet?.currency ?? 'USDT' };
+  return { from, to: to ?? (from === 'USDC' ? 'EUR' : 'USDC') };
 }

@@ -1,14 +1,13 @@
-import { beneficiaryRoutes } from '@orilla/contract/beneficiaries';
 import { payoutRoutes } from '@orilla/contract/payouts';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../contexts/ApiContext';
 import { hasErrorCode } from '../../services/hasErrorCode';
 import type { PayoutDraft } from '../../types/Payout';
+import { usePayeeCheck } from '../beneficiaries/usePayeeCheck';
 import { useMoneyRequest } from '../moneyRequest/useMoneyRequest';
 import { useConversion, type QuotedConversion } from '../quote/useConversion';
 import { useAmountFormat } from '../useAmountFormat';
-import { useApiQuery } from '../useApiQuery';
 import { usePayoutCheck, type PayoutCheck } from './usePayoutCheck';
 
 interface PayoutReview {
@@ -34,9 +33,7 @@ export function usePayoutReview({
   const { submit, isSubmitting, error } = moneyRequest;
   const conversion = useConversion(terms, moneyRequest);
   const check = usePayoutCheck(beneficiary, conversion, { isSubmitting });
-  const payeeCheck = useApiQuery(beneficiaryRoutes.checkPayee, {
-    params: { id: beneficiary.id },
-  });
+  const payeeCheck = usePayeeCheck(beneficiary);
   const { id: beneficiaryId, name, currency } = beneficiary;
   const { toAmount: amount, liveQuote } = conversion;
 
@@ -48,7 +45,7 @@ export function usePayoutReview({
 
   const isPriced = terms.from === terms.to || liveQuote.status === 'valid';
   const isPayeeChecked =
-    !payeeCheck.isPending && payeeCheck.data?.result !== 'account_not_found';
+    !payeeCheck.isLoading && payeeCheck.data?.result !== 'account_not_found';
   const canConfirm = check.isAllowed && isPriced && isPayeeChecked;
 
   function confirmPayout(): void {

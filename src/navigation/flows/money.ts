@@ -5,6 +5,9 @@ import CheckoutScreen from '../../screens/deposit/CheckoutScreen';
 import DepositScreen from '../../screens/deposit/DepositScreen';
 import ExchangeScreen from '../../screens/exchange/ExchangeScreen';
 import RequestStatusScreen from '../../screens/moneyRequest/RequestStatusScreen';
+import PayoutAmountScreen from '../../screens/send/PayoutAmountScreen';
+import PayoutBeneficiaryScreen from '../../screens/send/PayoutBeneficiaryScreen';
+import PayoutReviewScreen from '../../screens/send/PayoutReviewScreen';
 import type { PayoutDraft, PayoutPrefill } from '../../types/Payout';
 import type { FlowScreens } from '../types';
 
@@ -24,9 +27,13 @@ export type MoneyParams = {
   RequestStatus: { idempotencyKey: string };
 };
 
-export const moneyScreens: Partial<FlowScreens<MoneyParams>> = {
+export const moneyScreens: FlowScreens<MoneyParams> = {
   Deposit: DepositScreen,
   Checkout: CheckoutScreen,
   Exchange: ExchangeScreen,
+  Send: PayoutBeneficiaryScreen,
+  Withdraw: PayoutBeneficiaryScreen,
+  PayoutAmount: PayoutAmountScreen,
+  PayoutReview: PayoutReviewScreen,
   RequestStatus: RequestStatusScreen,
 };

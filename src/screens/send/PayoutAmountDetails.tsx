@@ -1,0 +1,74 @@
+import { isStablecoin, type Currency } from '@orilla/contract/currency';
+import type { PayoutMethod } from '@orilla/contract/payouts';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import DetailList from '../../components/DetailList';
+import DetailRow from '../../components/DetailRow';
+import type { QuotedConversion } from '../../hooks/quote/useConversion';
+import { useAmountFormat } from '../../hooks/useAmountFormat';
+import { formatArrival } from './formatArrival';
+
+const PLACEHOLDER = '…';
+
+interface PayoutAmountDetailsProps {
+  conversion: QuotedConversion;
+  method: PayoutMethod | undefined;
+}
+
+export default function PayoutAmountDetails({
+  conversion,
+  method,
+}: PayoutAmountDetailsProps): ReactElement {
+  const { t } = useTranslation('send');
+  const { formatAmount, formatRate } = useAmountFormat();
+  const { from, to, fromAmount, toAmount } = conversion;
+  const { quote } = conversion.liveQuote;
+
+  function formatFullAmount(amount: string | null, currency: Currency): string {
+    return amount === null
+      ? PLACEHOLDER
+      : formatAmount(amount, currency, { precision: 'full' });
+  }
+
+  return (
+    <DetailList>
+      <DetailRow
+        label={t('youSend')}
+        value={formatFullAmount(fromAmount, from)}
+      />
+      {from !== to && (
+        <DetailRow
+          label={t('review.rate')}
+          value={quote ? formatRate(quote) : PLACEHOLDER}
+        />
+      )}
+      {quote && quote.toAmount !== toAmount && (
+        <DetailRow
+          label={t('review.converted')}
+          value={formatFullAmount(quote.toAmount, to)}
+        />
+      )}
+      <DetailRow
+        label={t('review.fee')}
+        value={formatAmount(quote?.fee ?? '0', from)}
+      />
+      {method && isStablecoin(to) && (
+        <DetailRow
+          label={t('review.minimum')}
+          value={formatAmount(method.minimumAmount, to)}
+        />
+      )}
+      {method && (
+        <DetailRow
+          label={t('review.arrival')}
+          value={formatArrival(method.expectedMinutes)}
+        />
+      )}
+      <DetailRow
+        variant="total"
+        label={t('theyGet')}
+        value={formatFullAmount(toAmount, to)}
+      />
+    </DetailList>
+  );
+}

@@ -1,0 +1,54 @@
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import IconButton from '../../components/IconButton';
+import Screen from '../../components/Screen';
+import type { ScreenProps } from '../../navigation/types';
+import BeneficiaryList from '../beneficiaries/BeneficiaryList';
+
+/** The first step of both Send and Withdraw. */
+export default function PayoutBeneficiaryScreen({
+  navigation,
+  route,
+}: ScreenProps<'Send' | 'Withdraw'>): ReactElement {
+  const { t } = useTranslation(['send', 'beneficiaries']);
+  const { currency: sourceCurrency, beneficiary, amount } = route.params ?? {};
+  const kind = route.name === 'Send' ? 'send' : 'withdrawal';
+  // A send converts, so its source wallet does not limit the choice.
+  const currency = kind === 'withdrawal' ? sourceCurrency : undefined;
+
+  useEffect(() => {
+    if (beneficiary) {
+      navigation.setParams({ beneficiary: undefined, amount: undefined });
+      navigation.navigate('PayoutAmount', {
+        kind,
+        beneficiary,
+        sourceCurrency,
+        amount,
+      });
+    }
+  }, [navigation, kind, beneficiary, sourceCurrency, amount]);
+
+  function openAddScreen(): void {
+    navigation.navigate('AddBeneficiary', { currency, returnTo: route.name });
+  }
+
+  return (
+    <Screen
+      title={t(`title.${kind}`)}
+      scrollable={false}
+      headerRight={
+        <IconButton
+          icon="plus"
+          label={t('beneficiaries:add.title')}
+          onPress={openAddScreen}
+        />
+      }
+    >
+      <BeneficiaryList
+        currency={currency}
+        onSelect={selected => navigation.setParams({ beneficiary: selected })}
+        onAdd={openAddScreen}
+      />
+    </Screen>
+  );
+}
