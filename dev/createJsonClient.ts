@@ -18,7 +18,7 @@ export interface JsonClient {
   /** Sends a new idempotency key each time, and rejects with `ApiError` on a refusal. */
   request<E extends Endpoint>(
     endpoint: E,
-    input: RouteInput<E>,
+    input?: RouteInput<E>,
   ): Promise<RouteOutput<E>>;
 }
 
@@ -26,7 +26,7 @@ export interface JsonClient {
 export function createJsonClient(baseURL: string, token?: string): JsonClient {
   return {
     async request(endpoint, input) {
-      const { params, query, body } = input as RequestParts;
+      const { params, query, body } = (input ?? {}) as RequestParts;
       const response = await axios.request({
         baseURL,
         proxy: false,

@@ -59,7 +59,7 @@ async function replayHistories(
   }
 
   for (const holder of holders.values()) {
-    await holder.request(authRoutes.signOut, {});
+    await holder.request(authRoutes.signOut);
   }
 }
 
