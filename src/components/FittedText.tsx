@@ -4,7 +4,7 @@ import { typography } from '../theme';
 import Text, { MAX_LARGE_FONT_SCALE, type TextProps } from './Text';
 
 /** An upper bound on the mean width of an amount's characters in Inter, in em. */
-const CHARACTER_WIDTH = 0.62;
+const CHARACTER_WIDTH = 0.65;
 
 interface FittedTextProps extends TextProps {
   children: string;

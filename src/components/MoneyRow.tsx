@@ -66,8 +66,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
   title: { flexGrow: 1, flexBasis: '38%' },
-  trailing: { maxWidth: '100%', marginLeft: 'auto' },
+  trailing: { maxWidth: '100%' },
 });

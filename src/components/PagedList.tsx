@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { FlatList, StyleSheet, type ListRenderItem } from 'react-native';
+import { FlatList, StyleSheet, View, type ListRenderItem } from 'react-native';
 import { useRefreshControl } from '../hooks/useRefreshControl';
 import { spacing } from '../theme';
 import type { PagedQueryState } from '../types/QueryState';
@@ -41,30 +41,35 @@ export default function PagedList<Item extends { id: string }>({
   }, [isEndReached, isFetching, hasNextPage, fetchNextPage]);
 
   return (
-    <FlatList
-      data={data}
-      renderItem={renderItem}
-      keyExtractor={item => item.id}
-      ListHeaderComponent={header}
-      ListEmptyComponent={data ? empty : <QueryFallback query={query} />}
-      ListFooterComponent={
-        hasNextPage ? <PagedListFooter query={query} /> : undefined
-      }
-      onEndReached={() => setIsEndReached(hasNextPage)}
-      onEndReachedThreshold={1}
-      initialNumToRender={12}
-      windowSize={WINDOW_SIZE}
-      refreshControl={refreshControl}
-      keyboardShouldPersistTaps="handled"
-      style={styles.list}
-      contentContainerStyle={styles.content}
-    />
+    <View style={styles.container}>
+      <FlatList
+        data={data}
+        renderItem={renderItem}
+        keyExtractor={item => item.id}
+        ListHeaderComponent={header}
+        ListEmptyComponent={data ? empty : <QueryFallback query={query} />}
+        ListFooterComponent={
+          hasNextPage ? <PagedListFooter query={query} /> : undefined
+        }
+        onEndReached={() => setIsEndReached(hasNextPage)}
+        onEndReachedThreshold={1}
+        initialNumToRender={12}
+        windowSize={WINDOW_SIZE}
+        refreshControl={refreshControl}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   // Moves the Screen's padding inside the scrolling area.
-  list: { marginHorizontal: -spacing.md, marginBottom: -spacing.md },
+  container: {
+    flex: 1,
+    marginHorizontal: -spacing.md,
+    marginBottom: -spacing.md,
+  },
   content: {
     flexGrow: 1,
     paddingHorizontal: spacing.md,

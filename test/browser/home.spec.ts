@@ -89,9 +89,7 @@ test('wallet detail separates held from available money', async ({
   await page.getByRole('button', { name: /^Argentine peso/ }).click();
 
   await expect(page.getByText(/^AvailableARS\s5,500.00$/)).toBeVisible();
-  await expect(
-    page.getByText(/^Held for pending paymentsARS\s4,500.00$/),
-  ).toBeVisible();
+  await expect(page.getByText(/^On holdARS\s4,500.00$/)).toBeVisible();
 });
 
 test('wallet detail shows the deposit instructions', async ({ app, page }) => {

@@ -15,8 +15,8 @@ function describeSteps(overrides) {
 test('an unsubmitted payout is waiting to be sent', () => {
   expect(describeSteps({ status: 'pending' })).toEqual([
     'confirmed: done',
-    'sentToBank: current',
-    'delivered: upcoming',
+    'sending: current',
+    'arriving: upcoming',
   ]);
 });
 
@@ -27,7 +27,7 @@ test('a submitted stablecoin payout is waiting for delivery', () => {
       submittedAt: TIMESTAMP,
       beneficiary: { kind: 'crypto' },
     }),
-  ).toEqual(['confirmed: done', 'sentToNetwork: done', 'delivered: current']);
+  ).toEqual(['confirmed: done', 'sentToNetwork: done', 'arriving: current']);
 });
 
 test('a failed payout omits the steps that never happened', () => {

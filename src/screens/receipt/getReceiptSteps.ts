@@ -13,11 +13,16 @@ type Milestone = Omit<ReceiptStep, 'status'>;
 /** Returns the stages of a successful transaction, or none if it is instant. */
 function getMilestones(receipt: Receipt): Milestone[] {
   const { createdAt, submittedAt, completedAt } = receipt;
+  const sentName =
+    receipt.beneficiary?.kind === 'crypto' ? 'sentToNetwork' : 'sentToBank';
   switch (receipt.type) {
     case 'deposit':
       return [
         { name: 'detected', occurredAt: createdAt },
-        { name: 'credited', occurredAt: completedAt },
+        {
+          name: completedAt ? 'credited' : 'arriving',
+          occurredAt: completedAt,
+        },
       ];
     case 'withdrawal':
     case 'transfer_out':
@@ -26,14 +31,11 @@ function getMilestones(receipt: Receipt): Milestone[] {
           name: receipt.conversion ? 'exchanged' : 'confirmed',
           occurredAt: createdAt,
         },
+        { name: submittedAt ? sentName : 'sending', occurredAt: submittedAt },
         {
-          name:
-            receipt.beneficiary?.kind === 'crypto'
-              ? 'sentToNetwork'
-              : 'sentToBank',
-          occurredAt: submittedAt,
+          name: completedAt ? 'delivered' : 'arriving',
+          occurredAt: completedAt,
         },
-        { name: 'delivered', occurredAt: completedAt },
       ];
     default:
       return [];

@@ -1,4 +1,3 @@
-import { buildCbu } from '@orilla/contract/accounts/cbu';
 import { beneficiaryRoutes } from '@orilla/contract/beneficiaries';
 import { payoutRoutes } from '@orilla/contract/payouts';
 import {
@@ -7,6 +6,7 @@ import {
 } from '@orilla/contract/transactions';
 import { expect } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
+import { deriveCbu } from '../../../dev/sandbox/accountNumbers';
 import { payoutCalls } from '../../../dev/sandbox/payouts/contract';
 import type { Holder, SandboxDriver } from './createSandboxDriver';
 
@@ -25,7 +25,7 @@ export async function createPendingTransfer(
         name: 'Mamá',
         kind: 'ar_cbu',
         currency: 'ARS',
-        accountRef: buildCbu('0119999', '9999999990520'),
+        accountRef: deriveCbu('Mamá'),
       },
     },
   );
