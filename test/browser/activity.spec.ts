@@ -1,7 +1,8 @@
 import { DEFAULT_PAGE_SIZE } from '@orilla/contract/common';
+import { transactionRoutes } from '@orilla/contract/transactions';
 import type { Page } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
 import { depositCalls } from '../../dev/sandbox/deposits/contract';
-import { buildTransaction } from '../app/fixtures';
 import { createPendingTransfer } from './support/createPendingTransfer';
 import { expect, test } from './support/test';
 
@@ -88,14 +89,21 @@ test('scrolling loads the next page', async ({ app, page, sandbox }) => {
 test('a list of 10,000 transactions mounts only the rows near the viewport', async ({
   app,
   page,
+  sandbox,
 }) => {
-  const items = Array.from({ length: 10_000 }, (_, index) =>
-    buildTransaction({ counterparty: `Sender ${index}` }),
-  );
+  const holder = await sandbox.createHolder({ balances: { EUR: '100' } });
+  const firstPage = await holder.request(transactionRoutes.listTransactions, {
+    query: {},
+  });
+  const items = Array.from({ length: 10_000 }, (_, index) => ({
+    ...firstPage.items[0],
+    id: randomUUID(),
+    counterparty: `Sender ${index}`,
+  }));
   await page.route(/\/api\/transactions(\?|$)/, route =>
     route.fulfill({ json: { items, nextCursor: null } }),
   );
-  await app.openAsNewHolder();
+  await app.openAs(holder);
   await openActivity(page);
 
   await scrollUntilMounted(page, /^Sender 400 /);
