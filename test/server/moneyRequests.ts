@@ -19,6 +19,7 @@ import {
   transactionRoutes,
   type Receipt,
   type Transaction,
+  type TransactionFilter,
 } from '@orilla/contract/transactions';
 import { walletRoutes, type Wallet } from '@orilla/contract/wallets';
 import type { TestHolder } from './createTestHolder';
@@ -48,6 +49,16 @@ export async function fetchWallets(
   return Object.fromEntries(
     items.map(wallet => [wallet.currency, wallet]),
   ) as Record<Currency, Wallet>;
+}
+
+export async function fetchTransactions(
+  holder: TestHolder,
+  query: TransactionFilter = {},
+): Promise<Transaction[]> {
+  const { items } = await holder.request(transactionRoutes.listTransactions, {
+    query,
+  });
+  return items;
 }
 
 export function fetchReceipt(holder: TestHolder, id: string): Promise<Receipt> {

@@ -7,11 +7,17 @@ import type { Ledger } from '../ledger/withLedger';
 import { getPayoutMethod, getPayoutRailName } from './payoutMethods';
 
 async function assertExternalAddress(
-  { rails }: Ledger,
+  { database, rails }: Ledger,
   network: Network,
   address: string,
 ): Promise<void> {
-  if (rails.payouts?.[network]?.senderAddress === address) {
+  const depositAddress = await database
+    .selectFrom('depositAddresses')
+    .select('address')
+    .where('network', '=', network)
+    .where('address', '=', address)
+    .executeTakeFirst();
+  if (depositAddress || rails.payouts?.[network]?.senderAddress === address) {
     throw new ApiError(
       'own_address',
       'The beneficiary is an address of Orilla',

@@ -34,6 +34,8 @@ export async function publishWalletStatus(
   };
   if (profileId) {
     live.publish(profileId, event);
+  } else {
+    live.broadcast(event);
   }
 }
 
