@@ -1,6 +1,6 @@
 import { ApiError } from '@orilla/contract/errors';
-import DataLoader from 'dataloader';
 import type { ServerContext } from '../context';
+import { createBatchLoader } from '../database/createBatchLoader';
 import { hashSecret } from './secrets';
 import type { Session } from './Session';
 
@@ -10,8 +10,6 @@ interface SessionRow extends Session {
   tokenIndex: number;
   hasPendingRotation: boolean;
 }
-
-const MAX_BATCH_SIZE = 200;
 
 // `limit 1` keeps the cached plan an index lookup, however small the table was when it was planned.
 const FIND_SESSIONS = `
@@ -52,18 +50,13 @@ async function completeRotation(
 
 /** Concurrent lookups share one query. Nothing is cached, so a sign-out takes effect at once. */
 export function createAuthenticator(context: ServerContext): Authenticator {
-  const loader = new DataLoader(
-    (tokenHashes: readonly Buffer[]) => findSessions(context, tokenHashes),
-    {
-      cache: false,
-      maxBatchSize: MAX_BATCH_SIZE,
-      batchScheduleFn: dispatch => setImmediate(dispatch),
-    },
+  const findSession = createBatchLoader((tokenHashes: readonly Buffer[]) =>
+    findSessions(context, tokenHashes),
   );
 
   return async token => {
     const tokenHash = hashSecret(token);
-    const row = await loader.load(tokenHash);
+    const row = await findSession(tokenHash);
     if (!row) {
       throw new ApiError(
         'unauthenticated',

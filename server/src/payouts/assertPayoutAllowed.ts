@@ -4,6 +4,7 @@ import { STABLECOINS, type Network } from '@orilla/contract/currency';
 import { ApiError } from '@orilla/contract/errors';
 import { subHours } from 'date-fns/subHours';
 import type { Ledger } from '../ledger/withLedger';
+import { requireRail } from '../rails/requireRail';
 import { getPayoutMethod, getPayoutRailName } from './payoutMethods';
 
 async function assertExternalAddress(
@@ -57,16 +58,12 @@ export async function assertPayoutAllowed(
   amount: string,
 ): Promise<void> {
   const { currency, network } = beneficiary;
-  const { available, minimumAmount } = getPayoutMethod(ledger, beneficiary);
-  if (!available) {
-    throw new ApiError(
-      'rail_unavailable',
-      `${getPayoutRailName(beneficiary)} payouts are unavailable`,
-    );
-  }
+  const railName = getPayoutRailName(beneficiary);
+  requireRail(ledger.rails.payouts?.[railName], `${railName} payouts`);
   if (!network) {
     return;
   }
+  const { minimumAmount } = getPayoutMethod(ledger, beneficiary);
   if (new Decimal(amount).lt(minimumAmount)) {
     throw new ApiError(
       'amount_too_small',
