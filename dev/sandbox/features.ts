@@ -5,9 +5,11 @@ import { partnerEventsFeature } from './partner/partnerEvents';
 import { payeeNamesFeature } from './payeeNames/feature';
 import { payoutsFeature } from './payouts/feature';
 import { ratesFeature } from './rates/feature';
+import { staffFeature } from './staff/feature';
 
 export const SANDBOX_FEATURES: Feature[] = [
   accountsFeature,
+  staffFeature,
   ratesFeature,
   depositsFeature,
   payoutsFeature,

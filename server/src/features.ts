@@ -1,3 +1,4 @@
+import { auditFeature } from './audit/feature';
 import { authFeature } from './auth/feature';
 import { beneficiariesFeature } from './beneficiaries/feature';
 import { depositsFeature } from './deposits/feature';
@@ -10,6 +11,7 @@ import { outgoingFeature } from './outgoing/feature';
 import { payoutsFeature } from './payouts/feature';
 import { profilesFeature } from './profiles/feature';
 import { partnerFeature } from './rails/partner/feature';
+import { staffFeature } from './staff/feature';
 import { transactionsFeature } from './transactions/feature';
 import { walletsFeature } from './wallets/feature';
 
@@ -27,4 +29,6 @@ export const FEATURES: Feature[] = [
   payoutsFeature,
   depositsFeature,
   partnerFeature,
+  staffFeature,
+  auditFeature,
 ];

@@ -1,5 +1,6 @@
 import { amountSchema } from '@orilla/contract/amount';
 import { z } from 'zod';
+import { resolveServerPath } from './paths';
 
 const countSchema = z.coerce.number().int().positive();
 
@@ -14,6 +15,7 @@ const settingsSchema = z.object({
   PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
   /** Comma-separated addresses or CIDR ranges whose `X-Forwarded-For` is trusted. */
   TRUSTED_PROXIES: z.string().optional(),
+  CONSOLE_DIRECTORY: z.string().default(resolveServerPath('../console/dist')),
   WORKER_CONCURRENCY: countSchema.default(5),
   LOG_LEVEL: z
     .enum(['debug', 'info', 'warn', 'error', 'silent'])
@@ -29,6 +31,7 @@ const settingsSchema = z.object({
     .optional(),
 
   TOKEN_LIFETIME_SECONDS: countSchema.default(1800),
+  STAFF_SESSION_HOURS: countSchema.default(12),
   CODES_PER_RECIPIENT_PER_HOUR: countSchema.default(10),
   CODES_PER_CALLER_PER_HOUR: countSchema.default(300),
   REQUESTS_PER_CALLER_PER_MINUTE: countSchema.default(6000),
@@ -38,6 +41,8 @@ const settingsSchema = z.object({
   TREASURY_PRICE_MAX_AGE_HOURS: countSchema.default(96),
   /** What one holder may exchange in a UTC day. */
   DAILY_EXCHANGE_LIMIT_EUR: amountSchema.default('250000'),
+  /** The largest open position that exchanges may leave the house with in one currency. */
+  HOUSE_EXPOSURE_LIMIT_EUR: amountSchema.default('5000000'),
   /** What may leave an account in 30 days until its holder's identity is approved. */
   UNVERIFIED_LIMIT_EUR: amountSchema.default('1000'),
   STABLECOIN_MINIMUM_PAYOUT: amountSchema.default('10'),

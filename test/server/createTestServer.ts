@@ -19,6 +19,11 @@ import {
   type TestHolder,
   type TestHolderOptions,
 } from './createTestHolder';
+import {
+  createTestStaff,
+  type TestStaff,
+  type TestStaffOptions,
+} from './createTestStaff';
 
 export interface TestServerOptions {
   rails?: Partial<Rails>;
@@ -37,6 +42,7 @@ export interface TestServer extends TestInstance, JobRunner {
   outbox: Outbox;
   logLines: string[];
   createHolder(options?: TestHolderOptions): Promise<TestHolder>;
+  createStaff(options?: TestStaffOptions): Promise<TestStaff>;
   /** Starts another API with its own pool on the same database, as a second process would. */
   addInstance(): Promise<TestInstance>;
   /** Advances the clock, and brings queued jobs closer to their due time by as much. */
@@ -50,6 +56,7 @@ const TEST_ENVIRONMENT = {
   DATABASE_POOL_SIZE: '10',
   // Tests advance the clock by months and keep their tokens.
   TOKEN_LIFETIME_SECONDS: String(milliseconds({ years: 20 }) / 1000),
+  STAFF_SESSION_HOURS: String(20 * 365 * 24),
 };
 
 export async function createTestServer({
@@ -103,6 +110,8 @@ export async function createTestServer({
     addInstance,
     createHolder: options =>
       createTestHolder(primary.context, primary.api, options),
+    createStaff: options =>
+      createTestStaff(primary.context, primary.api, options),
     async advanceTime(duration) {
       clock.advance(duration);
       await primary.context.pool.query(

@@ -8,6 +8,10 @@ const TITLES = {
     en: 'Your Orilla sign-in code',
     es: 'Tu código para entrar en Orilla',
   },
+  staff_sign_in: {
+    en: 'Your Orilla console code',
+    es: 'Tu código para la consola de Orilla',
+  },
   verify_phone: { en: 'Your Orilla phone code', es: 'Tu código de Orilla' },
 } satisfies Record<string, Record<Locale, string>>;
 

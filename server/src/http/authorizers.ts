@@ -3,14 +3,15 @@ import type { Access } from '@orilla/contract/route';
 import type { FastifyRequest } from 'fastify';
 import type { HolderSession, Session } from '../auth/Session';
 import { requireHolderSession } from '../auth/sessionGuards';
+import type { StaffSession } from '../staff/StaffSession';
 
 /** The `session` that a handler receives at each access level. */
 export interface SessionByAccess {
   public: null;
   session: Session;
   holder: HolderSession;
-  staff: never;
-  admin: never;
+  staff: StaffSession;
+  admin: StaffSession;
 }
 
 type Authorizers = {
@@ -32,8 +33,12 @@ async function authenticateBearer(request: FastifyRequest): Promise<Session> {
   return request.server.authenticate(token);
 }
 
-async function refuseStaffAccess(): Promise<never> {
-  throw new ApiError('unauthenticated', 'A staff session is required');
+async function authorizeAdmin(request: FastifyRequest): Promise<StaffSession> {
+  const session = await request.server.authenticateStaff(request);
+  if (session.role !== 'admin') {
+    throw new ApiError('forbidden', 'The admin role is required');
+  }
+  return session;
 }
 
 export const AUTHORIZERS: Authorizers = {
@@ -41,6 +46,6 @@ export const AUTHORIZERS: Authorizers = {
   session: authenticateBearer,
   holder: async request =>
     requireHolderSession(await authenticateBearer(request)),
-  staff: refuseStaffAccess,
-  admin: refuseStaffAccess,
+  staff: request => request.server.authenticateStaff(request),
+  admin: authorizeAdmin,
 };

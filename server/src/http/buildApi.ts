@@ -13,6 +13,8 @@ import { createAuthenticator } from '../auth/createAuthenticator';
 import type { ServerContext } from '../context';
 import type { Feature } from '../Feature';
 import { FEATURES } from '../features';
+import { createStaffAuthenticator } from '../staff/createStaffAuthenticator';
+import { STAFF_COOKIE_NAME } from '../staff/sessionCookie';
 import { sendConnectionError, sendError } from './errorHandling';
 import { limitRequestRate } from './limitRequestRate';
 
@@ -63,6 +65,7 @@ export async function buildApi(
   });
 
   api.decorate('authenticate', createAuthenticator(context));
+  api.decorate('authenticateStaff', createStaffAuthenticator(context));
   api.decorate('contractRoutes', []);
   api.decorateRequest('session', null);
   api.setValidatorCompiler(validatorCompiler);
@@ -91,7 +94,14 @@ export async function buildApi(
       info: { title: 'Orilla API', version: '1' },
       servers: [{ url: settings.PUBLIC_URL }],
       components: {
-        securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } },
+        securitySchemes: {
+          bearer: { type: 'http', scheme: 'bearer' },
+          staffCookie: {
+            type: 'apiKey',
+            in: 'cookie',
+            name: STAFF_COOKIE_NAME,
+          },
+        },
       },
     },
     transform: jsonSchemaTransform,

@@ -16,11 +16,13 @@ import type {
 } from 'fastify';
 import { z } from 'zod';
 import type { Authenticator } from '../auth/createAuthenticator';
+import type { StaffAuthenticator } from '../staff/createStaffAuthenticator';
 import { AUTHORIZERS, type SessionByAccess } from './authorizers';
 
 declare module 'fastify' {
   interface FastifyInstance {
     authenticate: Authenticator;
+    authenticateStaff: StaffAuthenticator;
     /** Every route that was added with `registerRoute`. */
     contractRoutes: Route[];
   }
@@ -44,6 +46,14 @@ const SECURITY_HEADERS = {
   'x-content-type-options': 'nosniff',
 };
 
+const SECURITY_BY_ACCESS: Record<Access, FastifySchema['security']> = {
+  public: [],
+  session: [{ bearer: [] }],
+  holder: [{ bearer: [] }],
+  staff: [{ staffCookie: [] }],
+  admin: [{ staffCookie: [] }],
+};
+
 const idempotencyHeadersSchema = z.looseObject({
   [IDEMPOTENCY_HEADER]: idempotencyKeySchema,
 });
@@ -52,7 +62,7 @@ function toFastifySchema(route: Route): FastifySchema {
   return {
     summary: route.summary,
     description: `Access: ${route.access}`,
-    security: route.access === 'public' ? [] : [{ bearer: [] }],
+    security: SECURITY_BY_ACCESS[route.access],
     ...(route.params && { params: route.params }),
     ...(route.query && { querystring: route.query }),
     ...(route.body && { body: route.body }),
