@@ -33,6 +33,7 @@ export async function emitAppState(status: AppStateStatus) {
         results[index]?.value.remove.mock.calls.length === 0,
     )
     .map(([, listener]) => listener);
+  AppState.currentState = status;
   await act(async () => listeners.forEach(listener => listener(status)));
 }
 

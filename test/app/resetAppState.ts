@@ -1,5 +1,6 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 import { holderStorage } from '../../src/services/holderStorage';
 import { usePreferencesStore } from '../../src/stores/preferencesStore';
 
@@ -7,6 +8,7 @@ import { usePreferencesStore } from '../../src/stores/preferencesStore';
 configure({ asyncUtilTimeout: 5_000 });
 
 beforeEach(async () => {
+  AppState.currentState = 'active';
   onlineManager.setOnline(true);
   focusManager.setFocused(true);
   usePreferencesStore.setState({

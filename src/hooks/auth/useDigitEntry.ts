@@ -31,18 +31,22 @@ export function useDigitEntry(
     setState({ digits, error });
   }
 
-  async function setText(text: string): Promise<void> {
+  async function submitDigits(digits: string): Promise<void> {
+    try {
+      await onSubmit(digits);
+    } catch (error) {
+      updateState('', error);
+    }
+  }
+
+  function setText(text: string): void {
     if (latestDigits.current.length === CODE_LENGTH) {
       return;
     }
     const digits = extractCode(text);
     updateState(digits);
     if (digits.length === CODE_LENGTH) {
-      try {
-        await onSubmit(digits);
-      } catch (error) {
-        updateState('', error);
-      }
+      void submitDigits(digits);
     }
   }
 

@@ -1,0 +1,124 @@
+import { authRoutes } from '@orilla/contract/auth';
+import { ApiError } from '@orilla/contract/errors';
+import { profileRoutes } from '@orilla/contract/profile';
+import { fireEventAsync, screen } from '@testing-library/react-native';
+import { fillField, pressButton } from '../../../test/app/actions';
+import { createFakeDevice } from '../../../test/app/createFakeDevice';
+import { renderApp } from '../../../test/app/renderApp';
+
+const PIN = '482913';
+
+async function selectCountry(label: string, country: string) {
+  await pressButton(label);
+  await fireEventAsync.press(
+    await screen.findByRole('radio', { name: country }),
+  );
+}
+
+async function submitDetails(birthDate = '2000-01-01') {
+  await fillField('Full name', 'Iñaki D’Ejemplo-Güemes');
+  await pressButton('Date of birth');
+  await fireEventAsync(screen.getByTestId('date-picker'), 'confirm', birthDate);
+  await selectCountry('Country of residence', 'Argentina');
+  await selectCountry('Home country', 'Peru');
+  await pressButton('Continue');
+}
+
+async function submitPhone(phone: string) {
+  await fillField('Mobile number', phone);
+  await pressButton('Send code');
+}
+
+async function openPinStep(device = createFakeDevice()) {
+  const app = await renderApp({ device, stage: 'onboarding' });
+  await submitDetails();
+  await submitPhone('+34 612 34 56 78');
+  await fillField('Verification code', '012345');
+  return app;
+}
+
+test('refuses a minor beside the date field', async () => {
+  await renderApp({ stage: 'onboarding' });
+
+  await submitDetails(`${new Date().getFullYear() - 16}-01-01`);
+
+  expect(screen.getByText(/must be 18 or older/)).toBeOnTheScreen();
+});
+
+test('normalises a mobile number typed in national form', async () => {
+  const { api } = await renderApp({ stage: 'onboarding' });
+  await submitDetails();
+
+  await submitPhone('011 15-2345-6789');
+
+  expect(api.getRequests(profileRoutes.requestPhoneCode)).toMatchObject([
+    { body: { phone: '+5491123456789' } },
+  ]);
+});
+
+test('refuses an incomplete mobile number beside the field', async () => {
+  await renderApp({ stage: 'onboarding' });
+  await submitDetails();
+
+  await submitPhone('011 15');
+
+  expect(screen.getByText(/isn’t a valid mobile number/)).toBeOnTheScreen();
+});
+
+test('sends the name and the birth date unchanged', async () => {
+  const { api } = await openPinStep();
+
+  await fillField('PIN', PIN);
+  await fillField('PIN', PIN);
+
+  expect(api.getRequests(profileRoutes.createProfile)).toMatchObject([
+    {
+      body: {
+        fullName: 'Iñaki D’Ejemplo-Güemes',
+        birthDate: '2000-01-01',
+        pin: PIN,
+      },
+    },
+  ]);
+});
+
+test('starts the PIN over when the two entries differ', async () => {
+  const { api } = await openPinStep();
+
+  await fillField('PIN', PIN);
+  await fillField('PIN', '482914');
+
+  expect(screen.getByText('Choose a PIN')).toBeOnTheScreen();
+  expect(screen.getByText(/PINs didn’t match/)).toBeOnTheScreen();
+  expect(api.getRequests(profileRoutes.createProfile)).toEqual([]);
+});
+
+test('signs in when an earlier attempt had already created the profile', async () => {
+  const { api, sessionStore } = await openPinStep();
+  api.failNext(profileRoutes.createProfile, new ApiError('profile_exists', ''));
+
+  await fillField('PIN', PIN);
+  await fillField('PIN', PIN);
+
+  expect(api.getRequests(authRoutes.confirmSession)).toHaveLength(1);
+  expect(sessionStore.getState().session?.stage).toBe('active');
+});
+
+test('stores a device secret when the holder accepts biometrics', async () => {
+  const device = createFakeDevice();
+  device.biometrics.getBiometryKind.mockResolvedValue('face');
+  const { sessionStore } = await openPinStep(device);
+  await fillField('PIN', PIN);
+  await fillField('PIN', PIN);
+
+  await pressButton('Use Face ID');
+
+  expect(device.biometrics.storeSecret).toHaveBeenCalledWith(
+    'new-secret',
+    expect.anything(),
+  );
+  expect(sessionStore.getState().session).toMatchObject({
+    stage: 'active',
+    isBiometricsEnabled: true,
+  });
+});
