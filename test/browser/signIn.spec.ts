@@ -61,6 +61,7 @@ test('acceptance check 1: a new holder onboards and sees five empty wallets', as
   await app.pressKeys(NEW_PIN);
   await expect(page.getByText('Repeat your PIN')).toBeVisible();
   await app.pressKeys(NEW_PIN);
+  await pressButton(page, 'Use face unlock');
 
   for (const name of [
     /^Euro/,
@@ -95,6 +96,7 @@ test('a returning holder sees balances only after proving the PIN', async ({
   await expect(euroWallet).toBeHidden();
 
   await app.pressKeys(holder.pin);
+  await pressButton(page, 'Not now');
   await expect(euroWallet).toContainText('100.00');
 });
 

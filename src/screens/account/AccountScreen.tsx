@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import SignOutSheet from '../../components/auth/SignOutSheet';
@@ -17,7 +18,8 @@ import BiometricsRow from './BiometricsRow';
 import ProfileSummary from './ProfileSummary';
 
 export default function AccountScreen(): ReactElement {
-  const { t } = useTranslation(['account', 'auth']);
+  const { t } = useTranslation(['account', 'auth', 'beneficiaries']);
+  const navigation = useNavigation();
   const { deviceInfo } = useDevice();
   const language = useLanguage();
   const profileQuery = useProfile();
@@ -31,6 +33,13 @@ export default function AccountScreen(): ReactElement {
       <QueryView query={profileQuery} skeleton={<Skeleton height={264} />}>
         {profile => <ProfileSummary profile={profile} />}
       </QueryView>
+      <ListGroup>
+        <ListRow
+          icon="account-multiple-outline"
+          title={t('beneficiaries:title')}
+          onPress={() => navigation.navigate('Beneficiaries')}
+        />
+      </ListGroup>
       <SectionHeader title={t('settings')} />
       <ListGroup>
         <ListRow

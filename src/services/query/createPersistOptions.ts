@@ -2,12 +2,12 @@ import { profileRoutes } from '@orilla/contract/profile';
 import { transactionRoutes } from '@orilla/contract/transactions';
 import { walletRoutes } from '@orilla/contract/wallets';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type { InfiniteData } from '@tanstack/react-query';
 import type {
   PersistedClient,
   PersistQueryClientProviderProps,
 } from '@tanstack/react-query-persist-client';
 import { holderStorage } from '../holderStorage';
+import { keepFirstPage } from './trimPages';
 
 /** The storage is unencrypted: list only small responses that hold no secret. */
 const PERSISTED_PATHS: readonly unknown[] = [
@@ -15,12 +15,6 @@ const PERSISTED_PATHS: readonly unknown[] = [
   transactionRoutes.listTransactions.path,
   walletRoutes.listWallets.path,
 ];
-
-function keepFirstPage(data: object | InfiniteData<unknown>): object {
-  return 'pages' in data
-    ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) }
-    : data;
-}
 
 /** Stores each query's last data as a success, even if its latest refetch failed. */
 function serializeCache(client: PersistedClient): string {
