@@ -39,9 +39,13 @@ export default function Button({
   style,
 }: ButtonProps): ReactElement {
   const { colors, tones } = useTheme();
-  const labelColor = LABEL_COLORS[variant];
+  const isMuted = variant === 'primary' && disabled && !loading;
+  const labelColor = isMuted ? 'muted' : LABEL_COLORS[variant];
   const variantStyles: Record<ButtonVariant, ViewStyle> = {
-    primary: { backgroundColor: colors.primary },
+    primary: {
+      backgroundColor: isMuted ? colors.fill : colors.primary,
+      opacity: 1,
+    },
     secondary: { borderWidth: 1, borderColor: colors.text },
     text: { minHeight: layout.touchTarget },
     danger: { backgroundColor: tones.error.background },

@@ -64,7 +64,8 @@ const styles = StyleSheet.create({
   pill: {
     flexGrow: 1,
     justifyContent: 'center',
-    padding: spacing.sm,
+    paddingVertical: spacing.sm,
+    paddingHorizontal: spacing.xs,
     borderRadius: radius.pill,
   },
 });

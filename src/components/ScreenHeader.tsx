@@ -21,11 +21,12 @@ export default function ScreenHeader({
   const { t } = useTranslation('common');
   const { colors } = useTheme();
   const navigation = useNavigation();
+  const sideStyle = [styles.side, !!right && styles.wideSide];
 
   return (
     <View style={[styles.header, { borderColor: colors.hairline }]}>
       <View style={styles.row}>
-        <View style={styles.side}>
+        <View style={sideStyle}>
           {(onBack || navigation.canGoBack()) && (
             <IconButton
               icon="arrow-left"
@@ -39,14 +40,14 @@ export default function ScreenHeader({
             role="heading"
             variant="subheading"
             align="center"
-            numberOfLines={2}
+            numberOfLines={1}
             maxFontSizeMultiplier={1.3}
             style={styles.title}
           >
             {title}
           </Text>
         )}
-        <View style={[styles.side, styles.right]}>{right}</View>
+        <View style={[sideStyle, styles.right]}>{right}</View>
       </View>
     </View>
   );
@@ -67,6 +68,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
   },
+  // Fits a badge. Both sides take it, so that the title stays centred.
+  wideSide: { minWidth: 68 },
   right: { justifyContent: 'flex-end' },
   title: { flexShrink: 1 },
 });
