@@ -22,6 +22,11 @@ export const APP_SITE: Site = {
   inputs: [...SHARED_INPUTS, 'App.tsx', 'src', 'dev/app'],
 };
 
+export const CONSOLE_SITE: Site = {
+  configFile: 'console/vite.config.ts',
+  inputs: [...SHARED_INPUTS, 'console/index.html', 'console/src'],
+};
+
 export const SANDBOX_SITE: Site = {
   configFile: 'dev/sandbox/page/vite.config.ts',
   inputs: [...SHARED_INPUTS, 'dev'],

@@ -16,6 +16,7 @@ export async function findFreePorts(): Promise<Ports> {
     api: await reservePort(),
     sandbox: await reservePort(),
     app: await reservePort(),
+    console: await reservePort(),
   };
   await Promise.all(listeners.map(listener => once(listener.close(), 'close')));
   return ports;

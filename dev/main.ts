@@ -3,6 +3,7 @@ import { APP_SITE, buildSite, SANDBOX_SITE } from './buildSite';
 import { ensureDatabase } from './ensureDatabase';
 import { DEFAULT_API_PORT, getPorts } from './ports';
 import { loadSamples } from './samples/loadSamples';
+import { startConsoleDevServer } from './startConsoleDevServer';
 import { startStack } from './startStack';
 
 const databaseUrl =
@@ -36,8 +37,9 @@ async function startDevelopment(): Promise<void> {
     configFile: APP_SITE.configFile,
     logLevel: 'warn',
   });
-  const [pageDirectory] = await Promise.all([
+  const [pageDirectory, consoleServer] = await Promise.all([
     buildSite(SANDBOX_SITE),
+    startConsoleDevServer(ports),
     app.listen(),
     loadSamples(databaseUrl),
   ]);
@@ -45,7 +47,7 @@ async function startDevelopment(): Promise<void> {
   console.log(`\nOrilla is running. Open ${stack.urls.sandbox}\n`);
 
   process.once('SIGINT', async () => {
-    await app.close();
+    await Promise.all([app.close(), consoleServer.close()]);
     await stack.stop();
     process.exit();
   });

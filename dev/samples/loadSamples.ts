@@ -7,6 +7,7 @@ import { setPrices } from '../../server/src/rates/setPrices';
 import type { Environment } from '../createDevSettings';
 import { createSandboxClient, type Holder } from '../createSandboxClient';
 import { simulatePrices } from '../sandbox/rates/simulatePrices';
+import { ensureStaffMember } from '../sandbox/staff/signInStaff';
 import { startStack, type Stack } from '../startStack';
 import {
   createAdjustableClock,
@@ -15,6 +16,7 @@ import {
 import { HISTORY_DAYS, SAMPLE_HISTORIES } from './histories';
 import { SAMPLE_ACCOUNTS, type SampleName } from './sampleAccounts';
 import type { SampleAction } from './SampleEvent';
+import { SAMPLE_STAFF } from './sampleStaff';
 
 /** Returns a time between 09:00 and 21:00 that varies with the day. */
 function getEventTime(today: Date, daysAgo: number): Date {
@@ -72,6 +74,9 @@ export async function loadSamples(databaseUrl: string): Promise<void> {
   const clock = createAdjustableClock();
   const stack = await startStack({ environment, clock });
   try {
+    for (const member of SAMPLE_STAFF) {
+      await ensureStaffMember(stack.context, member);
+    }
     if (!(await hasProfiles(stack.context))) {
       await replayHistories(stack, clock);
     }

@@ -7,6 +7,11 @@ export const sandboxCalls = {
     path: '/urls',
     summary: 'Read the addresses of the running services',
     access: 'public',
-    response: z.object({ api: z.url(), sandbox: z.url(), app: z.url() }),
+    response: z.object({
+      api: z.url(),
+      sandbox: z.url(),
+      app: z.url(),
+      console: z.url(),
+    }),
   }),
 };

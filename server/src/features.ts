@@ -4,10 +4,12 @@ import { beneficiariesFeature } from './beneficiaries/feature';
 import { depositsFeature } from './deposits/feature';
 import { exchangeFeature } from './exchange/feature';
 import type { Feature } from './Feature';
+import { holdersFeature } from './holders/feature';
 import { httpFeature } from './http/feature';
 import { incomingFeature } from './incoming/feature';
 import { liveFeature } from './live/feature';
 import { outgoingFeature } from './outgoing/feature';
+import { overviewFeature } from './overview/feature';
 import { payoutsFeature } from './payouts/feature';
 import { profilesFeature } from './profiles/feature';
 import { partnerFeature } from './rails/partner/feature';
@@ -31,4 +33,6 @@ export const FEATURES: Feature[] = [
   partnerFeature,
   staffFeature,
   auditFeature,
+  overviewFeature,
+  holdersFeature,
 ];

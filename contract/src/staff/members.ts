@@ -35,7 +35,8 @@ export type StaffMember = z.infer<typeof staffMemberSchema>;
 
 const invitationSchema = z.object({
   member: staffMemberSchema,
-  enrolmentUrl: z.url(),
+  /** The enrolment link, relative to the console's origin. */
+  enrolmentPath: z.string(),
 });
 export type Invitation = z.infer<typeof invitationSchema>;
 

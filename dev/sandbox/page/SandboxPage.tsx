@@ -4,6 +4,7 @@ import { accountCalls, buildSignedInUrl } from '../accounts/contract';
 import { sandboxCalls } from '../contract';
 import Controls from './Controls';
 import markUrl from './mark.svg';
+import ConsolePanel from './panels/ConsolePanel';
 import InboxPanel from './panels/InboxPanel';
 import LoginsPanel from './panels/LoginsPanel';
 import PhoneFrame from './PhoneFrame';
@@ -34,6 +35,7 @@ export default function SandboxPage(): ReactElement {
             signIn.mutate({ body: { email } }, { onSuccess: setTokens })
           }
         />
+        {urls && <ConsolePanel consoleUrl={urls.console} />}
         <InboxPanel />
         {urls && (
           <nav className="links">

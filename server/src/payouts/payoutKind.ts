@@ -8,7 +8,7 @@ import type {
   PayoutRail,
   PayoutRailName,
 } from '../rails/payout/PayoutRail';
-import { toReference } from '../transactions/toTransaction';
+import { toReference } from '../transactions/reference';
 
 function getRail({ rails }: ServerContext, railName: string): PayoutRail {
   const rail = rails.payouts?.[railName as PayoutRailName];

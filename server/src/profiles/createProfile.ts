@@ -3,6 +3,7 @@ import type { Profile } from '@orilla/contract/profile';
 import { v7 as uuidv7 } from 'uuid';
 import { hashPin } from '../auth/pinHash';
 import type { ServerContext } from '../context';
+import { updateSearchTerms } from '../holders/searchTerms';
 import { createWallets } from '../wallets/createWallets';
 import { toProfile } from './getProfile';
 
@@ -41,6 +42,7 @@ export async function createProfile(
       .values({ profileId: row.id, hash })
       .execute();
     await createWallets(transaction, row.id);
+    await updateSearchTerms(transaction, row);
     await transaction
       .updateTable('sessions')
       .set({ profileId: row.id, stage: 'pin_required' })

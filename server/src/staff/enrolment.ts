@@ -12,7 +12,6 @@ import { recordAudit, type Actor } from '../audit/recordAudit';
 import { generateSecret, hashSecret } from '../auth/secrets';
 import type { ServerContext } from '../context';
 import type { TransactionContext } from '../database/withTransaction';
-import type { Settings } from '../settings';
 import { toStaffMember, updateMember } from './memberRecords';
 import { endStaffSessions } from './staffSessions';
 import type { StaffMemberRow } from './tables';
@@ -42,13 +41,11 @@ function buildEnrolmentColumns(
 }
 
 /** The link is never e-mailed: the mailbox would then hold both factors. */
-function toInvitation(
-  settings: Settings,
-  row: StaffMemberRow,
-  token: string,
-): Invitation {
-  const url = new URL(`${CONSOLE_PATH}/#/enrol/${token}`, settings.PUBLIC_URL);
-  return { member: toStaffMember(row), enrolmentUrl: url.href };
+function toInvitation(row: StaffMemberRow, token: string): Invitation {
+  return {
+    member: toStaffMember(row),
+    enrolmentPath: `${CONSOLE_PATH}/#/enrol/${token}`,
+  };
 }
 
 export async function inviteMember(
@@ -74,7 +71,7 @@ export async function inviteMember(
     action: `${details.role}_invited`,
     targetId: id,
   });
-  return toInvitation(transaction.settings, row, token);
+  return toInvitation(row, token);
 }
 
 export async function resetAuthenticator(
@@ -82,7 +79,7 @@ export async function resetAuthenticator(
   actor: Actor,
   staffId: string,
 ): Promise<Invitation> {
-  const { database, settings } = transaction;
+  const { database } = transaction;
   const token = generateSecret();
   const row = await updateMember(
     database,
@@ -94,7 +91,7 @@ export async function resetAuthenticator(
     action: 'authenticator_reset',
     targetId: staffId,
   });
-  return toInvitation(settings, row, token);
+  return toInvitation(row, token);
 }
 
 export async function getEnrolment(

@@ -11,7 +11,7 @@ import {
   requestWithdrawal,
 } from '../../../test/server/moneyRequests';
 import { setPrices } from '../rates/setPrices';
-import { toReference } from './toTransaction';
+import { toReference } from './reference';
 
 const server = await createMoneyTestServer();
 await setPrices(server.context, TEST_PRICES);

@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { CONSOLE_PATH } from '@orilla/contract/staff/auth';
 import { preview } from 'vite';
 import { APP_SITE } from '../../../dev/buildSite';
 import { startStack } from '../../../dev/startStack';
@@ -11,7 +12,11 @@ const parentDisconnected = once(process, 'disconnect');
 const database = await createTestDatabase();
 try {
   const stack = await startStack({
-    environment: { DATABASE_URL: database.url, DATABASE_POOL_SIZE: '10' },
+    environment: {
+      DATABASE_URL: database.url,
+      DATABASE_POOL_SIZE: '10',
+      CONSOLE_DIRECTORY: process.env.CONSOLE_DIRECTORY,
+    },
     pageDirectory: process.env.SANDBOX_PAGE_DIRECTORY,
   });
   const app = await preview({
@@ -23,7 +28,11 @@ try {
       proxy: { '/api': { target: stack.urls.api } },
     },
   });
-  process.send!(stack.urls);
+  // The server serves the built console under its Content Security Policy, as in production.
+  process.send!({
+    ...stack.urls,
+    console: `${stack.urls.api}${CONSOLE_PATH}/`,
+  });
 
   await parentDisconnected;
   await app.close();

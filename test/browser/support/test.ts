@@ -1,8 +1,9 @@
-import { test as baseTest, expect } from '@playwright/test';
+import { test as baseTest, expect, type Page } from '@playwright/test';
 import type { Urls } from '../../../dev/ports';
 import { createAppDriver, type AppDriver } from './createAppDriver';
 import { createSandboxDriver, type SandboxDriver } from './createSandboxDriver';
 import { findChromium } from './findChromium';
+import { openConsole, type ConsoleOptions } from './openConsole';
 import { startTestStack } from './startTestStack';
 
 const STACK_TIMEOUT_MS = 180_000;
@@ -10,6 +11,7 @@ const STACK_TIMEOUT_MS = 180_000;
 interface TestFixtures {
   app: AppDriver;
   sandbox: SandboxDriver;
+  openConsole(options?: ConsoleOptions): Promise<Page>;
   /** Uncaught errors in any page. The test fails unless this is empty at its end. */
   pageErrors: Error[];
 }
@@ -38,6 +40,17 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
 
   app: ({ page, sandbox, urls }, provide) =>
     provide(createAppDriver(page, sandbox, urls)),
+
+  openConsole: async ({ browser, urls, pageErrors }, provide) => {
+    const pages: Page[] = [];
+    await provide(async options => {
+      const page = await openConsole(browser, urls, options);
+      page.on('pageerror', error => pageErrors.push(error));
+      pages.push(page);
+      return page;
+    });
+    await Promise.all(pages.map(page => page.close()));
+  },
 
   pageErrors: [
     async ({ context }, provide) => {

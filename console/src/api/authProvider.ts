@@ -1,0 +1,49 @@
+import { ApiError } from '@orilla/contract/errors';
+import {
+  staffAuthRoutes,
+  type StaffIdentity,
+} from '@orilla/contract/staff/auth';
+import type { AuthProvider } from 'react-admin';
+import { RESOURCES } from '../resources';
+import { queryClient } from './queryClient';
+import { sendRequest } from './sendRequest';
+
+function isSignedOut(error: unknown): boolean {
+  return error instanceof ApiError && error.code === 'unauthenticated';
+}
+
+function getIdentity(): Promise<StaffIdentity> {
+  return queryClient.ensureQueryData({
+    queryKey: [staffAuthRoutes.getIdentity.path],
+    queryFn: () => sendRequest(staffAuthRoutes.getIdentity, {}),
+  });
+}
+
+export const authProvider: AuthProvider = {
+  getIdentity,
+  async login(body: { challenge: string; code: string }) {
+    await sendRequest(staffAuthRoutes.verifyAuthenticator, { body });
+    queryClient.removeQueries();
+  },
+  async logout() {
+    await sendRequest(staffAuthRoutes.signOut, {}).catch(error => {
+      if (!isSignedOut(error)) {
+        throw error;
+      }
+    });
+  },
+  async checkAuth() {
+    // `message: false` opens the sign-in page without an error notification.
+    await getIdentity().catch(() => Promise.reject({ message: false }));
+  },
+  async checkError(error) {
+    if (isSignedOut(error)) {
+      throw new Error('Your session has ended. Sign in again.');
+    }
+  },
+  async canAccess({ resource }) {
+    const access = RESOURCES.find(({ name }) => name === resource)?.listRoute
+      ?.access;
+    return access !== 'admin' || (await getIdentity()).role === 'admin';
+  },
+};

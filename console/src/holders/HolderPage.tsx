@@ -1,0 +1,48 @@
+import { Alert } from '@mui/material';
+import type { ReactElement } from 'react';
+import { useParams } from 'react-router-dom';
+import Page from '../components/Page';
+import QueryView from '../components/QueryView';
+import Section from '../components/Section';
+import { formatDateTime } from '../format';
+import HolderTabPanel from './HolderTabPanel';
+import KycBadge from './KycBadge';
+import ProfileDetails from './ProfileDetails';
+import { useHolder } from './useHolder';
+import WalletTable from './WalletTable';
+
+export default function HolderPage(): ReactElement {
+  const { id = '' } = useParams();
+
+  return (
+    <QueryView query={useHolder(id)}>
+      {holder => (
+        <Page
+          title={holder.fullName}
+          backLink={{ to: '/holders', label: 'Holders' }}
+        >
+          {holder.lockedAt && (
+            <Alert severity="error">
+              Locked since {formatDateTime(holder.lockedAt)}. No money can leave
+              this account.
+            </Alert>
+          )}
+          {holder.deletionRequestedAt && (
+            <Alert severity="warning">
+              Asked for deletion on {formatDateTime(holder.deletionRequestedAt)}
+              .
+            </Alert>
+          )}
+          <Section
+            title="Profile"
+            actions={<KycBadge status={holder.kycStatus} />}
+          >
+            <ProfileDetails profile={holder} />
+          </Section>
+          <WalletTable wallets={holder.wallets} />
+          <HolderTabPanel profileId={holder.id} />
+        </Page>
+      )}
+    </QueryView>
+  );
+}

@@ -1,0 +1,90 @@
+import {
+  createLineSchema,
+  idSchema,
+  type Page,
+  type PageQuery,
+} from '@orilla/contract/common';
+import type { HolderMatch } from '@orilla/contract/staff/holders';
+import { sql, type SqlBool } from 'kysely';
+import { NIL as NIL_UUID } from 'uuid';
+import { z } from 'zod';
+import {
+  buildPage,
+  decodeCursor,
+  selectPageById,
+} from '../database/pagination';
+import type { Database } from '../database/tables';
+import { toProfile } from '../profiles/getProfile';
+import { findHoldersByIdentifier } from './findHoldersByIdentifier';
+import { parseSearchText } from './searchTerms';
+
+const MAX_CHARACTER = '\u{10ffff}';
+const sortKeySchema = z.tuple([createLineSchema(254), idSchema]);
+
+/** Scans the terms that start with the longest prefix, in index order, and stops at a full page. */
+async function searchByTerms(
+  database: Database,
+  prefixes: string[],
+  { cursor, limit }: PageQuery,
+): Promise<Page<HolderMatch>> {
+  const [prefix, ...otherPrefixes] = prefixes.toSorted(
+    (left, right) => right.length - left.length,
+  );
+  if (!prefix) {
+    return { items: [], nextCursor: null };
+  }
+  const [afterTerm, afterId] = cursor
+    ? decodeCursor(cursor, sortKeySchema)
+    : [prefix, NIL_UUID];
+  const isFirstMatchOfHolder = sql<SqlBool>`term = (
+    select min(own_term) from string_to_table(all_terms, ' ') as own_term where own_term >= ${prefix}
+  )`;
+  const matches = database
+    .selectFrom('holderSearchTerms')
+    .select(['term', 'profileId'])
+    .where(sql<SqlBool>`(term, profile_id) > (${afterTerm}, ${afterId})`)
+    .where('term', '>=', prefix)
+    .where('term', '<', prefix + MAX_CHARACTER)
+    .where(({ and }) =>
+      and(
+        otherPrefixes.map(
+          other => sql<SqlBool>`strpos(all_terms, ${` ${other}`}) > 0`,
+        ),
+      ),
+    )
+    .where(isFirstMatchOfHolder)
+    .orderBy('term')
+    .orderBy('profileId')
+    .limit(limit + 1);
+  const rows = await database
+    .selectFrom(matches.as('matches'))
+    .innerJoin('profiles', 'profiles.id', 'matches.profileId')
+    .selectAll()
+    .orderBy('term')
+    .orderBy('profileId')
+    .execute();
+  const page = buildPage(rows, limit, row => [row.term, row.id]);
+  return { ...page, items: page.items.map(toProfile) };
+}
+
+export async function searchHolders(
+  database: Database,
+  { q: text, ...pageQuery }: PageQuery & { q?: string },
+): Promise<Page<HolderMatch>> {
+  if (!text) {
+    const page = await selectPageById(
+      database.selectFrom('profiles').selectAll(),
+      'id',
+      pageQuery,
+    );
+    return { ...page, items: page.items.map(toProfile) };
+  }
+  const page = await searchByTerms(database, parseSearchText(text), pageQuery);
+  if (page.items.length > 0) {
+    return page;
+  }
+  return {
+    items: await findHoldersByIdentifier(database, text, pageQuery.limit),
+    nextCursor: null,
+  };
+}
