@@ -1,6 +1,7 @@
 create table prices (
   currency text primary key,
-  units_per_euro numeric not null check (units_per_euro > 0),
+  -- The upper bound also excludes NaN, which sorts above every number.
+  units_per_euro numeric not null check (units_per_euro > 0 and units_per_euro < 1e12),
   recorded_at timestamptz not null
 );
 

@@ -27,8 +27,8 @@ function toSnakeCase(name: string): string {
 
 function toColumnValues(row: object): Record<string, unknown> {
   const columnValues: Record<string, unknown> = {};
-  for (const [name, value] of Object.entries(row)) {
-    columnValues[toSnakeCase(name)] = value;
+  for (const name in row) {
+    columnValues[toSnakeCase(name)] = row[name as keyof typeof row];
   }
   return columnValues;
 }

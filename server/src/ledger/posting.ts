@@ -81,10 +81,12 @@ export async function post(ledger: Ledger, posting: Posting): Promise<void> {
         assertHolderLocked(ledger, profileId);
       }
     }
-    await ledger.database
-      .insertInto(table as keyof Tables)
-      .values(rows)
-      .execute();
+    if (rows.length > 0) {
+      await ledger.database
+        .insertInto(table as keyof Tables)
+        .values(rows)
+        .execute();
+    }
   }
   publishTransactions(ledger.live, posting.transactions);
 }

@@ -129,13 +129,14 @@ async function submitOrEnquire(
     }
     return await kind.submit(context, payment);
   } catch (error) {
-    // The rail may have paid, so the hold stays. HTTP errors carry the request, and so the payee.
+    // Only the message is logged: an HTTP error object includes the request, with the payee.
     const cause = error instanceof Error ? error.message : String(error);
     context.logger.warn(
       { paymentId: payment.id, rail: payment.rail, cause },
       'Rail did not answer',
     );
     await recordPaymentEvent(context, payment.id, 'unanswered');
+    // The rail may have paid, so the hold stays.
     return { status: 'pending' };
   }
 }

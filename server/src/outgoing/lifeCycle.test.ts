@@ -108,8 +108,8 @@ describe('submission', () => {
 
     await runJobsAfter({ seconds: 15 });
 
-    const [first, second] = payoutRail.getSubmissions(withdrawal.id);
-    expect(second).toEqual(first);
+    const submissions = payoutRail.getSubmissions(withdrawal.id);
+    expect(submissions).toEqual([submissions[0], submissions[0]]);
   });
 
   test('pays once if the worker stops after the rail has paid', async () => {

@@ -2,6 +2,7 @@ import { Decimal } from '@orilla/contract/amount';
 import { isStablecoin, type Currency } from '@orilla/contract/currency';
 import { ApiError } from '@orilla/contract/errors';
 import { add } from 'date-fns/add';
+import { sql } from 'kysely';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/tables';
 import type { Settings } from '../settings';
@@ -12,16 +13,11 @@ export type Prices = Partial<Record<Currency, string>>;
 
 const EURO_VALUE_PLACES = 8;
 
-function selectPrices(database: Database): Promise<PriceRow[]> {
-  return database.selectFrom('prices').selectAll().execute();
-}
-
-function toPrices(rows: PriceRow[]): Prices {
-  return {
-    EUR: '1',
-    ...Object.fromEntries(rows.map(row => [row.currency, row.unitsPerEuro])),
-  };
-}
+/** The SQL expression for the last known `Prices`. */
+export const PRICES_JSON_SQL = `(
+  select json_object_agg(currency, units_per_euro::text)
+  from (select currency, units_per_euro from prices union all select 'EUR', 1) as price
+)`;
 
 export function getPriceExpiry(settings: Settings, price: PriceRow): Date {
   return add(
@@ -34,7 +30,10 @@ export function getPriceExpiry(settings: Settings, price: PriceRow): Date {
 
 /** For valuations, which a stale price must not block. */
 export async function getLastKnownPrices(database: Database): Promise<Prices> {
-  return toPrices(await selectPrices(database));
+  const { prices } = await database
+    .selectNoFrom(sql.raw<Prices>(PRICES_JSON_SQL).as('prices'))
+    .executeTakeFirstOrThrow();
+  return prices;
 }
 
 /** For quotes. Leaves out stale prices. */
@@ -43,10 +42,13 @@ export async function getFreshPrices({
   settings,
   clock,
 }: Pick<ServerContext, 'database' | 'settings' | 'clock'>): Promise<Prices> {
-  const rows = await selectPrices(database);
-  return toPrices(
-    rows.filter(row => getPriceExpiry(settings, row) >= clock.now()),
-  );
+  const prices: Prices = { EUR: '1' };
+  for (const row of await database.selectFrom('prices').selectAll().execute()) {
+    if (getPriceExpiry(settings, row) >= clock.now()) {
+      prices[row.currency] = row.unitsPerEuro;
+    }
+  }
+  return prices;
 }
 
 export function requirePrice(prices: Prices, currency: Currency): string {

@@ -5,27 +5,28 @@ import {
   parseAccount,
   type AccountJson,
 } from '../ledger/account';
-import { getLastKnownPrices } from '../rates/getPrices';
+import { PRICES_JSON_SQL, type Prices } from '../rates/getPrices';
 import { toWalletList } from './toWalletList';
 
 const SELECT_ACCOUNTS = `
-  select (select ${ACCOUNT_JSON_SQL} from profiles where id = requested.value::uuid) as account
+  select
+    (select ${ACCOUNT_JSON_SQL} from profiles where id = requested.value::uuid) as account,
+    ${PRICES_JSON_SQL} as prices
   from json_array_elements_text($1) with ordinality as requested
   order by ordinality`;
 
 /** Returns the wallet list of each of `profileIds`, in order. */
 export async function listWallets(
-  { pool, database, clock }: ServerContext,
+  { pool, clock }: ServerContext,
   profileIds: readonly string[],
 ): Promise<WalletList[]> {
-  const [{ rows }, prices] = await Promise.all([
-    pool.query<{ account: AccountJson }>({
-      name: 'select_accounts',
-      text: SELECT_ACCOUNTS,
-      values: [JSON.stringify(profileIds)],
-    }),
-    getLastKnownPrices(database),
-  ]);
+  const { rows } = await pool.query<{ account: AccountJson; prices: Prices }>({
+    name: 'select_accounts',
+    text: SELECT_ACCOUNTS,
+    values: [JSON.stringify(profileIds)],
+  });
   const now = clock.now();
-  return rows.map(row => toWalletList(parseAccount(row.account, now), prices));
+  return rows.map(({ account, prices }) =>
+    toWalletList(parseAccount(account, now), prices),
+  );
 }
