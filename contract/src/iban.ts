@@ -1,0 +1,33 @@
+import { z } from 'zod';
+import { idSchema, timestampSchema } from './common';
+import { locationReadingSchema } from './location';
+import { defineRoute } from './route';
+
+export const ibanSchema = z.object({
+  id: idSchema,
+  profileId: idSchema,
+  /** Null until the partner has issued the number. */
+  iban: z.string().nullable(),
+  bic: z.string().nullable(),
+  status: z.enum(['requested', 'active', 'closed']),
+  createdAt: timestampSchema,
+});
+export type Iban = z.infer<typeof ibanSchema>;
+
+export const ibanRoutes = {
+  getIban: defineRoute({
+    method: 'GET',
+    path: '/iban',
+    summary: "Read the holder's latest IBAN, or null if none was requested",
+    access: 'holder',
+    response: ibanSchema.nullable(),
+  }),
+  requestIban: defineRoute({
+    method: 'POST',
+    path: '/iban',
+    summary: 'Request an IBAN, or return the one that is requested or active',
+    access: 'holder',
+    body: locationReadingSchema,
+    response: ibanSchema,
+  }),
+};
