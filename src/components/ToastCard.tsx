@@ -21,7 +21,7 @@ export default function ToastCard({
   message,
   onPress,
 }: ToastContent): ReactElement {
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
 
   function handlePress(): void {
     Toast.hide();
@@ -34,7 +34,10 @@ export default function ToastCard({
         onPress={handlePress}
         style={[
           styles.card,
-          { backgroundColor: colors.sheet, borderColor: colors.hairline },
+          {
+            backgroundColor: isDark ? colors.fill : colors.sheet,
+            borderColor: colors.hairline,
+          },
         ]}
       >
         <RoundIcon icon={TONE_ICONS[tone]} tone={tone} />
