@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { noticeSchema } from './notices/inbox';
 import { transactionSchema } from './transactions';
 
 export const LIVE_SOCKET_PATH = '/live';
@@ -16,6 +17,7 @@ export const liveEventSchema = z.discriminatedUnion('type', [
   /** The socket is subscribed. Earlier events are not replayed, so the client refetches. */
   z.object({ type: z.literal('ready') }),
   z.object({ type: z.literal('transaction'), transaction: transactionSchema }),
+  z.object({ type: z.literal('notice'), notice: noticeSchema }),
   /** Data under these path prefixes, such as `/wallets`, has changed. */
   z.object({ type: z.literal('changed'), paths: z.array(z.string()) }),
 ]);

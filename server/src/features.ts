@@ -8,6 +8,7 @@ import { holdersFeature } from './holders/feature';
 import { httpFeature } from './http/feature';
 import { incomingFeature } from './incoming/feature';
 import { liveFeature } from './live/feature';
+import { noticesFeature } from './notices/feature';
 import { outgoingFeature } from './outgoing/feature';
 import { overviewFeature } from './overview/feature';
 import { payoutsFeature } from './payouts/feature';
@@ -35,4 +36,5 @@ export const FEATURES: Feature[] = [
   auditFeature,
   overviewFeature,
   holdersFeature,
+  noticesFeature,
 ];

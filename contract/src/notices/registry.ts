@@ -1,0 +1,33 @@
+import type { NoticeDefinition } from './defineNotice';
+import { supportNotices } from './kinds/support';
+
+const NOTICE_DEFINITIONS = {
+  ...supportNotices,
+};
+
+type Definitions = typeof NOTICE_DEFINITIONS;
+type ParamsOf<Definition> =
+  Definition extends NoticeDefinition<infer Params> ? Params : never;
+
+export type NoticeKind = keyof Definitions;
+
+/** A kind together with its params. */
+export type NoticeContent = {
+  [Kind in NoticeKind]: { kind: Kind } & ParamsOf<Definitions[Kind]>;
+}[NoticeKind];
+
+/** Stands for a kind that a server sends to an app that is older than the kind. */
+const UNKNOWN_NOTICE: NoticeDefinition<object> = {
+  tone: 'info',
+  channels: [],
+  text: {
+    en: () => ({ title: 'New notice', body: 'Update Orilla to read it.' }),
+    es: () => ({ title: 'Nuevo aviso', body: 'Actualiza Orilla para leerlo.' }),
+  },
+};
+
+/** The result takes the stored params of a notice of `kind`, which `NoticeContent` has checked. */
+export function getNoticeDefinition(kind: string): NoticeDefinition<object> {
+  const definition = NOTICE_DEFINITIONS[kind as NoticeKind] ?? UNKNOWN_NOTICE;
+  return definition as NoticeDefinition<object>;
+}

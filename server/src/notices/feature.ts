@@ -1,0 +1,9 @@
+import type { Feature } from '../Feature';
+import { createJobHandler } from '../jobs/job';
+import { mailNotice, mailNoticeJob } from './mailNotice';
+import { registerNoticeRoutes } from './routes';
+
+export const noticesFeature: Feature = {
+  registerRoutes: registerNoticeRoutes,
+  jobHandlers: [createJobHandler(mailNoticeJob, mailNotice)],
+};
