@@ -1,4 +1,5 @@
 import { getCallingCode } from '@orilla/contract/countries';
+import { parsePhone } from '@orilla/contract/phone';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -15,12 +16,14 @@ interface PhoneFieldProps extends TextFieldProps {
   country: string;
   suggestedCountries?: readonly string[];
   onChangeCountry(country: string): void;
+  onChangeText(text: string): void;
 }
 
 export default function PhoneField({
   country,
   suggestedCountries,
   onChangeCountry,
+  onChangeText,
   ...fieldProps
 }: PhoneFieldProps): ReactElement {
   const { t } = useTranslation('onboarding');
@@ -32,11 +35,23 @@ export default function PhoneField({
   }));
   const callingCode = getCallingCode(country);
 
+  /** Moves the calling code of a complete international number to the country button. */
+  function handleChangeText(text: string): void {
+    const phone = parsePhone(text);
+    if (phone) {
+      onChangeCountry(phone.country);
+      onChangeText(phone.e164.replace(getCallingCode(phone.country), ''));
+    } else {
+      onChangeText(text);
+    }
+  }
+
   return (
     <>
       <TextField
         keyboardType="phone-pad"
         autoComplete="tel"
+        onChangeText={handleChangeText}
         left={
           <Touchable
             aria-label={`${t('phone.callingCode')}, ${callingCode}`}

@@ -24,6 +24,7 @@ export default function WelcomeCarousel(): ReactElement {
         ref={scrollView}
         horizontal
         pagingEnabled
+        contentContainerStyle={styles.slides}
         showsHorizontalScrollIndicator={false}
         scrollEventThrottle={50}
         onScroll={({ nativeEvent }) =>
@@ -60,6 +61,7 @@ const styles = StyleSheet.create({
     marginHorizontal: -spacing.md,
     marginVertical: -spacing.sm,
   },
+  slides: { alignItems: 'center' },
   dots: {
     flexDirection: 'row',
     alignItems: 'center',

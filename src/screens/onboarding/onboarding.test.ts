@@ -56,6 +56,16 @@ test('normalises a mobile number typed in national form', async () => {
   ]);
 });
 
+test('selects the country of an autofilled international number', async () => {
+  await renderApp({ stage: 'onboarding' });
+  await submitDetails();
+
+  await fillField('Mobile number', '+34 612 34 56 78');
+
+  expect(screen.getByLabelText('Country code, +34')).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('612345678')).toBeOnTheScreen();
+});
+
 test('refuses an incomplete mobile number beside the field', async () => {
   await renderApp({ stage: 'onboarding' });
   await submitDetails();
