@@ -34,11 +34,13 @@ export async function startStack(options: StackOptions): Promise<Stack> {
 
   const sandbox = await startSandbox(dependencies, { ports, pageDirectory });
   const server = await startServer({ ...dependencies, rails: sandbox.rails });
+  const sandboxWorker = await sandbox.startWorker();
   return {
     ports,
     urls: getUrls(ports),
     context: server.context,
     async stop() {
+      await sandboxWorker.stop();
       await server.stop();
       await sandbox.stop();
     },

@@ -5,7 +5,7 @@ import {
 } from '../../server/src/createContext';
 import { migrateDatabase } from '../../server/src/database/migrateDatabase';
 import { buildApi } from '../../server/src/http/buildApi';
-import { startWorker } from '../../server/src/jobs/startWorker';
+import { startWorker, type Worker } from '../../server/src/jobs/startWorker';
 import { createSmtpMailRail } from '../../server/src/rails/mail/createSmtpMailRail';
 import type { Rails } from '../../server/src/rails/Rails';
 import { getUrls, LOOPBACK_HOST, type Ports } from '../ports';
@@ -20,6 +20,8 @@ import { refreshRates } from './rates/updateRates';
 
 export interface RunningSandbox {
   rails: Rails;
+  /** Its jobs post events to the server, so the server must be listening. */
+  startWorker(): Promise<Worker>;
   stop(): Promise<void>;
 }
 
@@ -49,12 +51,12 @@ export async function startSandbox(
     createPageFeature(getUrls(ports), pageDirectory),
   ]);
   await api.listen({ host: LOOPBACK_HOST, port: ports.sandbox });
-  const worker = await startWorker(context, SANDBOX_FEATURES);
 
   return {
     rails,
+    startWorker: () => startWorker(context, SANDBOX_FEATURES),
     async stop() {
-      await Promise.all([api.close(), worker.stop(), smtpCatcher.stop()]);
+      await Promise.all([api.close(), smtpCatcher.stop()]);
       await closeContext(context);
     },
   };
