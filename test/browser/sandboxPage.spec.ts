@@ -16,3 +16,37 @@ test('the inbox copies a mailed code', async ({ page, sandbox, urls }) => {
 
   expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(code);
 });
+
+test('money sent from the page appears in the framed app', async ({
+  page,
+  app,
+  urls,
+}) => {
+  await app.openAsNewHolder();
+  await expect(page.getByText('Make your first deposit')).toBeVisible();
+  await page.goto(urls.sandbox);
+
+  await page.getByLabel('Amount').fill('125.5');
+  await page.getByRole('button', { name: 'Send EUR' }).click();
+
+  const framedApp = page.getByTitle('Orilla app').contentFrame();
+  await expect(framedApp.getByRole('button', { name: /^Euro/ })).toContainText(
+    '€125.50',
+  );
+});
+
+test('the page says why it refused a deposit', async ({
+  page,
+  sandbox,
+  urls,
+}) => {
+  await sandbox.createHolder();
+  await page.goto(urls.sandbox);
+
+  await page.getByLabel('Amount').fill('1.005');
+  await page.getByRole('button', { name: 'Send EUR' }).click();
+
+  await expect(page.getByRole('alert')).toContainText(
+    'at most 2 decimal places',
+  );
+});
