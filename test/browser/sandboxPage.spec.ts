@@ -1,5 +1,6 @@
 import { authRoutes } from '@orilla/contract/auth';
 import { createJsonClient } from '../../dev/createJsonClient';
+import { SAMPLE_ACCOUNTS } from '../../dev/samples/sampleAccounts';
 import { expect, test } from './support/test';
 
 test.use({ viewport: { width: 1440, height: 900 } });
@@ -49,4 +50,17 @@ test('the page says why it refused a deposit', async ({
   await expect(page.getByRole('alert')).toContainText(
     'at most 2 decimal places',
   );
+});
+
+test('a sample account opens in one click', async ({ page, sandbox, urls }) => {
+  // Only the development database already has the samples.
+  if (!process.env.DEV_PORT) {
+    await sandbox.createHolder(SAMPLE_ACCOUNTS.lucia);
+  }
+  await page.goto(urls.sandbox);
+
+  await page.getByRole('button', { name: 'Open the app as Lucía' }).click();
+
+  const framedApp = page.getByTitle('Orilla app').contentFrame();
+  await expect(framedApp.getByText('Hi, Lucía')).toBeVisible();
 });
