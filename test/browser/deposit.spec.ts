@@ -34,7 +34,7 @@ const DEPOSITS = [
   {
     currency: 'ARS',
     name: 'Argentine peso',
-    copyLabel: 'Copy CVU',
+    copyLabel: 'Copy CBU',
     expected: 'ARS 25.50',
   },
   {

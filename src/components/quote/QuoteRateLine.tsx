@@ -1,3 +1,4 @@
+import { Decimal } from '@orilla/contract/amount';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { QuotedConversion } from '../../hooks/quote/useConversion';
@@ -27,7 +28,8 @@ export default function QuoteRateLine({
       return t('refreshing');
     }
     if (rate) {
-      return t('rateAndFee', {
+      const isFree = new Decimal(rate.fee).eq('0');
+ return t(isFree ? 'rateAndZeroFee' : 'rateAndFee', {
         rate: formatRate(rate),
         fee: formatAmount(rate.fee, from),
       });

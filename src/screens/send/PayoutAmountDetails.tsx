@@ -6,16 +6,19 @@ import DetailList from '../../components/DetailList';
 import DetailRow from '../../components/DetailRow';
 import type { QuotedConversion } from '../../hooks/quote/useConversion';
 import { useAmountFormat } from '../../hooks/useAmountFormat';
+import type { PayoutKind } from '../../types/Payout';
 import { formatArrival } from './formatArrival';
 
 const PLACEHOLDER = '…';
 
 interface PayoutAmountDetailsProps {
+  kind: PayoutKind;
   conversion: QuotedConversion;
   method: PayoutMethod | undefined;
 }
 
 export default function PayoutAmountDetails({
+  kind,
   conversion,
   method,
 }: PayoutAmountDetailsProps): ReactElement {
@@ -33,7 +36,7 @@ export default function PayoutAmountDetails({
   return (
     <DetailList>
       <DetailRow
-        label={t('youSend')}
+        label={t(`review.debit.${kind}`)}
         value={formatFullAmount(fromAmount, from)}
       />
       {from !== to && (
@@ -66,7 +69,7 @@ export default function PayoutAmountDetails({
       )}
       <DetailRow
         variant="total"
-        label={t('theyGet')}
+        label={t(`review.credit.${kind}`)}
         value={formatFullAmount(toAmount, to)}
       />
     </DetailList>

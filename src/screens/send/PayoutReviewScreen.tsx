@@ -68,7 +68,7 @@ export default function PayoutReviewScreen({
       }
     >
       <PayeeCheckNotice beneficiary={beneficiary} />
-      <PayoutAmountDetails conversion={conversion} method={check.method} />
+      <PayoutAmountDetails kind={kind} conversion={conversion} method={check.method} />
       <PayoutAccountDetails beneficiary={beneficiary} />
       {terms.from !== terms.to && (
         <Text variant="caption" color="muted">
