@@ -1,5 +1,5 @@
+import type { Route } from '@playwright/test';
 import { rateCalls } from '../../dev/sandbox/rates/contract';
-import { createDeferred } from '../app/createDeferred';
 import { getButton, getVisibleText } from './support/moneySteps';
 import { expect, test } from './support/test';
 
@@ -15,6 +15,7 @@ test('acceptance check 4: 50 of 100 EUR become 54 USDT at 1.08 with no fee', asy
   page,
 }) => {
   await app.openAsNewHolder({ ...ACCOUNT, homeCountry: 'AR' });
+  await expect(getVisibleText(page, /^Hi, /)).toBeVisible();
   await getButton(page, 'Exchange').click();
   await getButton(page, /^ARS\s0\.00/).click();
   await page.getByRole('radio', { name: /^USDT/ }).click();
@@ -43,16 +44,14 @@ test('acceptance check 5: after 31 s Confirm is disabled and the quote refreshes
   await app.pressKeys('50');
   await expect(getVisibleText(page, '54.000000 USDT')).toBeVisible();
   await sandbox.request(rateCalls.pinRates, { body: { USDT: '1.09' } });
-  const refreshPermission = createDeferred<void>();
-  await page.route('**/api/quotes', async route => {
-    await refreshPermission.promise;
-    await route.continue();
-  });
+  const heldRefresh = new Promise<Route>(resolve =>
+    page.route('**/api/quotes', resolve),
+  );
 
   await page.clock.fastForward(31_000);
   await expect(getButton(page, 'Confirm exchange')).toBeDisabled();
 
-  refreshPermission.resolve();
+  await (await heldRefresh).continue();
   await expect(getVisibleText(page, '54.500000 USDT')).toBeVisible();
   await expect(getButton(page, 'Confirm exchange')).toBeEnabled();
 });

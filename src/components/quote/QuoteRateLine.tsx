@@ -29,7 +29,7 @@ export default function QuoteRateLine({
     }
     if (rate) {
       const isFree = new Decimal(rate.fee).eq('0');
- return t(isFree ? 'rateAndZeroFee' : 'rateAndFee', {
+      return t(isFree ? 'rateAndZeroFee' : 'rateAndFee', {
         rate: formatRate(rate),
         fee: formatAmount(rate.fee, from),
       });

@@ -17,11 +17,10 @@ export default function PayoutAccountDetails({
   beneficiary,
 }: PayoutAccountDetailsProps): ReactElement {
   const { t } = useTranslation('send');
-  const { name, bankName, network } = beneficiary;
+  const { bankName, network } = beneficiary;
 
   return (
     <DetailList>
-      <DetailRow label={t('review.beneficiary')} value={name} />
       {bankName !== null && (
         <DetailRow label={t('review.bank')} value={bankName} />
       )}
@@ -29,7 +28,7 @@ export default function PayoutAccountDetails({
         <DetailRow label={t('review.network')} value={NETWORK_NAMES[network]} />
       )}
       <DetailRow
-        label={getAccountLabel(beneficiary)}
+        label={network ? t('review.address') : getAccountLabel(beneficiary)}
         value={groupAccountRef(beneficiary)}
       />
     </DetailList>

@@ -35,10 +35,6 @@ export default function PayoutAmountDetails({
 
   return (
     <DetailList>
-      <DetailRow
-        label={t(`review.debit.${kind}`)}
-        value={formatFullAmount(fromAmount, from)}
-      />
       {from !== to && (
         <DetailRow
           label={t('review.rate')}
@@ -69,8 +65,8 @@ export default function PayoutAmountDetails({
       )}
       <DetailRow
         variant="total"
-        label={t(`review.credit.${kind}`)}
-        value={formatFullAmount(toAmount, to)}
+        label={t(`review.debit.${kind}`)}
+        value={formatFullAmount(fromAmount, from)}
       />
     </DetailList>
   );

@@ -11,6 +11,7 @@ import type { ScreenProps } from '../../navigation/types';
 import PayeeCheckNotice from '../beneficiaries/PayeeCheckNotice';
 import PayoutAccountDetails from './PayoutAccountDetails';
 import PayoutAmountDetails from './PayoutAmountDetails';
+import PayoutHeadline from './PayoutHeadline';
 
 export default function PayoutReviewScreen({
   route,
@@ -67,8 +68,13 @@ export default function PayoutReviewScreen({
         </>
       }
     >
+      <PayoutHeadline beneficiary={beneficiary} amount={conversion.toAmount} />
       <PayeeCheckNotice beneficiary={beneficiary} />
-      <PayoutAmountDetails kind={kind} conversion={conversion} method={check.method} />
+      <PayoutAmountDetails
+        kind={kind}
+        conversion={conversion}
+        method={check.method}
+      />
       <PayoutAccountDetails beneficiary={beneficiary} />
       {terms.from !== terms.to && (
         <Text variant="caption" color="muted">
