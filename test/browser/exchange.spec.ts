@@ -26,7 +26,7 @@ test('acceptance check 4: 50 of 100 EUR become 54 USDT at 1.08 with no fee', asy
     getVisibleText(page, '1 EUR = 1.08 USDT · Fee €0.00'),
   ).toBeVisible();
   await getButton(page, 'Confirm exchange').click();
-  await expect(getVisibleText(page, 'Exchanged to USDT')).toBeVisible();
+  await expect(getVisibleText(page, 'Exchanged from EUR')).toBeVisible();
   await getButton(page, 'Back').click();
 
   await expect(getButton(page, /^Euro/)).toContainText('€50.00');
