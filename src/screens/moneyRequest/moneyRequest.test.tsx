@@ -148,6 +148,7 @@ test('returns to the filled form when the server never applied the request', asy
 
 test('sends nothing new while an earlier outcome is unknown', async () => {
   const { api } = await confirmWithFailures(LOST_REPLY, LOST_REPLY);
+  await advanceTime(2000);
   await pressButton('Check later');
 
   await pressButton('Exchange');
