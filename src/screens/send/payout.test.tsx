@@ -15,7 +15,11 @@ import {
   pressDigits,
 } from '../../../test/app/actions';
 import { createFakeApiClient } from '../../../test/app/createFakeApiClient';
-import { buildQuote, buildWalletList } from '../../../test/app/fixtures';
+import {
+  buildQuote,
+  buildTransaction,
+  buildWalletList,
+} from '../../../test/app/fixtures';
 import { enterAmount } from '../../../test/app/openExchange';
 import { renderApp } from '../../../test/app/renderApp';
 import { holderStorage } from '../../services/holderStorage';
@@ -109,18 +113,18 @@ test('shows the review again when the quote expires during PIN entry', async () 
 
 test('stores no PIN while a request is in flight', async () => {
   const api = await openReview();
-  api.setResponse(payoutRoutes.createTransfer, () => new Promise(() => {}));
+  let storedText = '';
+  api.setResponse(payoutRoutes.createTransfer, async () => {
+    const keys = await holderStorage.getAllKeys();
+    storedText = JSON.stringify(await holderStorage.getMany(keys));
+    return buildTransaction();
+  });
 
   await pressButton('Confirm and send');
   await pressDigits(PIN);
-  await advanceTime(2000);
 
-  const storedText = JSON.stringify(
-    await holderStorage.getMany(await holderStorage.getAllKeys()),
-  );
-  expect(storedText).toContain(
-    api.getRequests(payoutRoutes.createTransfer)[0]?.idempotencyKey,
-  );
+  const [request] = api.getRequests(payoutRoutes.createTransfer);
+  expect(storedText).toContain(request?.idempotencyKey);
   expect(storedText).not.toContain(PIN);
 });
 
