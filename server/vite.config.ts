@@ -2,7 +2,16 @@ import { defineConfig } from 'vite';
 import manifest from './package.json' with { type: 'json' };
 
 export default defineConfig({
-  build: { ssr: 'src/main.ts', target: 'node20', sourcemap: true },
+  build: {
+    ssr: true,
+    target: 'node20',
+    sourcemap: true,
+    rolldownOptions: {
+      input: ['src/main.ts', 'src/createAdmin.ts'],
+      // `resolveServerPath` expects every module directly in `dist/`.
+      output: { chunkFileNames: '[name]-[hash].js' },
+    },
+  },
   ssr: {
     // The contract is TypeScript source, so it is bundled, with its own dependencies.
     noExternal: true,

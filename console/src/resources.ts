@@ -1,11 +1,19 @@
+import { approvalsResource } from './approvals/resource';
 import { auditResource } from './audit/resource';
 import type { ConsoleResource } from './ConsoleResource';
 import { holdersResource } from './holders/resource';
+import { maintenanceResource } from './restrictions/resource';
+import { staffResource } from './staff/resource';
 import { transactionsResource } from './transactions/resource';
+import { treasuryResource } from './treasury/resource';
 
 /** In menu order. */
 export const RESOURCES: ConsoleResource[] = [
   holdersResource,
   transactionsResource,
+  approvalsResource,
+  treasuryResource,
+  maintenanceResource,
   auditResource,
+  staffResource,
 ];

@@ -3,6 +3,7 @@ import { secondsInYear } from 'date-fns/constants';
 import { set } from 'date-fns/set';
 import { subDays } from 'date-fns/subDays';
 import type { ServerContext } from '../../server/src/context';
+import { refreshDailyVolumes } from '../../server/src/overview/refreshDailyVolumes';
 import { setPrices } from '../../server/src/rates/setPrices';
 import type { Environment } from '../createDevSettings';
 import { createSandboxClient, type Holder } from '../createSandboxClient';
@@ -79,6 +80,7 @@ export async function loadSamples(databaseUrl: string): Promise<void> {
     }
     if (!(await hasProfiles(stack.context))) {
       await replayHistories(stack, clock);
+      await refreshDailyVolumes(stack.context);
     }
   } finally {
     await stack.stop();

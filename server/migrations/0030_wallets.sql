@@ -22,3 +22,4 @@ create table wallet_restrictions (
   ended_at timestamptz
 );
 create index on wallet_restrictions (profile_id) where ended_at is null;
+create index on wallet_restrictions (profile_id, id) where ended_at is not null;

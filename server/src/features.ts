@@ -1,3 +1,4 @@
+import { approvalsFeature } from './approvals/feature';
 import { auditFeature } from './audit/feature';
 import { authFeature } from './auth/feature';
 import { beneficiariesFeature } from './beneficiaries/feature';
@@ -14,8 +15,10 @@ import { overviewFeature } from './overview/feature';
 import { payoutsFeature } from './payouts/feature';
 import { profilesFeature } from './profiles/feature';
 import { partnerFeature } from './rails/partner/feature';
+import { restrictionsFeature } from './restrictions/feature';
 import { staffFeature } from './staff/feature';
 import { transactionsFeature } from './transactions/feature';
+import { treasuryFeature } from './treasury/feature';
 import { walletsFeature } from './wallets/feature';
 
 export const FEATURES: Feature[] = [
@@ -36,5 +39,8 @@ export const FEATURES: Feature[] = [
   auditFeature,
   overviewFeature,
   holdersFeature,
+  restrictionsFeature,
+  approvalsFeature,
+  treasuryFeature,
   noticesFeature,
 ];

@@ -5,6 +5,8 @@ import Page from '../components/Page';
 import QueryView from '../components/QueryView';
 import Section from '../components/Section';
 import { formatDateTime } from '../format';
+import FreezeButton from '../restrictions/FreezeButton';
+import UnfreezeButton from '../restrictions/UnfreezeButton';
 import HolderTabPanel from './HolderTabPanel';
 import KycBadge from './KycBadge';
 import ProfileDetails from './ProfileDetails';
@@ -20,6 +22,13 @@ export default function HolderPage(): ReactElement {
         <Page
           title={holder.fullName}
           backLink={{ to: '/holders', label: 'Holders' }}
+          actions={
+            holder.wallets.every(wallet => wallet.status === 'frozen') ? (
+              <UnfreezeButton profileId={holder.id} />
+            ) : (
+              <FreezeButton profileId={holder.id} />
+            )
+          }
         >
           {holder.lockedAt && (
             <Alert severity="error">
@@ -39,7 +48,7 @@ export default function HolderPage(): ReactElement {
           >
             <ProfileDetails profile={holder} />
           </Section>
-          <WalletTable wallets={holder.wallets} />
+          <WalletTable wallets={holder.wallets} showActions />
           <HolderTabPanel profileId={holder.id} />
         </Page>
       )}

@@ -4,15 +4,18 @@ import { DataTable } from 'react-admin';
 import Amount from '../components/Amount';
 import RecordTable from '../components/RecordTable';
 import StatusBadge from '../components/StatusBadge';
+import WalletActions from '../restrictions/WalletActions';
 
 const Column = DataTable.Col<Wallet>;
 
 interface WalletTableProps {
   wallets: Wallet[];
+  showActions?: boolean;
 }
 
 export default function WalletTable({
   wallets,
+  showActions,
 }: WalletTableProps): ReactElement {
   return (
     <RecordTable records={wallets}>
@@ -45,6 +48,13 @@ export default function WalletTable({
           <Amount amount={availableBalance} currency={currency} />
         )}
       />
+      {showActions && (
+        <Column
+          label="Actions"
+          align="right"
+          render={wallet => <WalletActions wallet={wallet} />}
+        />
+      )}
     </RecordTable>
   );
 }

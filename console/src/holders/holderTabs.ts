@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import AuditTable from '../audit/AuditTable';
+import RestrictionTables from '../restrictions/RestrictionTables';
 import TransactionTable from '../transactions/TransactionTable';
 
 interface HolderTab {
@@ -9,5 +10,6 @@ interface HolderTab {
 
 export const HOLDER_TABS: [HolderTab, ...HolderTab[]] = [
   { label: 'Transactions', component: TransactionTable },
+  { label: 'Restrictions', component: RestrictionTables },
   { label: 'Staff actions', component: AuditTable },
 ];

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import Page from '../components/Page';
 import AttentionCards from './AttentionCards';
+import VolumeSection from './VolumeSection';
 
 export default function OverviewPage(): ReactElement {
   return (
@@ -9,6 +10,7 @@ export default function OverviewPage(): ReactElement {
       subtitle="What needs attention, and how money has moved."
     >
       <AttentionCards />
+      <VolumeSection />
     </Page>
   );
 }

@@ -15,7 +15,11 @@ import { addSeconds } from 'date-fns/addSeconds';
 import { v7 as uuidv7 } from 'uuid';
 import type { ServerContext } from '../context';
 import { assertStorableAmount, assertValidPrecision } from '../ledger/amounts';
-import { getEuroValue, getFreshPrices, requirePrice } from '../rates/getPrices';
+import {
+  getEuroValue,
+  getQuotablePrices,
+  requirePrice,
+} from '../rates/getPrices';
 import type { QuoteRow } from './tables';
 import { toConversion } from './toConversion';
 
@@ -41,7 +45,7 @@ export async function createQuote(
   request: QuoteRequest,
 ): Promise<Quote> {
   const { from, to } = request;
-  const prices = await getFreshPrices(context);
+  const prices = await getQuotablePrices(context, request);
   const pair = {
     from,
     to,

@@ -1,6 +1,17 @@
+import { countPendingApprovals } from '../approvals/listApprovals';
 import type { ServerContext } from '../context';
+import { countOverdueMaintenance } from '../restrictions/listRestrictions';
+import {
+  countExposuresOverLimit,
+  countOutdatedPrices,
+} from '../treasury/listPositions';
 
 type AttentionCounter = (context: ServerContext) => Promise<number>;
 
 /** A console resource shows a counter by naming its key in `attentionLabels`. */
-export const ATTENTION_COUNTERS: Record<string, AttentionCounter> = {};
+export const ATTENTION_COUNTERS: Record<string, AttentionCounter> = {
+  pendingApprovals: countPendingApprovals,
+  outdatedPrices: countOutdatedPrices,
+  exposuresOverLimit: countExposuresOverLimit,
+  overdueMaintenance: countOverdueMaintenance,
+};

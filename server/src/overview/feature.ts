@@ -2,7 +2,13 @@ import { overviewRoutes } from '@orilla/contract/staff/overview';
 import type { ServerContext } from '../context';
 import type { Feature } from '../Feature';
 import { registerRoute } from '../http/registerRoute';
+import { createJobHandler } from '../jobs/job';
 import { ATTENTION_COUNTERS } from './attentionCounters';
+import { getVolumeReport } from './getVolumeReport';
+import {
+  refreshDailyVolumes,
+  refreshDailyVolumesJob,
+} from './refreshDailyVolumes';
 
 async function getAttentionCounts(
   context: ServerContext,
@@ -19,5 +25,9 @@ export const overviewFeature: Feature = {
     registerRoute(api, overviewRoutes.getAttentionCounts, () =>
       getAttentionCounts(context),
     );
+    registerRoute(api, overviewRoutes.getVolumes, ({ query }) =>
+      getVolumeReport(context, query),
+    );
   },
+  jobHandlers: [createJobHandler(refreshDailyVolumesJob, refreshDailyVolumes)],
 };

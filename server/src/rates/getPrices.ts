@@ -36,15 +36,19 @@ export async function getLastKnownPrices(database: Database): Promise<Prices> {
   return prices;
 }
 
-/** For quotes. Leaves out stale prices. */
-export async function getFreshPrices({
-  database,
-  settings,
-  clock,
-}: Pick<ServerContext, 'database' | 'settings' | 'clock'>): Promise<Prices> {
+/** For quotes. Leaves out stale prices, and those paused for their side of `pair`. */
+export async function getQuotablePrices(
+  {
+    database,
+    settings,
+    clock,
+  }: Pick<ServerContext, 'database' | 'settings' | 'clock'>,
+  pair: { from: Currency; to: Currency },
+): Promise<Prices> {
   const prices: Prices = { EUR: '1' };
   for (const row of await database.selectFrom('prices').selectAll().execute()) {
-    if (getPriceExpiry(settings, row) >= clock.now()) {
+    const isPaused = row.pausedSide && pair[row.pausedSide] === row.currency;
+    if (!isPaused && getPriceExpiry(settings, row) >= clock.now()) {
       prices[row.currency] = row.unitsPerEuro;
     }
   }

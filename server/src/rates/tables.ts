@@ -9,9 +9,14 @@ export interface PriceRow {
   recordedAt: Date;
 }
 
+interface CurrentPriceRow extends PriceRow {
+  /** The side of a quote that would add to a house exposure over its limit. */
+  pausedSide: 'from' | 'to' | null;
+}
+
 declare module '../database/tables' {
   interface Tables {
-    prices: PriceRow;
+    prices: CurrentPriceRow;
     priceHistory: PriceRow;
   }
 }

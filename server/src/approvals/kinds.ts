@@ -1,0 +1,13 @@
+import { tradeApproval } from '../treasury/tradeApproval';
+import { priceApproval } from '../treasury/setTreasuryPrice';
+import type { ApprovalKind } from './ApprovalKind';
+
+const APPROVAL_KINDS: ApprovalKind[] = [priceApproval, tradeApproval];
+
+export function getApprovalKind(name: string): ApprovalKind {
+  const kind = APPROVAL_KINDS.find(candidate => candidate.name === name);
+  if (!kind) {
+    throw new Error(`Approval kind "${name}" is not registered`);
+  }
+  return kind;
+}
