@@ -4,11 +4,13 @@ import type { ConsoleResource } from './ConsoleResource';
 import { holdersResource } from './holders/resource';
 import { maintenanceResource } from './restrictions/resource';
 import { staffResource } from './staff/resource';
+import { ticketsResource } from './tickets/resource';
 import { transactionsResource } from './transactions/resource';
 import { treasuryResource } from './treasury/resource';
 
 /** In menu order. */
 export const RESOURCES: ConsoleResource[] = [
+  ticketsResource,
   holdersResource,
   transactionsResource,
   approvalsResource,

@@ -49,6 +49,8 @@ export const ERROR_STATUS = {
 
   account_invalid: 422,
   beneficiary_limit_reached: 422,
+
+  ticket_full: 422,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUS;

@@ -79,19 +79,20 @@ export const newTicketSchema = newMessageSchema.extend({
 });
 export type NewTicket = z.infer<typeof newTicketSchema>;
 
+/** A session that has not proved the PIN may call these only after a PIN lock. */
 export const ticketRoutes = {
   listTickets: defineRoute({
     method: 'GET',
     path: '/tickets',
     summary: 'List support tickets, latest change of status first',
-    access: 'holder',
+    access: 'session',
     query: pageQuerySchema,
     response: createPageSchema(ticketSummarySchema),
   }),
   createTicket: defineRoute({
     method: 'POST',
     path: '/tickets',
-    summary: 'Open a support ticket; a locked or unproved PIN is no obstacle',
+    summary: 'Open a support ticket',
     access: 'session',
     body: newTicketSchema,
     response: supportTicketSchema,

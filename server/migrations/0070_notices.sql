@@ -4,7 +4,9 @@ create table notices (
   kind text not null,
   params jsonb not null,
   is_read boolean not null,
+  deduplication_key text,
   created_at timestamptz not null,
   primary key (profile_id, id)
 );
 create index on notices (profile_id, id) where not is_read;
+create unique index on notices (profile_id, deduplication_key) where deduplication_key is not null;

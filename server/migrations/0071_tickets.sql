@@ -6,20 +6,20 @@ create table tickets (
   linked_wallet_id uuid references wallets,
   linked_transaction_id uuid references transactions,
   device_model text,
-  -- The session that opened the ticket, which may read it without proving the PIN.
-  session_id uuid,
-  -- False if that session had proved only the mailbox.
-  is_pin_proved boolean not null,
+  -- The session that opened the ticket, if it had not proved the PIN.
+  unproved_session_id uuid,
   created_at timestamptz not null,
   status_changed_at timestamptz(3) not null
 );
 create index on tickets (profile_id, status_changed_at, id);
+create index on tickets (status_changed_at, id);
 create index on tickets (status, status_changed_at, id);
 create index on tickets (status, topic, status_changed_at, id);
 
 create table ticket_messages (
   id uuid primary key,
   ticket_id uuid not null references tickets on delete cascade,
+  message_index smallint not null,
   profile_id uuid not null references profiles,
   author text not null check (author in ('user', 'agent')),
   -- Null for the holder's messages and for automatic ones.
@@ -27,6 +27,6 @@ create table ticket_messages (
   body text not null,
   client_message_id uuid,
   created_at timestamptz not null,
+  unique (ticket_id, message_index),
   unique (profile_id, client_message_id)
 );
-create index on ticket_messages (ticket_id, id);

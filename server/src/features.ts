@@ -17,6 +17,7 @@ import { profilesFeature } from './profiles/feature';
 import { partnerFeature } from './rails/partner/feature';
 import { restrictionsFeature } from './restrictions/feature';
 import { staffFeature } from './staff/feature';
+import { ticketsFeature } from './tickets/feature';
 import { transactionsFeature } from './transactions/feature';
 import { treasuryFeature } from './treasury/feature';
 import { walletsFeature } from './wallets/feature';
@@ -43,4 +44,5 @@ export const FEATURES: Feature[] = [
   approvalsFeature,
   treasuryFeature,
   noticesFeature,
+  ticketsFeature,
 ];

@@ -1,4 +1,5 @@
 import type { LiveEvent } from '@orilla/contract/liveEvents';
+import { noticeRoutes } from '@orilla/contract/notices/inbox';
 import { transactionRoutes } from '@orilla/contract/transactions';
 import { walletRoutes } from '@orilla/contract/wallets';
 import { useQueryClient } from '@tanstack/react-query';
@@ -7,6 +8,7 @@ import { useAppState } from '../hooks/useAppState';
 import { useIsOnline } from '../hooks/useIsOnline';
 import { invalidatePaths } from '../services/query/queryKeys';
 import type { LiveConnector } from './LiveConnector';
+import { useNoticeToast } from './useNoticeToast';
 import { useTransactionToast } from './useTransactionToast';
 
 const ALL_PATHS = ['/'];
@@ -19,6 +21,7 @@ const MONEY_PATHS = [
 export function useLiveUpdates(connectLive: LiveConnector): void {
   const queryClient = useQueryClient();
   const showTransactionToast = useTransactionToast();
+  const showNoticeToast = useNoticeToast();
   const isOnline = useIsOnline();
   const isInBackground = useAppState() === 'background';
 
@@ -31,6 +34,9 @@ export function useLiveUpdates(connectLive: LiveConnector): void {
       case 'transaction':
         invalidatePaths(queryClient, MONEY_PATHS);
         return showTransactionToast(event.transaction);
+      case 'notice':
+        invalidatePaths(queryClient, [noticeRoutes.listNotices.path]);
+        return showNoticeToast(event.notice);
     }
   });
 

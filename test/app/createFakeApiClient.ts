@@ -3,8 +3,10 @@ import { beneficiaryRoutes } from '@orilla/contract/beneficiaries';
 import { ApiError } from '@orilla/contract/errors';
 import { exchangeRoutes } from '@orilla/contract/exchange';
 import { healthRoutes } from '@orilla/contract/health';
+import { noticeRoutes } from '@orilla/contract/notices/inbox';
 import { profileRoutes } from '@orilla/contract/profile';
 import type { Route, RouteOutput } from '@orilla/contract/route';
+import { ticketRoutes } from '@orilla/contract/tickets';
 import { transactionRoutes } from '@orilla/contract/transactions';
 import { walletRoutes } from '@orilla/contract/wallets';
 import {
@@ -59,6 +61,8 @@ function setCannedResponses({ setResponse }: FakeApiClient) {
   );
   setResponse(exchangeRoutes.createQuote, ({ body }) => buildQuote(body));
   setResponse(beneficiaryRoutes.listBeneficiaries, emptyPage);
+  setResponse(noticeRoutes.countUnread, { count: 0 });
+  setResponse(ticketRoutes.listTickets, emptyPage);
   setResponse(transactionRoutes.listTransactions, emptyPage);
   setResponse(transactionRoutes.getReceipt, ({ params }) =>
     buildReceipt(params),

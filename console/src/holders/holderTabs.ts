@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 import AuditTable from '../audit/AuditTable';
 import RestrictionTables from '../restrictions/RestrictionTables';
+import TicketTable from '../tickets/TicketTable';
 import TransactionTable from '../transactions/TransactionTable';
 
 interface HolderTab {
@@ -10,6 +11,7 @@ interface HolderTab {
 
 export const HOLDER_TABS: [HolderTab, ...HolderTab[]] = [
   { label: 'Transactions', component: TransactionTable },
+  { label: 'Tickets', component: TicketTable },
   { label: 'Restrictions', component: RestrictionTables },
   { label: 'Staff actions', component: AuditTable },
 ];

@@ -1,7 +1,11 @@
 import type { NoticeDefinition } from './defineNotice';
+import { moneyNotices } from './kinds/money';
+import { restrictionNotices } from './kinds/restrictions';
 import { supportNotices } from './kinds/support';
 
 const NOTICE_DEFINITIONS = {
+  ...moneyNotices,
+  ...restrictionNotices,
   ...supportNotices,
 };
 

@@ -8,6 +8,7 @@ import {
 } from '../ledger/posting';
 import type { TransactionRow } from '../ledger/tables';
 import { withLedger, type Ledger } from '../ledger/withLedger';
+import { sendDebtNotice, sendTransactionNotice } from '../notices/moneyNotices';
 import { creditDeposit } from './creditDeposit';
 import {
   findDeposit,
@@ -113,6 +114,8 @@ export async function recallDeposit(
         currency: transaction.currency,
         amount: transaction.amount,
       });
+      await sendTransactionNotice(ledger, 'deposit_recalled', transaction);
+      await sendDebtNotice(ledger, transaction);
     }
     return updateTransaction(ledger, transaction, {
       status: 'reversed',

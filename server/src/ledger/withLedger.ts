@@ -1,15 +1,16 @@
-import type { LiveEvent } from '@orilla/contract/liveEvents';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/tables';
-import type { LivePublisher } from '../live/LivePublisher';
+import {
+  withTransaction,
+  type PublishingTransaction,
+} from '../database/withTransaction';
 
 /** An open database transaction in which the holders of `lockedProfileIds` are locked. */
-export interface Ledger extends Omit<ServerContext, 'pool' | 'live'> {
+export interface Ledger
+  extends PublishingTransaction, Omit<ServerContext, 'pool' | 'live'> {
   lockedProfileIds: string[];
   /** When the locks were acquired. */
   now: Date;
-  /** Buffers events until the commit, and discards them on rollback. */
-  live: Pick<LivePublisher, 'publish'>;
 }
 
 /**
@@ -33,30 +34,20 @@ async function lockProfiles(
  * Runs `operation` atomically, serialised with all other money operations of `profileIds`.
  * `operation` must query through `ledger.database` only, and must not call a rail.
  */
-export async function withLedger<Result>(
+export function withLedger<Result>(
   context: ServerContext,
   profileIds: string[],
   operation: (ledger: Ledger) => Promise<Result>,
 ): Promise<Result> {
-  const events: [profileId: string, event: LiveEvent][] = [];
-  const result = await context.database
-    .transaction()
-    .execute(async database => {
-      await lockProfiles(database, profileIds);
-      return operation({
-        ...context,
-        database,
-        lockedProfileIds: profileIds,
-        now: context.clock.now(),
-        live: {
-          publish: (profileId, event) => events.push([profileId, event]),
-        },
-      });
+  return withTransaction(context, async transaction => {
+    await lockProfiles(transaction.database, profileIds);
+    return operation({
+      ...context,
+      ...transaction,
+      lockedProfileIds: profileIds,
+      now: context.clock.now(),
     });
-  for (const [profileId, event] of events) {
-    context.live.publish(profileId, event);
-  }
-  return result;
+  });
 }
 
 export function assertHolderLocked(ledger: Ledger, profileId: string): void {

@@ -4,6 +4,7 @@ export interface NoticeRow {
   kind: string;
   params: Record<string, unknown>;
   isRead: boolean;
+  deduplicationKey: string | null;
   createdAt: Date;
 }
 

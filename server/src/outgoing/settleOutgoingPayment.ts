@@ -3,6 +3,7 @@ import type { ServerContext } from '../context';
 import { negateAmount, type Movement } from '../ledger/journal';
 import { postJournal, updateTransaction } from '../ledger/posting';
 import type { Ledger } from '../ledger/withLedger';
+import { sendTransactionNotice } from '../notices/moneyNotices';
 import { OUTGOING_KINDS } from './kinds';
 import type { PaymentOutcome } from './OutgoingKind';
 import {
@@ -68,6 +69,7 @@ export async function applyPaymentOutcome(
   });
   await updatePayment(ledger, payment.id, { flag: null });
   await recordPaymentEvent(ledger, payment.id, outcome.status);
+  await sendTransactionNotice(ledger, `payment_${outcome.status}`, settled);
   await OUTGOING_KINDS[payment.kind].onSettled?.(ledger, settled);
 }
 

@@ -1,6 +1,7 @@
 import { countPendingApprovals } from '../approvals/listApprovals';
 import type { ServerContext } from '../context';
 import { countOverdueMaintenance } from '../restrictions/listRestrictions';
+import { countOpenTickets } from '../tickets/countOpenTickets';
 import {
   countExposuresOverLimit,
   countOutdatedPrices,
@@ -10,6 +11,7 @@ type AttentionCounter = (context: ServerContext) => Promise<number>;
 
 /** A console resource shows a counter by naming its key in `attentionLabels`. */
 export const ATTENTION_COUNTERS: Record<string, AttentionCounter> = {
+  openTickets: countOpenTickets,
   pendingApprovals: countPendingApprovals,
   outdatedPrices: countOutdatedPrices,
   exposuresOverLimit: countExposuresOverLimit,

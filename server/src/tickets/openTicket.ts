@@ -1,55 +1,61 @@
 import { ApiError } from '@orilla/contract/errors';
-import { ticketRoutes, type NewTicket } from '@orilla/contract/tickets';
+import type { NewTicket } from '@orilla/contract/tickets';
 import { v7 as uuidv7 } from 'uuid';
 import type { Database } from '../database/tables';
-import type { Ledger } from '../ledger/withLedger';
+import type { PublishingTransaction } from '../database/withTransaction';
+import { insertMessage } from './messageRecords';
 import type { TicketMessageRow, TicketRow } from './tables';
+import { publishTicketChange } from './ticketRecords';
 
-/** With the author `agent`, Orilla itself opens the ticket and `message` is addressed to the holder. */
-type TicketDetails = NewTicket &
-  Partial<Pick<TicketMessageRow, 'author'>> &
-  Partial<Pick<TicketRow, 'sessionId' | 'isPinProved'>>;
+const LINKS = [
+  { field: 'linkedWalletId', table: 'wallets' },
+  { field: 'linkedTransactionId', table: 'transactions' },
+] as const;
 
-async function assertLinkOwned(
+interface TicketDetails extends NewTicket {
+  /** With `agent`, Orilla itself opens the ticket and `message` is addressed to the holder. */
+  author?: TicketMessageRow['author'];
+  unprovedSessionId?: string;
+}
+
+async function assertLinksOwned(
   database: Database,
   profileId: string,
-  table: 'wallets' | 'transactions',
-  id: string,
+  ticket: NewTicket,
 ): Promise<void> {
-  await database
-    .selectFrom(table)
-    .select('id')
-    .where('id', '=', id)
-    .where('profileId', '=', profileId)
-    .executeTakeFirstOrThrow(
-      () => new ApiError('not_found', `The holder's ${table} exclude ${id}`),
-    );
+  for (const { field, table } of LINKS) {
+    const id = ticket[field];
+    if (id) {
+      await database
+        .selectFrom(table)
+        .select('id')
+        .where('id', '=', id)
+        .where('profileId', '=', profileId)
+        .executeTakeFirstOrThrow(
+          () =>
+            new ApiError(
+              'not_found',
+              `"${field}" is not one of the holder's ${table}`,
+            ),
+        );
+    }
+  }
 }
 
 /** Puts a ticket in the agents' queue. It applies no rate limit. */
 export async function openTicket(
-  { database, clock, live }: Pick<Ledger, 'database' | 'clock' | 'live'>,
+  transaction: PublishingTransaction,
   profileId: string,
-  { message, clientMessageId, author = 'user', ...details }: TicketDetails,
+  details: TicketDetails,
 ): Promise<TicketRow> {
-  const { linkedWalletId, linkedTransactionId } = details;
-  if (linkedWalletId) {
-    await assertLinkOwned(database, profileId, 'wallets', linkedWalletId);
-  }
-  if (linkedTransactionId) {
-    await assertLinkOwned(
-      database,
-      profileId,
-      'transactions',
-      linkedTransactionId,
-    );
-  }
+  const { database, clock, live } = transaction;
+  const { message, clientMessageId, author = 'user', ...columns } = details;
+  await assertLinksOwned(database, profileId, details);
   const now = clock.now();
   const ticket = await database
     .insertInto('tickets')
     .values({
-      isPinProved: true,
-      ...details,
+      ...columns,
       id: uuidv7(),
       profileId,
       status: 'open',
@@ -58,21 +64,13 @@ export async function openTicket(
     })
     .returningAll()
     .executeTakeFirstOrThrow();
-  await database
-    .insertInto('ticketMessages')
-    .values({
-      id: uuidv7(),
-      ticketId: ticket.id,
-      profileId,
-      author,
-      body: message,
-      clientMessageId,
-      createdAt: now,
-    })
-    .execute();
-  live.publish(profileId, {
-    type: 'changed',
-    paths: [ticketRoutes.listTickets.path],
+  await insertMessage(transaction, {
+    ticketId: ticket.id,
+    profileId,
+    author,
+    message,
+    clientMessageId,
   });
+  publishTicketChange(live, profileId);
   return ticket;
 }

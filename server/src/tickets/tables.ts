@@ -12,8 +12,7 @@ export interface TicketRow {
   linkedWalletId: string | null;
   linkedTransactionId: string | null;
   deviceModel: string | null;
-  sessionId: string | null;
-  isPinProved: boolean;
+  unprovedSessionId: string | null;
   createdAt: Date;
   statusChangedAt: Date;
 }
@@ -21,6 +20,7 @@ export interface TicketRow {
 export interface TicketMessageRow {
   id: string;
   ticketId: string;
+  messageIndex: number;
   profileId: string;
   author: TicketMessage['author'];
   staffId: string | null;

@@ -8,6 +8,7 @@ import type { ServerContext } from '../context';
 import { postQueuedDepositsJob } from '../incoming/postQueuedDeposits';
 import { enqueueJob, type Job } from '../jobs/job';
 import { assertHolderLocked, type Ledger } from '../ledger/withLedger';
+import { announceRestrictionJob } from '../notices/announceRestriction';
 import type { WalletRestrictionRow } from './tables';
 
 /** A null `profileId` restricts the currency for every holder. `startsAt` defaults to now. */
@@ -49,15 +50,23 @@ export async function startRestriction(
   if (profileId) {
     assertHolderLocked(ledger, profileId);
   }
+  const id = uuidv7();
+  const delaySeconds = getSecondsUntil(startsAt, now);
   await enqueueJob(
     database,
     publishWalletStatusJob,
     { profileId },
-    { delaySeconds: getSecondsUntil(startsAt, now) },
+    { delaySeconds },
+  );
+  await enqueueJob(
+    database,
+    announceRestrictionJob,
+    { restrictionId: id, event: 'start' },
+    { delaySeconds },
   );
   return database
     .insertInto('walletRestrictions')
-    .values({ ...details, id: uuidv7(), startsAt })
+    .values({ ...details, id, startsAt })
     .returningAll()
     .executeTakeFirstOrThrow();
 }
@@ -79,6 +88,10 @@ export async function endRestriction(
       profileId: restriction.profileId,
     });
     await enqueueJob(database, postQueuedDepositsJob, {});
+    await enqueueJob(database, announceRestrictionJob, {
+      restrictionId: id,
+      event: 'end',
+    });
   }
   return restriction;
 }

@@ -1,7 +1,9 @@
 import type { Wallet } from '@orilla/contract/wallets';
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDateFormat } from '../../hooks/useDateFormat';
+import Button from '../Button';
 import DetailList from '../DetailList';
 import DetailRow from '../DetailRow';
 import Notice from '../Notice';
@@ -20,15 +22,37 @@ export default function WalletStatusSheet({
   visible,
   onClose,
 }: WalletStatusSheetProps): ReactElement {
-  const { t } = useTranslation('wallets');
+  const { t } = useTranslation(['wallets', 'support']);
+  const navigation = useNavigation();
+  const isSupportRequested = useRef(false);
   const { formatDateTime } = useDateFormat();
   const { status, statusMessage, statusStartedAt, maintenanceEndsAt } = wallet;
+
+  function handleContactPress(): void {
+    isSupportRequested.current = true;
+    onClose();
+  }
+
+  // The next screen opens only after the modal has closed.
+  function handleHidden(): void {
+    if (isSupportRequested.current) {
+      isSupportRequested.current = false;
+      navigation.navigate('NewTicket', {
+        topic: 'wallet',
+        walletId: wallet.id,
+      });
+    }
+  }
 
   return (
     <Sheet
       visible={visible}
       title={t(`titles.${wallet.currency}`)}
       onClose={onClose}
+      onHidden={handleHidden}
+      footer={
+        <Button label={t('support:contact')} onPress={handleContactPress} />
+      }
     >
       <WalletStatusBadge status={status} />
       {!!statusMessage && <Text>{statusMessage}</Text>}

@@ -1,12 +1,20 @@
 import { beneficiaryScreens, type BeneficiaryParams } from './beneficiaries';
+import { inboxScreens, type InboxParams } from './inbox';
 import { moneyScreens, type MoneyParams } from './money';
+import { supportScreens, type SupportParams } from './support';
 import { walletScreens, type WalletParams } from './wallets';
 
 /** The routes that open over the tabs in an active session. */
-export type HolderParams = BeneficiaryParams & MoneyParams & WalletParams;
+export type HolderParams = BeneficiaryParams &
+  InboxParams &
+  MoneyParams &
+  SupportParams &
+  WalletParams;
 
 export const holderScreens = {
   ...beneficiaryScreens,
+  ...inboxScreens,
   ...moneyScreens,
+  ...supportScreens,
   ...walletScreens,
 };

@@ -18,7 +18,7 @@ import BiometricsRow from './BiometricsRow';
 import ProfileSummary from './ProfileSummary';
 
 export default function AccountScreen(): ReactElement {
-  const { t } = useTranslation(['account', 'auth', 'beneficiaries']);
+  const { t } = useTranslation(['account', 'auth', 'beneficiaries', 'help']);
   const navigation = useNavigation();
   const { deviceInfo } = useDevice();
   const language = useLanguage();
@@ -38,6 +38,12 @@ export default function AccountScreen(): ReactElement {
           icon="account-multiple-outline"
           title={t('beneficiaries:title')}
           onPress={() => navigation.navigate('Beneficiaries')}
+        />
+        <ListRow
+          icon="lifebuoy"
+          title={t('help:title')}
+          subtitle={t('help:description')}
+          onPress={() => navigation.navigate('Help')}
         />
       </ListGroup>
       <SectionHeader title={t('settings')} />

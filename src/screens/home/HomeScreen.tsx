@@ -11,6 +11,7 @@ import { useRecentTransactions } from '../../hooks/activity/useRecentTransaction
 import { useProfile } from '../../hooks/useProfile';
 import { useWallets } from '../../hooks/wallets/useWallets';
 import { usePreferencesStore } from '../../stores/preferencesStore';
+import InboxButton from '../inbox/InboxButton';
 import FirstDepositPrompt from './FirstDepositPrompt';
 import HomeSkeleton from './HomeSkeleton';
 import RecentActivity from './RecentActivity';
@@ -30,11 +31,14 @@ export default function HomeScreen(): ReactElement {
       variant="large"
       title={firstName ? t('greeting', { name: firstName }) : t('title')}
       headerRight={
-        <IconButton
-          icon={hideBalances ? 'eye-off-outline' : 'eye-outline'}
-          label={t(hideBalances ? 'showBalances' : 'hideBalances')}
-          onPress={toggleHideBalances}
-        />
+        <>
+          <IconButton
+            icon={hideBalances ? 'eye-off-outline' : 'eye-outline'}
+            label={t(hideBalances ? 'showBalances' : 'hideBalances')}
+            onPress={toggleHideBalances}
+          />
+          <InboxButton />
+        </>
       }
       onRefresh={() =>
         Promise.all([walletsQuery.refetch(), transactionsQuery.refetch()])

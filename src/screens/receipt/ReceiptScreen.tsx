@@ -11,6 +11,7 @@ import { useReceipt } from '../../hooks/activity/useReceipt';
 import { useReceiptSharing } from '../../hooks/activity/useReceiptSharing';
 import type { ScreenProps } from '../../navigation/types';
 import { spacing, useTheme } from '../../theme';
+import GetHelpRow from '../support/GetHelpRow';
 import ReceiptSections from './ReceiptSections';
 import ReceiptSummary from './ReceiptSummary';
 
@@ -53,6 +54,7 @@ export default function ReceiptScreen({
           {receipt => <ReceiptSections receipt={receipt} />}
         </QueryView>
       </View>
+      {transaction && <GetHelpRow transaction={transaction} />}
     </Screen>
   );
 }

@@ -8,13 +8,16 @@ import deposit from './deposit.json';
 import device from './device.json';
 import errors from './errors.json';
 import exchange from './exchange.json';
+import help from './help.json';
 import home from './home.json';
+import inbox from './inbox.json';
 import live from './live.json';
 import moneyRequest from './moneyRequest.json';
 import onboarding from './onboarding.json';
 import quote from './quote.json';
 import receipt from './receipt.json';
 import send from './send.json';
+import support from './support.json';
 import tabs from './tabs.json';
 import wallets from './wallets.json';
 
@@ -29,13 +32,16 @@ export const es = {
   device,
   errors,
   exchange,
+  help,
   home,
+  inbox,
   live,
   moneyRequest,
   onboarding,
   quote,
   receipt,
   send,
+  support,
   tabs,
   wallets,
 };

@@ -1,0 +1,42 @@
+import { Box, Stack } from '@mui/material';
+import type { Wallet } from '@orilla/contract/wallets';
+import type { ReactElement } from 'react';
+import Amount from '../components/Amount';
+import Section from '../components/Section';
+import StatusBadge from '../components/StatusBadge';
+
+interface WalletBalancesProps {
+  wallets: Wallet[];
+  linkedWalletId: string | null;
+}
+
+export default function WalletBalances({
+  wallets,
+  linkedWalletId,
+}: WalletBalancesProps): ReactElement {
+  return (
+    <Section title="Wallets">
+      <Stack component="ul" spacing={1} p={0} typography="body2">
+        {wallets.map(({ id, currency, status, balance }) => (
+          <Stack
+            key={id}
+            component="li"
+            direction="row"
+            gap={1}
+            alignItems="center"
+            flexWrap="wrap"
+          >
+            <strong>{currency}</strong>
+            {id === linkedWalletId && (
+              <StatusBadge status="linked" tone="info" />
+            )}
+            {status !== 'active' && <StatusBadge status={status} />}
+            <Box ml="auto">
+              <Amount amount={balance} currency={currency} />
+            </Box>
+          </Stack>
+        ))}
+      </Stack>
+    </Section>
+  );
+}
