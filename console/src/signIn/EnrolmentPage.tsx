@@ -26,7 +26,7 @@ export default function EnrolmentPage(): ReactElement {
               component="img"
               src={qrCodeDataUrl}
               alt="QR code for your authenticator app"
-              width={220}
+              maxWidth="100%"
               mx="auto"
               borderRadius={1}
             />

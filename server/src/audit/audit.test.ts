@@ -17,10 +17,20 @@ test.each(['staffId', 'profileId'])('the log filters by %s', async key => {
   const ids = await recordHolderView();
   await recordHolderView();
   const agent = await server.createStaff();
-  const { items } = await agent.request(auditRoutes.listEntries, { query: { [key]: ids[key] } });
-  expect(items).toMatchObject([{ ...ids, action: 'holder_viewed', holderName: 'Ana Ejemplo' }]);
+  const { items } = await agent.request(auditRoutes.listEntries, {
+    query: { [key]: ids[key] },
+  });
+  expect(items).toMatchObject([
+    { ...ids, action: 'holder_viewed', holderName: 'Ana Ejemplo' },
+  ]);
 });
 
-test.each(["update audit_entries set action = 'edited'", 'delete from audit_entries', 'truncate audit_entries'])('the database refuses "%s"', async statement => {
-  await expect(server.context.pool.query(statement)).rejects.toThrow('is not allowed on audit_entries');
+test.each([
+  "update audit_entries set action = 'edited'",
+  'delete from audit_entries',
+  'truncate audit_entries',
+])('the database refuses "%s"', async statement => {
+  await expect(server.context.pool.query(statement)).rejects.toThrow(
+    'is not allowed on audit_entries',
+  );
 });

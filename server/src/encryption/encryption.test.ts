@@ -14,10 +14,17 @@ test('the same plaintext encrypts differently each time', () => {
   expect(encryptBytes(settings, scope, plaintext)).not.toEqual(encrypted);
 });
 
-test.each([{ purpose: 'other' }, { recordId: '2' }])('decryption fails in the scope %o', change => {
-  expect(() => decryptBytes(settings, { ...scope, ...change }, encrypted)).toThrow('authenticate');
-});
+test.each([{ purpose: 'other' }, { recordId: '2' }])(
+  'decryption fails in the scope %o',
+  change => {
+    expect(() =>
+      decryptBytes(settings, { ...scope, ...change }, encrypted),
+    ).toThrow('authenticate');
+  },
+);
 
 test('a truncated ciphertext fails to decrypt', () => {
-  expect(() => decryptBytes(settings, scope, encrypted.subarray(0, -1))).toThrow('authenticate');
+  expect(() =>
+    decryptBytes(settings, scope, encrypted.subarray(0, -1)),
+  ).toThrow('authenticate');
 });

@@ -1,7 +1,10 @@
 import { overviewRoutes } from '@orilla/contract/staff/overview';
 import { afterEach, expect, test } from 'vitest';
 import { createMoneyTestServer } from '../../../test/server/createMoneyTestServer';
-import { requestExchange, requestWithdrawal } from '../../../test/server/moneyRequests';
+import {
+  requestExchange,
+  requestWithdrawal,
+} from '../../../test/server/moneyRequests';
 import { settleOutgoingPayment } from '../outgoing/settleOutgoingPayment';
 import { refreshDailyVolumesJob } from './refreshDailyVolumes';
 
@@ -44,5 +47,9 @@ test('a payout counts on the day on which it completes', async () => {
   server.clock.advance({ days: 2 });
   await settleOutgoingPayment(server.context, id, { status: 'completed' });
   const { days } = await fetchVolumes();
-  expect(days.slice(-3).map(day => day.moneyOut)).toEqual(['0.00', '0.00', '30.00']);
+  expect(days.slice(-3).map(day => day.moneyOut)).toEqual([
+    '0.00',
+    '0.00',
+    '30.00',
+  ]);
 });

@@ -5,7 +5,10 @@ import { addHours } from 'date-fns/addHours';
 import { beforeEach, expect, test } from 'vitest';
 import { createMoneyTestServer } from '../../../test/server/createMoneyTestServer';
 import { fundWallets } from '../../../test/server/fundWallets';
-import { fetchWallets, requestWithdrawal } from '../../../test/server/moneyRequests';
+import {
+  fetchWallets,
+  requestWithdrawal,
+} from '../../../test/server/moneyRequests';
 
 const server = await createMoneyTestServer();
 const message = { en: 'Back soon', es: 'Volvemos pronto' };
@@ -14,7 +17,10 @@ let holder;
 
 beforeEach(async () => {
   agent = await server.createStaff();
-  holder = await server.createHolder({ locale: 'es', balances: { ARS: '1000' } });
+  holder = await server.createHolder({
+    locale: 'es',
+    balances: { ARS: '1000' },
+  });
 });
 
 function getTimeIn(hours) {
@@ -22,11 +28,16 @@ function getTimeIn(hours) {
 }
 
 function startMaintenance(details = {}) {
-  return agent.request(routes.startMaintenance, { body: { profileId: holder.profileId, currency: 'ARS', message, ...details } });
+  return agent.request(routes.startMaintenance, {
+    body: { profileId: holder.profileId, currency: 'ARS', message, ...details },
+  });
 }
 
 function freezeWallets(currencies) {
-  return agent.request(routes.freezeWallets, { params: { id: holder.profileId }, body: { currencies, message } });
+  return agent.request(routes.freezeWallets, {
+    params: { id: holder.profileId },
+    body: { currencies, message },
+  });
 }
 
 async function fetchPesoWallet() {
@@ -35,7 +46,11 @@ async function fetchPesoWallet() {
 
 test('the holder sees maintenance in their language', async () => {
   await startMaintenance({ expectedEndAt: getTimeIn(2) });
-  expect(await fetchPesoWallet()).toMatchObject({ status: 'maintenance', statusMessage: message.es, maintenanceEndsAt: getTimeIn(2) });
+  expect(await fetchPesoWallet()).toMatchObject({
+    status: 'maintenance',
+    statusMessage: message.es,
+    maintenanceEndsAt: getTimeIn(2),
+  });
 });
 
 test('maintenance of a currency applies to every holder', async () => {
@@ -55,28 +70,43 @@ test('a deposit during maintenance posts once, although the end is sent twice', 
   await fundWallets(server.context, holder.profileId, { ARS: '500' });
   expect((await fetchPesoWallet()).balance).toBe('1000.00');
 
-  await Promise.allSettled([agent.request(routes.endMaintenance, { params }), agent.request(routes.endMaintenance, { params })]);
+  await Promise.allSettled([
+    agent.request(routes.endMaintenance, { params }),
+    agent.request(routes.endMaintenance, { params }),
+  ]);
   await server.runJobs();
   expect((await fetchPesoWallet()).balance).toBe('1500.00');
-  expect(await agent.listAuditActions()).toEqual(['maintenance_started', 'maintenance_ended']);
+  expect(await agent.listAuditActions()).toEqual([
+    'maintenance_started',
+    'maintenance_ended',
+  ]);
 });
 
 test('the expected end can be postponed', async () => {
   const params = await startMaintenance({ expectedEndAt: getTimeIn(1) });
-  await agent.request(routes.updateMaintenance, { params, body: { message, expectedEndAt: getTimeIn(5) } });
+  await agent.request(routes.updateMaintenance, {
+    params,
+    body: { message, expectedEndAt: getTimeIn(5) },
+  });
   expect((await fetchPesoWallet()).maintenanceEndsAt).toBe(getTimeIn(5));
 });
 
 test('an expected end before the start is refused', async () => {
-  await expect(startMaintenance({ startsAt: getTimeIn(2), expectedEndAt: getTimeIn(1) })).rejects.toThrow('after the start');
+  await expect(
+    startMaintenance({ startsAt: getTimeIn(2), expectedEndAt: getTimeIn(1) }),
+  ).rejects.toThrow('after the start');
 });
 
 test('a message needs both languages', async () => {
-  await expect(startMaintenance({ message: { en: message.en } })).rejects.toThrow('message.es');
+  await expect(
+    startMaintenance({ message: { en: message.en } }),
+  ).rejects.toThrow('message.es');
 });
 
 test('maintenance of an unknown holder is refused', async () => {
-  await expect(startMaintenance({ profileId: randomUUID() })).rejects.toMatchObject({ code: 'not_found' });
+  await expect(
+    startMaintenance({ profileId: randomUUID() }),
+  ).rejects.toMatchObject({ code: 'not_found' });
 });
 
 test('maintenance cannot start twice', async () => {
@@ -94,19 +124,26 @@ test('maintenance past its expected end needs attention', async () => {
 
 test('a frozen wallet refuses a withdrawal', async () => {
   await freezeWallets(['ARS']);
-  await expect(requestWithdrawal(holder, '100', 'ARS')).rejects.toMatchObject({ code: 'wallet_frozen' });
+  await expect(requestWithdrawal(holder, '100', 'ARS')).rejects.toMatchObject({
+    code: 'wallet_frozen',
+  });
 });
 
 test('a freeze skips the wallets that are already frozen', async () => {
   await freezeWallets(['ARS']);
   await freezeWallets(['ARS', 'EUR', 'EUR']);
-  const { items } = await agent.request(routes.listRestrictions, { query: { profileId: holder.profileId } });
+  const { items } = await agent.request(routes.listRestrictions, {
+    query: { profileId: holder.profileId },
+  });
   expect(items.map(item => item.currency)).toEqual(['EUR', 'ARS']);
 });
 
 test('unfreezing leaves maintenance in force', async () => {
   await startMaintenance();
   await freezeWallets(['ARS']);
-  await agent.request(routes.unfreezeWallets, { params: { id: holder.profileId }, body: { currencies: ['ARS'] } });
+  await agent.request(routes.unfreezeWallets, {
+    params: { id: holder.profileId },
+    body: { currencies: ['ARS'] },
+  });
   expect((await fetchPesoWallet()).status).toBe('maintenance');
 });

@@ -115,6 +115,6 @@ export async function getEnrolment(
   return {
     email: member.email,
     secret: totp.secret.base32,
-    qrCodeDataUrl: await toDataURL(totp.toString(), { scale: 8 }),
+    qrCodeDataUrl: await toDataURL(totp.toString(), { scale: 5 }),
   };
 }

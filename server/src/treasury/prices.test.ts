@@ -13,32 +13,58 @@ const holder = await server.createHolder();
 afterEach(() => server.clock.advance({ days: 2 }));
 
 async function setPrice(unitsPerEuro, staff = agent) {
-  const { approvalId } = await staff.request(routes.setPrice, { body: { currency: 'ARS', unitsPerEuro } });
+  const { approvalId } = await staff.request(routes.setPrice, {
+    body: { currency: 'ARS', unitsPerEuro },
+  });
   return approvalId;
 }
 
 function decideApproval(id, decision = 'approved', staff = approver) {
-  return staff.request(approvalRoutes.decideApproval, { params: { id }, body: { decision } });
+  return staff.request(approvalRoutes.decideApproval, {
+    params: { id },
+    body: { decision },
+  });
 }
 
 async function quoteOneEuro() {
-  const quote = await requestQuote(holder, { from: 'EUR', to: 'ARS', fromAmount: '1' });
+  const quote = await requestQuote(holder, {
+    from: 'EUR',
+    to: 'ARS',
+    fromAmount: '1',
+  });
   return quote.toAmount;
 }
 
-test.each(['1.500,50', '1,500.50', '1500,5', ' 1 500.50 '])('%j sets the price 1500.50', async text => {
-  await setPrice(text);
-  expect(await quoteOneEuro()).toBe('1500.50');
-});
+test.each(['1.500,50', '1,500.50', '1500,5', ' 1 500.50 '])(
+  '%j sets the price 1500.50',
+  async text => {
+    await setPrice(text);
+    expect(await quoteOneEuro()).toBe('1500.50');
+  },
+);
 
-test.each([['1.525', 'Write 1.5250 or 1525'], ['0', 'above zero'], ['-1500', 'above zero'], ['1e3', 'above zero'], ['1500.1234567', 'at most 6 decimals']])('%j is refused with %j', async (text, expectedMessage) => {
+test.each([
+  ['1.525', 'Write 1.5250 or 1525'],
+  ['0', 'above zero'],
+  ['-1500', 'above zero'],
+  ['1e3', 'above zero'],
+  ['1500.1234567', 'at most 6 decimals'],
+])('%j is refused with %j', async (text, expectedMessage) => {
   await expect(setPrice(text)).rejects.toThrow(expectedMessage);
 });
 
-test.each([['1575', '1575.00'], ['1425', '1425.00'], ['1575.01', '1500.00'], ['1424.99', '1500.00']])('one staff member entering %s leaves the price at %s', async (text, expectedPrice) => {
-  await setPrice(text);
-  expect(await quoteOneEuro()).toBe(expectedPrice);
-});
+test.each([
+  ['1575', '1575.00'],
+  ['1425', '1425.00'],
+  ['1575.01', '1500.00'],
+  ['1424.99', '1500.00'],
+])(
+  'one staff member entering %s leaves the price at %s',
+  async (text, expectedPrice) => {
+    await setPrice(text);
+    expect(await quoteOneEuro()).toBe(expectedPrice);
+  },
+);
 
 test('small moves within 24 hours add up, whoever makes them', async () => {
   await setPrice('1560');
@@ -68,8 +94,15 @@ test('an approval puts the price in force', async () => {
 
 test('the history names both staff members', async () => {
   await decideApproval(await setPrice('1800'));
-  const { items } = await agent.request(routes.listPriceChanges, { query: { currency: 'ARS' } });
-  expect(items[0]).toMatchObject({ previousUnitsPerEuro: '1500', unitsPerEuro: '1800', staffName: 'Eva Prueba', approverName: 'Bruno Muestra' });
+  const { items } = await agent.request(routes.listPriceChanges, {
+    query: { currency: 'ARS' },
+  });
+  expect(items[0]).toMatchObject({
+    previousUnitsPerEuro: '1500',
+    unitsPerEuro: '1800',
+    staffName: 'Eva Prueba',
+    approverName: 'Bruno Muestra',
+  });
 });
 
 test('repeating an approved price needs no approval', async () => {
@@ -78,7 +111,9 @@ test('repeating an approved price needs no approval', async () => {
 });
 
 test('the requester cannot approve', async () => {
-  await expect(decideApproval(await setPrice('1800'), 'approved', agent)).rejects.toMatchObject({ code: 'forbidden' });
+  await expect(
+    decideApproval(await setPrice('1800'), 'approved', agent),
+  ).rejects.toMatchObject({ code: 'forbidden' });
 });
 
 test('a withdrawn request cannot be approved', async () => {
@@ -97,11 +132,22 @@ test('a request stays pending if the price has moved since', async () => {
   const id = await setPrice('1800');
   await setPrice('1450');
   await expect(decideApproval(id)).rejects.toThrow('moved to 1450');
-  const { items } = await agent.request(approvalRoutes.listApprovals, { query: {} });
-  expect(items).toMatchObject([{ status: 'pending', summary: 'Move ARS from 1500 to 1800 per euro (+20.00%)' }]);
+  const { items } = await agent.request(approvalRoutes.listApprovals, {
+    query: {},
+  });
+  expect(items).toMatchObject([
+    {
+      status: 'pending',
+      summary: 'Move ARS from 1500 to 1800 per euro (+20.00%)',
+    },
+  ]);
 });
 
-test.each([[1, 'current'], [73, 'expiring'], [97, 'stale']])('after %i hours a treasury price is %s', async (hours, priceStatus) => {
+test.each([
+  [1, 'current'],
+  [73, 'expiring'],
+  [97, 'stale'],
+])('after %i hours a treasury price is %s', async (hours, priceStatus) => {
   server.clock.advance({ hours });
   const { items } = await agent.request(routes.listPositions);
   expect(items[0]).toMatchObject({ currency: 'ARS', priceStatus });
