@@ -33,7 +33,10 @@ export async function startStack(options: StackOptions): Promise<Stack> {
   const dependencies = { settings, clock, logger };
 
   const sandbox = await startSandbox(dependencies, { ports, pageDirectory });
-  const server = await startServer({ ...dependencies, rails: sandbox.rails });
+  const server = await startServer({
+    ...dependencies,
+    createRails: () => sandbox.rails,
+  });
   const sandboxWorker = await sandbox.startWorker();
   return {
     ports,

@@ -1,5 +1,5 @@
 import type { Network } from '@orilla/contract/currency';
-import type { ServerContext } from '../../server/src/context';
+import type { RailDependencies } from '../../server/src/createContext';
 import type { DepositAddressRail } from '../../server/src/rails/chains/DepositAddressRail';
 import { createPartnerRails } from '../../server/src/rails/partner/createPartnerRails';
 import type { Rails } from '../../server/src/rails/Rails';
@@ -17,7 +17,7 @@ export function createSandboxRails({
   database,
   settings,
   logger,
-}: ServerContext): Partial<Rails> {
+}: RailDependencies): Partial<Rails> {
   const partnerRails = createPartnerRails(settings, logger);
   return {
     ...partnerRails,

@@ -27,20 +27,22 @@ export interface RunningSandbox {
 
 /** The sandbox is built from the server's own parts, with its own features, pool and port. */
 export async function startSandbox(
-  dependencies: Omit<ServerDependencies, 'rails'>,
+  dependencies: Omit<ServerDependencies, 'createRails'>,
   { ports, pageDirectory }: { ports: Ports; pageDirectory?: string },
 ): Promise<RunningSandbox> {
   const inbox = createInbox(dependencies.clock);
   const smtpCatcher = await startSmtpCatcher(inbox);
-  const rails: Rails = {
-    mail: createSmtpMailRail({
-      url: smtpCatcher.url,
-      from: 'hello@orilla.example',
+  const context = createContext({
+    ...dependencies,
+    createRails: railDependencies => ({
+      mail: createSmtpMailRail({
+        url: smtpCatcher.url,
+        from: 'hello@orilla.example',
+      }),
+      sms: inbox,
+      ...createSandboxRails(railDependencies),
     }),
-    sms: inbox,
-  };
-  const context = createContext({ ...dependencies, rails });
-  Object.assign(rails, createSandboxRails(context));
+  });
 
   await migrateDatabase(context);
   await createSandboxSchema(context.pool);
@@ -53,7 +55,7 @@ export async function startSandbox(
   await api.listen({ host: LOOPBACK_HOST, port: ports.sandbox });
 
   return {
-    rails,
+    rails: context.rails,
     startWorker: () => startWorker(context, SANDBOX_FEATURES),
     async stop() {
       await Promise.all([api.close(), smtpCatcher.stop()]);

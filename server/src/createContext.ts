@@ -1,13 +1,22 @@
 import type { ServerContext } from './context';
 import { connectDatabase } from './database/connectDatabase';
 import { createLivePublisher } from './live/createLivePublisher';
+import type { Rails } from './rails/Rails';
 
-export type ServerDependencies = Pick<
+/** What a rail is built from. A rail that batches or signs payments keeps its state in `database`. */
+export type RailDependencies = Pick<
   ServerContext,
-  'settings' | 'rails' | 'clock' | 'logger'
+  'settings' | 'clock' | 'logger' | 'database'
 >;
 
-export function createContext(dependencies: ServerDependencies): ServerContext {
+export interface ServerDependencies extends Omit<RailDependencies, 'database'> {
+  createRails(dependencies: RailDependencies): Rails;
+}
+
+export function createContext({
+  createRails,
+  ...dependencies
+}: ServerDependencies): ServerContext {
   const { settings, logger } = dependencies;
   const { database, pool } = connectDatabase(
     {
@@ -20,6 +29,7 @@ export function createContext(dependencies: ServerDependencies): ServerContext {
     ...dependencies,
     database,
     pool,
+    rails: createRails({ ...dependencies, database }),
     live: createLivePublisher(pool, logger),
   };
 }

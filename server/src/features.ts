@@ -17,6 +17,7 @@ import { profilesFeature } from './profiles/feature';
 import { partnerFeature } from './rails/partner/feature';
 import { restrictionsFeature } from './restrictions/feature';
 import { staffFeature } from './staff/feature';
+import { suspenseFeature } from './suspense/feature';
 import { ticketsFeature } from './tickets/feature';
 import { transactionsFeature } from './transactions/feature';
 import { treasuryFeature } from './treasury/feature';
@@ -45,4 +46,5 @@ export const FEATURES: Feature[] = [
   treasuryFeature,
   noticesFeature,
   ticketsFeature,
+  suspenseFeature,
 ];

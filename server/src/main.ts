@@ -25,7 +25,7 @@ async function runServer(): Promise<void> {
   const logger = createLogger(settings.LOG_LEVEL, destination(LOG_BUFFERING));
   const server = await startServer({
     settings,
-    rails: createRails(settings, logger),
+    createRails,
     clock: systemClock,
     logger,
   });

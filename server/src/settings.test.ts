@@ -1,5 +1,4 @@
 import { expect, test } from 'vitest';
-import { createLogger } from './logger';
 import { createRails } from './rails/createRails';
 import { parseSettings } from './settings';
 
@@ -19,7 +18,7 @@ test.each([
 });
 
 test('production rails need an SMTP server', () => {
-  expect(() =>
-    createRails(parseSettings(ENVIRONMENT), createLogger('silent')),
-  ).toThrow('SMTP_URL');
+  expect(() => createRails({ settings: parseSettings(ENVIRONMENT) })).toThrow(
+    'SMTP_URL',
+  );
 });

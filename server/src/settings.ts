@@ -47,6 +47,8 @@ const settingsSchema = z.object({
   UNVERIFIED_LIMIT_EUR: amountSchema.default('1000'),
   STABLECOIN_MINIMUM_PAYOUT: amountSchema.default('10'),
   STABLECOIN_PAYOUTS_PER_DAY: countSchema.default(20),
+  /** How long the law requires records of money movements to be kept. */
+  RETENTION_YEARS: countSchema.default(5),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;

@@ -87,7 +87,7 @@ export async function createTestServer({
         }),
         ...settings,
       },
-      rails: { mail: outbox, sms: outbox, ...rails },
+      createRails: () => ({ mail: outbox, sms: outbox, ...rails }),
       clock,
       logger: createLogger('debug', { write: writeLogLine }),
     });

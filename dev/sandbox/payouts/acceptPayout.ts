@@ -53,7 +53,9 @@ export function acceptPayout(
       return false;
     }
 
-    const scenario = await consumeScenario(transaction, insertedRow.profileId);
+    const scenario = insertedRow.profileId
+      ? await consumeScenario(transaction, insertedRow.profileId)
+      : 'complete';
     for (const [index, status] of SCENARIO_STEPS[scenario].entries()) {
       await enqueueJob(
         transaction,

@@ -2,7 +2,7 @@ import type { PayoutRailName } from '../../../server/src/rails/payout/PayoutRail
 import type { PayoutScenario, PayoutSummary } from './contract';
 
 export interface PayoutRow extends PayoutSummary {
-  profileId: string;
+  profileId: string | null;
   rail: PayoutRailName;
   externalRef: string;
 }

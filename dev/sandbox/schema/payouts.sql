@@ -1,6 +1,7 @@
 create table if not exists sandbox.payouts (
   id uuid primary key,
-  profile_id uuid not null,
+  -- Null for a return of unmatched money.
+  profile_id uuid,
   rail text not null,
   currency text not null,
   amount numeric not null,

@@ -1,8 +1,13 @@
+import { resolutionApproval } from '../suspense/resolutionApproval';
 import { tradeApproval } from '../treasury/tradeApproval';
 import { priceApproval } from '../treasury/setTreasuryPrice';
 import type { ApprovalKind } from './ApprovalKind';
 
-const APPROVAL_KINDS: ApprovalKind[] = [priceApproval, tradeApproval];
+const APPROVAL_KINDS: ApprovalKind[] = [
+  priceApproval,
+  tradeApproval,
+  resolutionApproval,
+];
 
 export function getApprovalKind(name: string): ApprovalKind {
   const kind = APPROVAL_KINDS.find(candidate => candidate.name === name);

@@ -103,25 +103,34 @@ export async function recallDeposit(
     profileId: null,
     transactionId: null,
   });
-  return changeDeposit(context, { rail, key }, async (ledger, transaction) => {
-    if (transaction.status === 'reversed') {
-      return undefined;
-    }
-    if (isReceived(transaction)) {
-      await postJournal(ledger, {
-        from: transaction.queued ? 'queued_deposits' : transaction,
-        to: `rail:${rail}`,
-        currency: transaction.currency,
-        amount: transaction.amount,
-      });
-      await sendTransactionNotice(ledger, 'deposit_recalled', transaction);
-      await sendDebtNotice(ledger, transaction);
-    }
-    return updateTransaction(ledger, transaction, {
-      status: 'reversed',
-      queued: false,
-      failureReason: 'recalled',
+  return changeDeposit(context, { rail, key }, (ledger, transaction) =>
+    applyRecall(ledger, rail, transaction),
+  );
+}
+
+/** `recallDeposit` for a caller that is already inside `withLedger`. */
+export async function applyRecall(
+  ledger: Ledger,
+  rail: string,
+  transaction: TransactionRow,
+): Promise<DepositChange> {
+  if (transaction.status === 'reversed') {
+    return undefined;
+  }
+  if (isReceived(transaction)) {
+    await postJournal(ledger, {
+      from: transaction.queued ? 'queued_deposits' : transaction,
+      to: `rail:${rail}`,
+      currency: transaction.currency,
+      amount: transaction.amount,
     });
+    await sendTransactionNotice(ledger, 'deposit_recalled', transaction);
+    await sendDebtNotice(ledger, transaction);
+  }
+  return updateTransaction(ledger, transaction, {
+    status: 'reversed',
+    queued: false,
+    failureReason: 'recalled',
   });
 }
 

@@ -20,6 +20,8 @@ export interface EnqueueOptions {
   delaySeconds?: number;
   /** A waiting job with the same key is replaced. */
   key?: string;
+  /** Jobs in the same queue run one at a time, across all workers. */
+  queueName?: string;
 }
 
 export function createJobHandler<Payload>(
@@ -38,12 +40,13 @@ export async function enqueueJob<Payload>(
   database: Database,
   job: Job<Payload>,
   payload: Payload,
-  { delaySeconds = 0, key }: EnqueueOptions = {},
+  { delaySeconds = 0, key, queueName }: EnqueueOptions = {},
 ): Promise<void> {
   await sql`
     select graphile_worker.add_job(
       ${job.name}, ${JSON.stringify(payload)}::json,
       run_at => now() + make_interval(secs => ${delaySeconds}),
-      job_key => ${key ?? null}
+      job_key => ${key ?? null},
+      queue_name => ${queueName ?? null}
     )`.execute(database);
 }

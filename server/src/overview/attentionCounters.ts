@@ -1,6 +1,7 @@
 import { countPendingApprovals } from '../approvals/listApprovals';
 import type { ServerContext } from '../context';
 import { countOverdueMaintenance } from '../restrictions/listRestrictions';
+import { countHeldItems } from '../suspense/listItems';
 import { countOpenTickets } from '../tickets/countOpenTickets';
 import {
   countExposuresOverLimit,
@@ -16,4 +17,5 @@ export const ATTENTION_COUNTERS: Record<string, AttentionCounter> = {
   outdatedPrices: countOutdatedPrices,
   exposuresOverLimit: countExposuresOverLimit,
   overdueMaintenance: countOverdueMaintenance,
+  heldSuspenseItems: countHeldItems,
 };

@@ -1,11 +1,11 @@
-import type { Logger } from 'pino';
-import type { Settings } from '../settings';
+import type { RailDependencies } from '../createContext';
 import { createSmtpMailRail } from './mail/createSmtpMailRail';
 import { createPartnerRails } from './partner/createPartnerRails';
 import type { Rails } from './Rails';
 
 /** Builds the real adapter of each rail that has settings. Mail is required: sign-in needs it. */
-export function createRails(settings: Settings, logger: Logger): Rails {
+export function createRails(dependencies: RailDependencies): Rails {
+  const { settings, logger } = dependencies;
   if (!settings.SMTP_URL || !settings.MAIL_FROM) {
     throw new Error('Invalid settings: SMTP_URL and MAIL_FROM are required');
   }

@@ -6,7 +6,7 @@ export type EventResponse = Record<string, unknown>;
 
 export interface PartnerEventHandler<Data = unknown> {
   event: PartnerEvent<Data>;
-  /** Finds the holder to lock. An event without one is refused and not recorded. */
+  /** Finds the holder to lock. */
   findProfileId(database: Database, data: Data): Promise<string | undefined>;
   /** Runs once per event id, in the transaction that records the id. */
   apply(
@@ -14,6 +14,8 @@ export interface PartnerEventHandler<Data = unknown> {
     profileId: string,
     data: Data,
   ): Promise<EventResponse | void>;
+  /** Replaces `apply` when no holder matches. Without it, such an event is refused and not recorded. */
+  applyUnmatched?(ledger: Ledger, data: Data): Promise<void>;
 }
 
 export function definePartnerEventHandler<Data>(

@@ -1,3 +1,4 @@
+import { suspenseRoutes } from '@orilla/contract/staff/suspense';
 import { randomUUID } from 'node:crypto';
 import { partnerEventRoute } from '@orilla/contract/partner/event';
 import { subMinutes } from 'date-fns/subMinutes';
@@ -95,8 +96,21 @@ describe('a deposit event', () => {
   });
 
   test.each([
-    ['an unknown account', { accountRef: 'unknown' }, 404],
-    ['another currency', { currency: 'PEN' }, 404],
+    ['an unknown account', { accountRef: 'unknown' }],
+    ['another currency', { currency: 'PEN' }],
+  ])('is held in suspense with %s', async (_name, changes) => {
+    const { event } = await createDepositEvent();
+    await postEvent({ ...event, data: { ...event.data, ...changes } });
+    const staff = await server.createStaff();
+    const { items } = await staff.request(suspenseRoutes.listItems);
+    expect(items[0]).toMatchObject({
+      externalRef: event.data.id,
+      amount: '4500.00',
+      status: 'held',
+    });
+  });
+
+  test.each([
     ['a negative amount', { amount: '-1' }, 400],
     ['a fraction of a centavo', { amount: '1.001' }, 400],
   ])('is refused with %s', async (_name, changes, expectedStatus) => {

@@ -61,14 +61,20 @@ export async function receivePartnerEvent(
   }
 
   const profileId = await handler.findProfileId(context.database, data);
-  if (!profileId) {
-    context.logger.error(
-      { eventId: event.id, type: event.type },
-      'Partner event matches no holder',
+  if (profileId) {
+    return withLedger(context, [profileId], ledger =>
+      applyOnce(ledger, event, () => handler.apply(ledger, profileId, data)),
     );
-    throw new ApiError('not_found', 'The event matches no holder');
   }
-  return withLedger(context, [profileId], ledger =>
-    applyOnce(ledger, event, () => handler.apply(ledger, profileId, data)),
+  const { applyUnmatched } = handler;
+  if (applyUnmatched) {
+    return withLedger(context, [], ledger =>
+      applyOnce(ledger, event, () => applyUnmatched(ledger, data)),
+    );
+  }
+  context.logger.error(
+    { eventId: event.id, type: event.type },
+    'Partner event matches no holder',
   );
+  throw new ApiError('not_found', 'The event matches no holder');
 }
