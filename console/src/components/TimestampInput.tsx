@@ -15,6 +15,7 @@ export default function TimestampInput(
   return (
     <DateTimeInput
       {...props}
+      size="medium"
       parse={localTime => new Date(localTime).toJSON()}
       validate={validateTimestamp}
     />

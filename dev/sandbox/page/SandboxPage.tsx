@@ -35,8 +35,8 @@ export default function SandboxPage(): ReactElement {
             signIn.mutate({ body: { email } }, { onSuccess: setTokens })
           }
         />
-        {urls && <ConsolePanel consoleUrl={urls.console} />}
         <InboxPanel />
+        {urls && <ConsolePanel consoleUrl={urls.console} />}
         {urls && (
           <nav className="links">
             <a href={urls.app} target="_blank">
