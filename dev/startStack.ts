@@ -1,3 +1,4 @@
+import { syncCatalogueIfStale } from '../server/src/billers/syncCatalogue';
 import { systemClock, type Clock } from '../server/src/clock';
 import type { ServerContext } from '../server/src/context';
 import { createLogger } from '../server/src/logger';
@@ -38,6 +39,8 @@ export async function startStack(options: StackOptions): Promise<Stack> {
     createRails: () => sandbox.rails,
   });
   const sandboxWorker = await sandbox.startWorker();
+  // The scheduled sync could be five minutes away.
+  await syncCatalogueIfStale(server.context);
   return {
     ports,
     urls: getUrls(ports),

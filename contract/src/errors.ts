@@ -51,6 +51,15 @@ export const ERROR_STATUS = {
   beneficiary_limit_reached: 422,
 
   ticket_full: 422,
+
+  home_country_unsupported: 403,
+  customer_ref_invalid: 422,
+  customer_not_found: 422,
+  biller_unavailable: 409,
+  biller_delisted: 409,
+  invoice_amount_changed: 409,
+  invoice_already_paid: 409,
+  saved_bill_limit_reached: 422,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUS;

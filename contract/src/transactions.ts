@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { decimalSchema } from './amount';
 import { beneficiarySchema } from './beneficiaries';
+import { billDetailsSchema, topupDetailsSchema } from './billReceipts';
 import {
   createPageSchema,
   idParamsSchema,
@@ -46,6 +47,9 @@ export const failureReasonSchema = z.enum([
   'account_in_debt',
   'recalled',
   'dropped_by_network',
+  'rejected_by_biller',
+  'rejected_by_carrier',
+  'invoice_not_payable',
 ]);
 export type FailureReason = z.infer<typeof failureReasonSchema>;
 
@@ -88,6 +92,8 @@ export const receiptSchema = transactionSchema.extend({
   updatedAt: timestampSchema,
   conversion: conversionSchema.optional(),
   beneficiary: beneficiarySchema.optional(),
+  bill: billDetailsSchema.optional(),
+  topup: topupDetailsSchema.optional(),
 });
 export type Receipt = z.infer<typeof receiptSchema>;
 

@@ -1,5 +1,6 @@
 import type { Feature } from '../../server/src/Feature';
 import { accountsFeature } from './accounts/feature';
+import { billsFeature } from './bills/feature';
 import { depositsFeature } from './deposits/feature';
 import { partnerEventsFeature } from './partner/partnerEvents';
 import { payeeNamesFeature } from './payeeNames/feature';
@@ -14,5 +15,6 @@ export const SANDBOX_FEATURES: Feature[] = [
   depositsFeature,
   payoutsFeature,
   payeeNamesFeature,
+  billsFeature,
   partnerEventsFeature,
 ];

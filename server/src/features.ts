@@ -2,6 +2,8 @@ import { approvalsFeature } from './approvals/feature';
 import { auditFeature } from './audit/feature';
 import { authFeature } from './auth/feature';
 import { beneficiariesFeature } from './beneficiaries/feature';
+import { billersFeature } from './billers/feature';
+import { billsFeature } from './bills/feature';
 import { depositsFeature } from './deposits/feature';
 import { exchangeFeature } from './exchange/feature';
 import type { Feature } from './Feature';
@@ -19,6 +21,7 @@ import { restrictionsFeature } from './restrictions/feature';
 import { staffFeature } from './staff/feature';
 import { suspenseFeature } from './suspense/feature';
 import { ticketsFeature } from './tickets/feature';
+import { topupsFeature } from './topups/feature';
 import { transactionsFeature } from './transactions/feature';
 import { treasuryFeature } from './treasury/feature';
 import { walletsFeature } from './wallets/feature';
@@ -47,4 +50,7 @@ export const FEATURES: Feature[] = [
   noticesFeature,
   ticketsFeature,
   suspenseFeature,
+  billersFeature,
+  billsFeature,
+  topupsFeature,
 ];

@@ -1,5 +1,6 @@
 import { groupAccountRef } from '@orilla/contract/accounts/format';
 import { formatRate } from '@orilla/contract/amountFormat';
+import { formatPhone } from '@orilla/contract/phone';
 import type { Receipt } from '@orilla/contract/transactions';
 import { formatDateTime, formatMoney, SEPARATORS } from '../format';
 
@@ -31,6 +32,14 @@ export const RECEIPT_SECTIONS: Record<
       Rate: formatRate(conversion, SEPARATORS),
       Fee: formatMoney(conversion.fee, conversion.from),
     },
+  Bill: ({ bill }) =>
+    bill && {
+      Biller: bill.biller.name,
+      'Customer reference': bill.customerRef,
+      Invoice: bill.invoiceNumber,
+    },
+  'Top-up': ({ topup }) =>
+    topup && { Phone: formatPhone(topup.phone), Carrier: topup.carrier },
   Beneficiary: ({ beneficiary }) =>
     beneficiary && {
       Name: beneficiary.name,

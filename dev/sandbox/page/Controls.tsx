@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { accountCalls } from '../accounts/contract';
+import BillsPanel from './panels/BillsPanel';
 import DepositPanel from './panels/DepositPanel';
 import PayeesPanel from './panels/PayeesPanel';
 import PayoutsPanel from './panels/PayoutsPanel';
@@ -42,6 +43,7 @@ export default function Controls(): ReactElement {
         </>
       )}
       <PayeesPanel />
+      <BillsPanel />
       <PhonePanel />
       <RatesPanel />
     </aside>

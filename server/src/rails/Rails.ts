@@ -1,4 +1,5 @@
 import type { Network } from '@orilla/contract/currency';
+import type { BillRail } from './bills/BillRail';
 import type { DepositAddressRail } from './chains/DepositAddressRail';
 import type { LocalDepositRail } from './localDeposits/LocalDepositRail';
 import type { MailRail } from './mail/MailRail';
@@ -14,6 +15,7 @@ export interface Rails {
   payeeNames?: PayeeNameRail;
   payouts?: Partial<Record<PayoutRailName, PayoutRail>>;
   collectionAccount?: CollectionAccount;
+  bills?: BillRail;
   localDeposits?: LocalDepositRail;
   depositAddresses?: Partial<Record<Network, DepositAddressRail>>;
 }

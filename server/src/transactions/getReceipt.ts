@@ -1,10 +1,12 @@
 import { ApiError } from '@orilla/contract/errors';
 import type { Receipt } from '@orilla/contract/transactions';
+import { getBillSection } from '../bills/getBillSection';
 import type { Database } from '../database/tables';
 import { getConversionSection } from '../exchange/getConversionSection';
 import type { TransactionRow } from '../ledger/tables';
 import { getProgressSection } from '../outgoing/getProgressSection';
 import { getBeneficiarySection } from '../payouts/getBeneficiarySection';
+import { getTopupSection } from '../topups/getTopupSection';
 import { toTransaction } from './toTransaction';
 
 /** Returns the fields that a feature adds to the receipt, or undefined if it has none. */
@@ -17,6 +19,8 @@ const SECTION_LOADERS: SectionLoader[] = [
   getProgressSection,
   getConversionSection,
   getBeneficiarySection,
+  getBillSection,
+  getTopupSection,
 ];
 
 export async function getReceipt(

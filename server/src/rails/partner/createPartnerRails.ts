@@ -3,6 +3,7 @@ import { partnerPayeeNameRoutes } from '@orilla/contract/partner/payeeNames';
 import type { Logger } from 'pino';
 import type { Settings } from '../../settings';
 import type { Rails } from '../Rails';
+import { createPartnerBillRail } from './createPartnerBillRail';
 import { createPartnerClient } from './createPartnerClient';
 import { createPartnerPayoutRail } from './createPartnerPayoutRail';
 
@@ -35,6 +36,7 @@ export function createPartnerRails(
       AR: createPartnerPayoutRail(partner, 'ARS'),
       PE: createPartnerPayoutRail(partner, 'PEN'),
     },
+    bills: createPartnerBillRail(partner),
     payeeNames: {
       checkPayeeName: body =>
         partner.request(partnerPayeeNameRoutes.checkPayeeName, { body }),

@@ -1,8 +1,12 @@
+import { servicePaymentSettledEvent } from '@orilla/contract/partner/bills';
+import { payoutSettledEvent } from '@orilla/contract/partner/payouts';
 import { localDepositHandler } from '../../deposits/localDepositHandler';
+import { BILL_RAIL_NAME } from '../../servicePayments/billRail';
+import { createSettlementHandler } from './createSettlementHandler';
 import type { PartnerEventHandler } from './PartnerEventHandler';
-import { payoutSettledHandler } from './payoutSettledHandler';
 
 export const PARTNER_EVENT_HANDLERS: PartnerEventHandler[] = [
   localDepositHandler,
-  payoutSettledHandler,
+  createSettlementHandler(payoutSettledEvent, ['AR', 'PE']),
+  createSettlementHandler(servicePaymentSettledEvent, [BILL_RAIL_NAME]),
 ];

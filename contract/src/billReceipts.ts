@@ -1,0 +1,16 @@
+import { z } from 'zod';
+import { billerSchema } from './billers';
+
+export const billDetailsSchema = z.object({
+  biller: billerSchema,
+  customerRef: z.string(),
+  /** Null for an entered amount. */
+  invoiceNumber: z.string().nullable(),
+});
+export type BillDetails = z.infer<typeof billDetailsSchema>;
+
+export const topupDetailsSchema = z.object({
+  phone: z.e164(),
+  carrier: z.string(),
+});
+export type TopupDetails = z.infer<typeof topupDetailsSchema>;
