@@ -3,6 +3,7 @@ import type { RouteInput, RouteOutput } from '@orilla/contract/route';
 import {
   useInfiniteQuery,
   type InfiniteData,
+  type keepPreviousData,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 import type { z } from 'zod';
@@ -24,7 +25,11 @@ function flattenPages<Item>(data: InfiniteData<Page<Item>>): Item[] {
 export function useApiInfiniteQuery<R extends ListRoute>(
   route: R,
   input: RouteInput<R> & { query: object },
-  options?: { enabled?: boolean; staleTime?: number },
+  options?: {
+    enabled?: boolean;
+    staleTime?: number;
+    placeholderData?: typeof keepPreviousData;
+  },
 ): UseInfiniteQueryResult<ListItem<R>[]> {
   const api = useApi();
   return useInfiniteQuery({

@@ -10,6 +10,7 @@ import {
   appendDigit,
   deleteLastCharacter,
 } from '../../utils/keypadText';
+import { PRESET_AMOUNTS } from '../../utils/presetAmounts';
 import Keypad from '../Keypad';
 import Notice from '../Notice';
 import AmountDisplay from './AmountDisplay';
@@ -20,6 +21,7 @@ interface AmountEntryProps {
   input: AmountInput;
   /** Supplies the available balance, Max, and the reason that an amount is refused. */
   check?: Partial<OutflowCheck>;
+  presetAmounts?: readonly string[];
   disabled?: boolean;
   /** Shown above the amount, such as a `PillSwitch`. */
   header?: ReactNode;
@@ -34,6 +36,7 @@ interface AmountEntryProps {
 export default function AmountEntry({
   input,
   check: { sourceWallet, restriction, amountError } = {},
+  presetAmounts = PRESET_AMOUNTS[input.currency],
   disabled = false,
   header,
   children,
@@ -68,6 +71,7 @@ export default function AmountEntry({
       <View style={styles.controls}>
         {restriction === undefined ? (
           <QuickAmounts
+            amounts={presetAmounts}
             currency={input.currency}
             disabled={disabled}
             onSelect={input.setAmount}

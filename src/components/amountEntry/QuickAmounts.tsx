@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAmountFormat } from '../../hooks/useAmountFormat';
 import { spacing } from '../../theme';
-import { PRESET_AMOUNTS } from '../../utils/presetAmounts';
 import Chip from '../Chip';
 
 /** The other units are too wide for four chips in a row. */
 const CURRENCIES_WITH_SHORT_UNIT: readonly Currency[] = ['EUR', 'PEN'];
 
 interface QuickAmountsProps {
+  amounts: readonly string[];
   currency: Currency;
   disabled: boolean;
   onSelect(amount: string): void;
@@ -18,6 +18,7 @@ interface QuickAmountsProps {
 }
 
 export default function QuickAmounts({
+  amounts,
   currency,
   disabled,
   onSelect,
@@ -29,7 +30,7 @@ export default function QuickAmounts({
 
   return (
     <View style={styles.row}>
-      {PRESET_AMOUNTS[currency].map(amount => (
+      {amounts.map(amount => (
         <Chip
           key={amount}
           label={formatAmount(amount, currency, {

@@ -11,13 +11,15 @@ interface WalletSelectSheetProps {
   visible: boolean;
   title: string;
   value: Currency;
+  excludedCurrency?: Currency;
   onSelect(currency: Currency): void;
   onClose(): void;
 }
 
-export default function WalletSelectSheet(
-  sheetProps: WalletSelectSheetProps,
-): ReactElement {
+export default function WalletSelectSheet({
+  excludedCurrency,
+  ...sheetProps
+}: WalletSelectSheetProps): ReactElement {
   const { t } = useTranslation(['amountEntry', 'common']);
   const { formatAmount } = useAmountFormat();
   const wallets = useWallets().data?.items ?? [];
@@ -39,5 +41,12 @@ export default function WalletSelectSheet(
     };
   }
 
-  return <SelectSheet {...sheetProps} options={wallets.map(createOption)} />;
+  return (
+    <SelectSheet
+      {...sheetProps}
+      options={wallets
+        .filter(wallet => wallet.currency !== excludedCurrency)
+        .map(createOption)}
+    />
+  );
 }

@@ -14,6 +14,8 @@ const FILTER_TYPES: TransactionType[] = [
   'deposit',
   'withdrawal',
   'transfer_out',
+  'bill',
+  'topup',
   'exchange_out',
   'exchange_in',
 ];

@@ -1,3 +1,4 @@
+import { BILL_COUNTRIES, BILL_CURRENCIES } from '@orilla/contract/billers';
 import type { Currency } from '@orilla/contract/currency';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
@@ -19,6 +20,9 @@ export default function MoneyActions({
   const { t } = useTranslation('wallets');
   const { navigate } = useNavigation();
   const isDisabled = !useIsOnline() || disabled;
+  const billCountry = BILL_COUNTRIES.find(
+    country => BILL_CURRENCIES[country] === currency,
+  );
 
   return (
     <View style={styles.row}>
@@ -47,6 +51,14 @@ export default function MoneyActions({
         disabled={isDisabled}
         onPress={() => navigate('Send', { currency })}
       />
+      {(currency === undefined || billCountry) && (
+        <ActionButton
+          icon="receipt-text-outline"
+          label={t('actions.payBills')}
+          disabled={isDisabled}
+          onPress={() => navigate('Bills', { country: billCountry })}
+        />
+      )}
     </View>
   );
 }

@@ -1,23 +1,18 @@
 import { payoutRoutes } from '@orilla/contract/payouts';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../contexts/ApiContext';
-import { hasErrorCode } from '../../services/hasErrorCode';
 import type { PayoutDraft } from '../../types/Payout';
 import { usePayeeCheck } from '../beneficiaries/usePayeeCheck';
 import { useMoneyRequest } from '../moneyRequest/useMoneyRequest';
-import { useConversion, type QuotedConversion } from '../quote/useConversion';
+import {
+  usePaymentReview,
+  type PaymentReview,
+} from '../moneyRequest/usePaymentReview';
+import { useConversion } from '../quote/useConversion';
 import { useAmountFormat } from '../useAmountFormat';
 import { usePayoutCheck, type PayoutCheck } from './usePayoutCheck';
 
-interface PayoutReview {
-  conversion: QuotedConversion;
-  check: PayoutCheck;
-  /** The quote that the holder first reviewed has expired. */
-  isRequoted: boolean;
-  canConfirm: boolean;
-  isSubmitting: boolean;
-  error: Error | null;
+interface PayoutReview extends PaymentReview<PayoutCheck> {
   confirmPayout(): void;
 }
 
@@ -30,23 +25,17 @@ export function usePayoutReview({
   const api = useApi();
   const { formatAmount } = useAmountFormat();
   const moneyRequest = useMoneyRequest();
-  const { submit, isSubmitting, error } = moneyRequest;
+  const { submit, isSubmitting } = moneyRequest;
   const conversion = useConversion(terms, moneyRequest);
   const check = usePayoutCheck(beneficiary, conversion, { isSubmitting });
   const payeeCheck = usePayeeCheck(beneficiary);
   const { id: beneficiaryId, name, currency } = beneficiary;
   const { toAmount: amount, liveQuote } = conversion;
 
-  const [isRequoted, setIsRequoted] = useState(false);
-  const isQuoteRefused = hasErrorCode(error, 'quote_expired');
-  if (!isRequoted && (isQuoteRefused || liveQuote.status === 'expired')) {
-    setIsRequoted(true);
-  }
-
-  const isPriced = terms.from === terms.to || liveQuote.status === 'valid';
+  const review = usePaymentReview(moneyRequest, conversion, check);
   const isPayeeChecked =
     !payeeCheck.isLoading && payeeCheck.data?.result !== 'account_not_found';
-  const canConfirm = check.isAllowed && isPriced && isPayeeChecked;
+  const canConfirm = review.canConfirm && isPayeeChecked;
 
   function confirmPayout(): void {
     if (!canConfirm || amount === null) {
@@ -76,13 +65,5 @@ export function usePayoutReview({
     });
   }
 
-  return {
-    conversion,
-    check,
-    isRequoted,
-    canConfirm,
-    isSubmitting,
-    error: isQuoteRefused ? null : error,
-    confirmPayout,
-  };
+  return { ...review, canConfirm, confirmPayout };
 }

@@ -1,4 +1,5 @@
 import { beneficiaryScreens, type BeneficiaryParams } from './beneficiaries';
+import { billScreens, type BillParams } from './bills';
 import { inboxScreens, type InboxParams } from './inbox';
 import { moneyScreens, type MoneyParams } from './money';
 import { supportScreens, type SupportParams } from './support';
@@ -6,6 +7,7 @@ import { walletScreens, type WalletParams } from './wallets';
 
 /** The routes that open over the tabs in an active session. */
 export type HolderParams = BeneficiaryParams &
+  BillParams &
   InboxParams &
   MoneyParams &
   SupportParams &
@@ -13,6 +15,7 @@ export type HolderParams = BeneficiaryParams &
 
 export const holderScreens = {
   ...beneficiaryScreens,
+  ...billScreens,
   ...inboxScreens,
   ...moneyScreens,
   ...supportScreens,

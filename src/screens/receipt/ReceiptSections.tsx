@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Logo from '../../components/Logo';
 import { isVoided } from '../../utils/transactions';
+import BillDetailList from '../bills/BillDetailList';
+import TopupDetailList from '../topup/TopupDetailList';
 import BeneficiarySection from './BeneficiarySection';
 import ConversionSection from './ConversionSection';
 import FailureNotice from './FailureNotice';
@@ -17,7 +19,7 @@ interface ReceiptSectionsProps {
 export default function ReceiptSections({
   receipt,
 }: ReceiptSectionsProps): ReactElement {
-  const { conversion, beneficiary } = receipt;
+  const { conversion, beneficiary, bill, topup } = receipt;
 
   return (
     <>
@@ -25,6 +27,10 @@ export default function ReceiptSections({
       <ReceiptTimeline receipt={receipt} />
       {conversion && <ConversionSection conversion={conversion} />}
       {beneficiary && <BeneficiarySection beneficiary={beneficiary} />}
+      {bill && (
+        <BillDetailList bill={bill} invoiceNumber={bill.invoiceNumber} />
+      )}
+      {topup && <TopupDetailList topup={topup} />}
       <TransactionSection transaction={receipt} />
       <View style={styles.logo}>
         <Logo size={24} showWordmark />

@@ -6,6 +6,13 @@ import DetailList from '../../components/DetailList';
 import DetailRow from '../../components/DetailRow';
 import { useDateFormat } from '../../hooks/useDateFormat';
 
+function getExternalRefName({ type, currency }: Transaction) {
+  if (type === 'bill' || type === 'topup') {
+    return 'confirmationCode';
+  }
+  return isStablecoin(currency) ? 'networkReference' : 'externalReference';
+}
+
 interface TransactionSectionProps {
   transaction: Transaction;
 }
@@ -15,8 +22,7 @@ export default function TransactionSection({
 }: TransactionSectionProps): ReactElement {
   const { t } = useTranslation(['receipt', 'activity']);
   const { formatAbsoluteDateTime } = useDateFormat();
-  const { type, status, currency, createdAt, reference, externalRef } =
-    transaction;
+  const { type, status, createdAt, reference, externalRef } = transaction;
 
   return (
     <DetailList>
@@ -37,11 +43,7 @@ export default function TransactionSection({
       {!!externalRef && (
         <DetailRow
           variant="stacked"
-          label={t(
-            isStablecoin(currency)
-              ? 'rows.networkReference'
-              : 'rows.externalReference',
-          )}
+          label={t(`rows.${getExternalRefName(transaction)}`)}
           value={externalRef}
           copyValue={externalRef}
         />

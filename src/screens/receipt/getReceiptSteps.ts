@@ -10,11 +10,20 @@ export interface ReceiptStep {
 
 type Milestone = Omit<ReceiptStep, 'status'>;
 
+function getSentStepName({ type, beneficiary }: Receipt): Milestone['name'] {
+  switch (type) {
+    case 'bill':
+      return 'sentToBiller';
+    case 'topup':
+      return 'sentToCarrier';
+    default:
+      return beneficiary?.kind === 'crypto' ? 'sentToNetwork' : 'sentToBank';
+  }
+}
+
 /** Returns the stages of a successful transaction, or none if it is instant. */
 function getMilestones(receipt: Receipt): Milestone[] {
   const { createdAt, submittedAt, completedAt } = receipt;
-  const sentName =
-    receipt.beneficiary?.kind === 'crypto' ? 'sentToNetwork' : 'sentToBank';
   switch (receipt.type) {
     case 'deposit':
       return [
@@ -26,12 +35,17 @@ function getMilestones(receipt: Receipt): Milestone[] {
       ];
     case 'withdrawal':
     case 'transfer_out':
+    case 'bill':
+    case 'topup':
       return [
         {
           name: receipt.conversion ? 'exchanged' : 'confirmed',
           occurredAt: createdAt,
         },
-        { name: submittedAt ? sentName : 'sending', occurredAt: submittedAt },
+        {
+          name: submittedAt ? getSentStepName(receipt) : 'sending',
+          occurredAt: submittedAt,
+        },
         {
           name: completedAt ? 'delivered' : 'arriving',
           occurredAt: completedAt,

@@ -3,6 +3,7 @@ import activity from './activity.json';
 import amountEntry from './amountEntry.json';
 import auth from './auth.json';
 import beneficiaries from './beneficiaries.json';
+import bills from './bills.json';
 import common from './common.json';
 import deposit from './deposit.json';
 import device from './device.json';
@@ -19,6 +20,7 @@ import receipt from './receipt.json';
 import send from './send.json';
 import support from './support.json';
 import tabs from './tabs.json';
+import topup from './topup.json';
 import wallets from './wallets.json';
 
 export const es = {
@@ -27,6 +29,7 @@ export const es = {
   amountEntry,
   auth,
   beneficiaries,
+  bills,
   common,
   deposit,
   device,
@@ -43,5 +46,6 @@ export const es = {
   send,
   support,
   tabs,
+  topup,
   wallets,
 };
