@@ -17,6 +17,7 @@ import { overviewFeature } from './overview/feature';
 import { payoutsFeature } from './payouts/feature';
 import { profilesFeature } from './profiles/feature';
 import { partnerFeature } from './rails/partner/feature';
+import { sepaFeature } from './rails/sepa/feature';
 import { restrictionsFeature } from './restrictions/feature';
 import { staffFeature } from './staff/feature';
 import { suspenseFeature } from './suspense/feature';
@@ -53,4 +54,5 @@ export const FEATURES: Feature[] = [
   billersFeature,
   billsFeature,
   topupsFeature,
+  sepaFeature,
 ];

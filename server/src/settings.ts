@@ -1,6 +1,7 @@
 import { amountSchema } from '@orilla/contract/amount';
 import { z } from 'zod';
 import { resolveServerPath } from './paths';
+import { sepaSettingsSchema } from './rails/sepa/settings';
 
 const countSchema = z.coerce.number().int().positive();
 
@@ -29,6 +30,7 @@ const settingsSchema = z.object({
     .string()
     .regex(/^whsec_[A-Za-z\d+/]{32,}={0,2}$/)
     .optional(),
+  ...sepaSettingsSchema.partial().shape,
 
   TOKEN_LIFETIME_SECONDS: countSchema.default(1800),
   STAFF_SESSION_HOURS: countSchema.default(12),

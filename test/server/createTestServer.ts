@@ -2,7 +2,11 @@ import type { Duration } from 'date-fns';
 import { milliseconds } from 'date-fns/milliseconds';
 import type { FastifyInstance } from 'fastify';
 import type { ServerContext } from '../../server/src/context';
-import { closeContext, createContext } from '../../server/src/createContext';
+import {
+  closeContext,
+  createContext,
+  type RailDependencies,
+} from '../../server/src/createContext';
 import type { Feature } from '../../server/src/Feature';
 import { FEATURES } from '../../server/src/features';
 import { buildApi } from '../../server/src/http/buildApi';
@@ -27,6 +31,8 @@ import {
 
 export interface TestServerOptions {
   rails?: Partial<Rails>;
+  /** For adapters that need the database. Its rails replace those of `rails`. */
+  createRails?(dependencies: RailDependencies): Partial<Rails>;
   settings?: Partial<Settings>;
   features?: Feature[];
 }
@@ -61,6 +67,7 @@ const TEST_ENVIRONMENT = {
 
 export async function createTestServer({
   rails,
+  createRails,
   settings,
   features = FEATURES,
 }: TestServerOptions = {}): Promise<TestServer> {
@@ -87,7 +94,12 @@ export async function createTestServer({
         }),
         ...settings,
       },
-      createRails: () => ({ mail: outbox, sms: outbox, ...rails }),
+      createRails: dependencies => ({
+        mail: outbox,
+        sms: outbox,
+        ...rails,
+        ...createRails?.(dependencies),
+      }),
       clock,
       logger: createLogger('debug', { write: writeLogLine }),
     });

@@ -1,3 +1,4 @@
+import { importApproval } from '../rails/sepa/files/uploadFile';
 import { resolutionApproval } from '../suspense/resolutionApproval';
 import { tradeApproval } from '../treasury/tradeApproval';
 import { priceApproval } from '../treasury/setTreasuryPrice';
@@ -7,6 +8,7 @@ const APPROVAL_KINDS: ApprovalKind[] = [
   priceApproval,
   tradeApproval,
   resolutionApproval,
+  importApproval,
 ];
 
 export function getApprovalKind(name: string): ApprovalKind {

@@ -41,6 +41,16 @@ const INVARIANTS = {
       select currency, sum(amount) as amount
       from journal_entries where house_account = 'queued_deposits' group by currency
     ) booked using (currency)`,
+  suspenseItemsAreBooked: sql`
+    select currency, coalesce(held.amount, 0), coalesce(booked.amount, 0)
+    from (
+      select currency, sum(amount) as amount
+      from suspense_items where status in ('held', 'returning') group by currency
+    ) held
+    full join (
+      select currency, sum(amount) as amount
+      from journal_entries where house_account = 'suspense' group by currency
+    ) booked using (currency)`,
 };
 
 const MAX_DISCREPANCIES_PER_INVARIANT = 100;

@@ -1,5 +1,6 @@
 import { countPendingApprovals } from '../approvals/listApprovals';
 import type { ServerContext } from '../context';
+import { countFilesToReview } from '../rails/sepa/files/listFiles';
 import { countOverdueMaintenance } from '../restrictions/listRestrictions';
 import { countHeldItems } from '../suspense/listItems';
 import { countOpenTickets } from '../tickets/countOpenTickets';
@@ -18,4 +19,5 @@ export const ATTENTION_COUNTERS: Record<string, AttentionCounter> = {
   exposuresOverLimit: countExposuresOverLimit,
   overdueMaintenance: countOverdueMaintenance,
   heldSuspenseItems: countHeldItems,
+  bankFilesToReview: countFilesToReview,
 };

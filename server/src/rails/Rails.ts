@@ -5,6 +5,7 @@ import type { LocalDepositRail } from './localDeposits/LocalDepositRail';
 import type { MailRail } from './mail/MailRail';
 import type { PayeeNameRail } from './payeeNames/PayeeNameRail';
 import type { PayoutRail, PayoutRailName } from './payout/PayoutRail';
+import type { BankServer } from './sepa/BankServer';
 import type { CollectionAccount } from './sepa/CollectionAccount';
 import type { SmsRail } from './sms/SmsRail';
 
@@ -15,6 +16,7 @@ export interface Rails {
   payeeNames?: PayeeNameRail;
   payouts?: Partial<Record<PayoutRailName, PayoutRail>>;
   collectionAccount?: CollectionAccount;
+  bankServer?: BankServer;
   bills?: BillRail;
   localDeposits?: LocalDepositRail;
   depositAddresses?: Partial<Record<Network, DepositAddressRail>>;

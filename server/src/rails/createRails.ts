@@ -2,6 +2,7 @@ import type { RailDependencies } from '../createContext';
 import { createSmtpMailRail } from './mail/createSmtpMailRail';
 import { createPartnerRails } from './partner/createPartnerRails';
 import type { Rails } from './Rails';
+import { createSepaRails } from './sepa/createSepaRails';
 
 /** Builds the real adapter of each rail that has settings. Mail is required: sign-in needs it. */
 export function createRails(dependencies: RailDependencies): Rails {
@@ -9,11 +10,15 @@ export function createRails(dependencies: RailDependencies): Rails {
   if (!settings.SMTP_URL || !settings.MAIL_FROM) {
     throw new Error('Invalid settings: SMTP_URL and MAIL_FROM are required');
   }
+  const partnerRails = createPartnerRails(settings, logger);
+  const sepaRails = createSepaRails(dependencies);
   return {
     mail: createSmtpMailRail({
       url: settings.SMTP_URL,
       from: settings.MAIL_FROM,
     }),
-    ...createPartnerRails(settings, logger),
+    ...partnerRails,
+    ...sepaRails,
+    payouts: { ...partnerRails.payouts, ...sepaRails.payouts },
   };
 }

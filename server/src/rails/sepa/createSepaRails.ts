@@ -1,0 +1,40 @@
+import { z } from 'zod';
+import type { RailDependencies } from '../../createContext';
+import type { Rails } from '../Rails';
+import { createSftpBankServer } from './createSftpBankServer';
+import { createSepaPayoutRail } from './payouts/createSepaPayoutRail';
+import { sepaSettingsSchema } from './settings';
+
+/** Returns the rails that the operator's euro bank serves, or none if it has no settings. */
+export function createSepaRails(
+  dependencies: RailDependencies,
+): Partial<Rails> {
+  const names = sepaSettingsSchema.keyof().options;
+  if (names.every(name => dependencies.settings[name] === undefined)) {
+    return {};
+  }
+  const { data: settings, error } = sepaSettingsSchema.safeParse(
+    dependencies.settings,
+  );
+  if (error) {
+    throw new Error(`Invalid settings:\n${z.prettifyError(error)}`);
+  }
+  return {
+    collectionAccount: {
+      holderName: settings.SEPA_ACCOUNT_NAME,
+      iban: settings.SEPA_IBAN,
+      bic: settings.SEPA_BIC,
+    },
+    payouts: { SEPA: createSepaPayoutRail(dependencies) },
+    bankServer: createSftpBankServer(
+      {
+        url: settings.SEPA_SFTP_URL,
+        privateKey: settings.SEPA_SFTP_PRIVATE_KEY,
+        hostKey: settings.SEPA_SFTP_HOST_KEY,
+        uploadDirectory: settings.SEPA_UPLOAD_DIRECTORY,
+        downloadDirectory: settings.SEPA_DOWNLOAD_DIRECTORY,
+      },
+      dependencies.logger,
+    ),
+  };
+}
