@@ -14,6 +14,7 @@ create table tickets (
 create index on tickets (profile_id, status_changed_at, id);
 create index on tickets (status_changed_at, id);
 create index on tickets (status, status_changed_at, id);
+create index on tickets (topic, status_changed_at, id);
 create index on tickets (status, topic, status_changed_at, id);
 
 create table ticket_messages (

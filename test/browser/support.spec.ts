@@ -22,7 +22,7 @@ test('a ticket from a receipt is answered in the console and appears live', asyn
   await page.getByRole('button', { name: 'Get help' }).click();
   await page.getByRole('textbox', { name: 'Message' }).fill('Where is it?');
   await page.getByRole('button', { name: 'Send message' }).click();
-  await expect(page.getByText('Our team will reply here')).toBeVisible();
+  await expect(page.getByText('We’ll reply here')).toBeVisible();
 
   const agent = await openConsole({ path: '/tickets' });
   await agent.getByRole('row', { name: 'Rosa Consulta' }).getByText('Where is it?').click();

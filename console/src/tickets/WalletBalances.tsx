@@ -16,11 +16,11 @@ export default function WalletBalances({
 }: WalletBalancesProps): ReactElement {
   return (
     <Section title="Wallets">
-      <Stack component="ul" spacing={1} p={0} typography="body2">
+      <Stack role="list" spacing={1} typography="body2">
         {wallets.map(({ id, currency, status, balance }) => (
           <Stack
             key={id}
-            component="li"
+            role="listitem"
             direction="row"
             gap={1}
             alignItems="center"

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { matchesSearch } from '../../utils/matchesSearch';
 
-const PUNCTUATION_PATTERN = /[¿?¡!.,'’]/g;
+/** Words of one or two letters are skipped, because they occur in every article. */
+const SEARCH_WORD_PATTERN = /[^\s¿?¡!.,'’]{3,}/g;
 
 export interface HelpArticle {
   question: string;
@@ -15,18 +16,26 @@ interface HelpSection {
   articles: HelpArticle[];
 }
 
-/** Returns the sections that have articles matching `searchText`, with only those articles. */
+function countMatchingWords({ question, answer, keywords }: HelpArticle, words: string[]): number {
+  const text = `${question} ${answer} ${keywords}`;
+  return words.filter(word => matchesSearch(text, word)).length;
+}
+
+/** Keeps the articles that contain the most words of `searchText`, and at least half of them. */
 export function useHelpSections(searchText: string): HelpSection[] {
   const { t } = useTranslation('help');
-  const searchWords = searchText.replace(PUNCTUATION_PATTERN, ' ');
+  const sections = Object.values(t('sections', { returnObjects: true })).map(({ title, articles }) => ({
+    title,
+    articles: Object.values<HelpArticle>(articles),
+  }));
+  const words = searchText.match(SEARCH_WORD_PATTERN) ?? [];
+  const matchCounts = sections.flatMap(section => section.articles).map(article => countMatchingWords(article, words));
+  const requiredCount = Math.max(words.length / 2, ...matchCounts);
 
-  return Object.values(t('sections', { returnObjects: true }))
+  return sections
     .map(({ title, articles }) => ({
       title,
-      articles: Object.values<HelpArticle>(articles).filter(
-        ({ question, answer, keywords }) =>
-          matchesSearch(`${question} ${answer} ${keywords}`, searchWords),
-      ),
+      articles: articles.filter(article => countMatchingWords(article, words) >= requiredCount),
     }))
     .filter(section => section.articles.length > 0);
 }

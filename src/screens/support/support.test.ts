@@ -33,11 +33,15 @@ function countMessageIds(api) {
   return new Set(api.getRequests(ticketRoutes.sendMessage).map(({ body }) => body.clientMessageId)).size;
 }
 
-test('search finds an answer by a keyword, ignoring case and punctuation', async () => {
+test.each([
+  ['FEES?', 'What does an exchange cost?'],
+  ['I forgot my PIN again', 'Why is my PIN locked?'],
+  ['zzzz', 'No answer matches'],
+])('the search "%s" shows "%s"', async (searchText, expectedText) => {
   await openHelp();
-  await fillField('Search for an answer', 'FEES?');
+  await fillField('Search for an answer', searchText);
 
-  expect(screen.getByText('What does an exchange cost?')).toBeOnTheScreen();
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
   expect(screen.queryByText('How do I add money?')).toBeNull();
 });
 
