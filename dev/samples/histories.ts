@@ -1,8 +1,13 @@
 import { BILL_HISTORY } from './billHistory';
 import { MONEY_HISTORY } from './moneyHistory';
 import type { SampleHistory } from './SampleEvent';
+import { SUPPORT_HISTORY } from './supportHistory';
 
 /** The accounts are created this many days ago, before every event. */
 export const HISTORY_DAYS = 100;
 
-export const SAMPLE_HISTORIES: SampleHistory[] = [MONEY_HISTORY, BILL_HISTORY];
+export const SAMPLE_HISTORIES: SampleHistory[] = [
+  MONEY_HISTORY,
+  BILL_HISTORY,
+  SUPPORT_HISTORY,
+];

@@ -14,9 +14,18 @@ export const TICKET: SupportTicket & TicketSummary = {
   createdAt: TIMESTAMP,
   statusChangedAt: TIMESTAMP,
   preview: 'I need help',
-  messages: [{ id: 'message-id', author: 'user', body: 'I need help', at: TIMESTAMP }],
+  messages: [
+    { id: 'message-id', author: 'user', body: 'I need help', at: TIMESTAMP },
+  ],
 };
 
 export function buildNotice(overrides: Partial<Notice> = {}): Notice {
-  return { id: 'notice-id', kind: 'ticket_answered', params: { ticketId: TICKET.id }, isRead: false, createdAt: TIMESTAMP, ...overrides };
+  return {
+    id: 'notice-id',
+    kind: 'ticket_answered',
+    params: { ticketId: TICKET.id },
+    isRead: false,
+    createdAt: TIMESTAMP,
+    ...overrides,
+  };
 }

@@ -7,15 +7,25 @@ const MARKUP = '<img src=x onerror=alert(1)> <b>Hello</b>';
 
 async function openThread({ app, page }, message = 'I need help') {
   const holder = await app.openAsNewHolder();
-  const ticket = await holder.request(ticketRoutes.createTicket, { body: { topic: 'other', message } });
+  const ticket = await holder.request(ticketRoutes.createTicket, {
+    body: { topic: 'other', message },
+  });
   await page.getByLabel('Account', { exact: true }).click();
   await page.getByRole('button', { name: /^Help/ }).click();
   await page.getByRole('button', { name: /^Something else/ }).click();
   return { holder, ticket };
 }
 
-test('a ticket from a receipt is answered in the console and appears live', async ({ app, page, sandbox, openConsole }) => {
-  const holder = await sandbox.createHolder({ fullName: 'Rosa Consulta', balances: { ARS: '10000' } });
+test('a ticket from a receipt is answered in the console and appears live', async ({
+  app,
+  page,
+  sandbox,
+  openConsole,
+}) => {
+  const holder = await sandbox.createHolder({
+    fullName: 'Rosa Consulta',
+    balances: { ARS: '10000' },
+  });
   const transfer = await createPendingTransfer(sandbox, holder);
   await app.openAs(holder);
   await page.getByRole('button', { name: /^Mamá/ }).click();
@@ -25,18 +35,31 @@ test('a ticket from a receipt is answered in the console and appears live', asyn
   await expect(page.getByText('We’ll reply here')).toBeVisible();
 
   const agent = await openConsole({ path: '/tickets' });
-  await agent.getByRole('row', { name: 'Rosa Consulta' }).getByText('Where is it?').click();
-  await expect(agent.getByRole('region', { name: 'Linked transaction' })).toContainText(transfer.reference);
-  await expect(agent.getByRole('region', { name: 'Holder' })).toContainText('Browser preview');
+  await agent
+    .getByRole('row', { name: 'Rosa Consulta' })
+    .getByText('Where is it?')
+    .click();
+  await expect(
+    agent.getByRole('region', { name: 'Linked transaction' }),
+  ).toContainText(transfer.reference);
+  await expect(agent.getByRole('region', { name: 'Holder' })).toContainText(
+    'Browser preview',
+  );
   await agent.getByRole('textbox', { name: 'Reply' }).fill('It arrives today.');
   await agent.getByRole('button', { name: 'Send reply' }).click();
 
   await expect(page.getByText('It arrives today.')).toBeVisible();
 });
 
-test('a closed ticket reopens when the holder writes again', async ({ app, page, openConsole }) => {
+test('a closed ticket reopens when the holder writes again', async ({
+  app,
+  page,
+  openConsole,
+}) => {
   const { ticket } = await openThread({ app, page });
-  const agent = await openConsole({ path: `/holders/${ticket.profileId}/show` });
+  const agent = await openConsole({
+    path: `/holders/${ticket.profileId}/show`,
+  });
   await agent.getByRole('tab', { name: 'Tickets' }).click();
   await agent.getByText('I need help').click();
   await agent.getByRole('button', { name: 'Close ticket' }).click();
@@ -46,10 +69,16 @@ test('a closed ticket reopens when the holder writes again', async ({ app, page,
   await page.getByRole('button', { name: 'Send message' }).click();
 
   await expect(agent.getByRole('log')).toContainText('One more thing');
-  await expect(agent.getByRole('button', { name: 'Close ticket' })).toBeVisible();
+  await expect(
+    agent.getByRole('button', { name: 'Close ticket' }),
+  ).toBeVisible();
 });
 
-test('markup in a message stays text in the app and the console', async ({ app, page, openConsole }) => {
+test('markup in a message stays text in the app and the console', async ({
+  app,
+  page,
+  openConsole,
+}) => {
   const { ticket } = await openThread({ app, page }, MARKUP);
   const agent = await openConsole({ path: `/tickets/${ticket.id}/show` });
 
@@ -57,9 +86,14 @@ test('markup in a message stays text in the app and the console', async ({ app, 
   await expect(agent.getByRole('log')).toContainText(MARKUP);
 });
 
-test('the console asks before a link discards a reply', async ({ sandbox, openConsole }) => {
+test('the console asks before a link discards a reply', async ({
+  sandbox,
+  openConsole,
+}) => {
   const holder = await sandbox.createHolder();
-  const { id } = await holder.request(ticketRoutes.createTicket, { body: { topic: 'other', message: 'Hello' } });
+  const { id } = await holder.request(ticketRoutes.createTicket, {
+    body: { topic: 'other', message: 'Hello' },
+  });
   const agent = await openConsole({ path: `/tickets/${id}/show` });
   const replyField = agent.getByRole('textbox', { name: 'Reply' });
   await replyField.fill('Half written');
@@ -69,7 +103,10 @@ test('the console asks before a link discards a reply', async ({ sandbox, openCo
   await expect(replyField).toHaveValue('Half written');
 });
 
-test('a retry after a lost response stores the message once', async ({ app, page }) => {
+test('a retry after a lost response stores the message once', async ({
+  app,
+  page,
+}) => {
   const { holder, ticket } = await openThread({ app, page });
   await page.route(
     '**/tickets/*/messages',
@@ -86,15 +123,26 @@ test('a retry after a lost response stores the message once', async ({ app, page
   await page.getByRole('button', { name: 'Send message' }).click();
   await expect(composer).toBeEmpty();
 
-  const { messages } = await holder.request(ticketRoutes.getTicket, { params: { id: ticket.id } });
-  expect(messages).toMatchObject([{ body: 'I need help' }, { body: 'Any news?' }]);
+  const { messages } = await holder.request(ticketRoutes.getTicket, {
+    params: { id: ticket.id },
+  });
+  expect(messages).toMatchObject([
+    { body: 'I need help' },
+    { body: 'Any news?' },
+  ]);
 });
 
-test('a deposit is counted on the bell until the inbox is opened', async ({ app, page, sandbox }) => {
+test('a deposit is counted on the bell until the inbox is opened', async ({
+  app,
+  page,
+  sandbox,
+}) => {
   const { email } = await app.openAsNewHolder();
   const emptyBell = page.getByRole('button', { name: 'Notices', exact: true });
   await expect(emptyBell).toBeVisible();
-  await sandbox.request(depositCalls.sendDeposit, { body: { email, currency: 'EUR', amount: '25' } });
+  await sandbox.request(depositCalls.sendDeposit, {
+    body: { email, currency: 'EUR', amount: '25' },
+  });
 
   await page.getByRole('button', { name: 'Notices, 1 unread' }).click();
   await expect(page.getByText('You received €25.00')).toBeVisible();

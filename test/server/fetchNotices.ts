@@ -3,7 +3,9 @@ import type { TestHolder } from './createTestHolder';
 
 /** Oldest first. */
 export async function fetchNotices(holder: TestHolder): Promise<Notice[]> {
-  const { items } = await holder.request(noticeRoutes.listNotices, { query: {} });
+  const { items } = await holder.request(noticeRoutes.listNotices, {
+    query: {},
+  });
   return items.toReversed();
 }
 

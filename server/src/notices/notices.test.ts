@@ -11,11 +11,22 @@ import { sendNotice } from './sendNotice';
 const server = await createTestServer();
 afterAll(server.close);
 
-const FAILED_PAYMENT = { kind: 'payment_failed', transactionId: randomUUID(), amount: '1500.5', currency: 'EUR', counterparty: 'Marta' } as const;
+const FAILED_PAYMENT = {
+  kind: 'payment_failed',
+  transactionId: randomUUID(),
+  amount: '1500.5',
+  currency: 'EUR',
+  counterparty: 'Marta',
+} as const;
 
 function notifyHolder({ profileId }, content = {}, options = {}) {
   return withTransaction(server.context, transaction =>
-    sendNotice(transaction, profileId, { ...FAILED_PAYMENT, ...content }, options),
+    sendNotice(
+      transaction,
+      profileId,
+      { ...FAILED_PAYMENT, ...content },
+      options,
+    ),
   );
 }
 
@@ -30,7 +41,10 @@ test('a notice is pushed to open sockets as it is listed', async () => {
   await notifyHolder(holder);
 
   const [notice] = await fetchNotices(holder);
-  expect(await socket.waitForEvents(2)).toContainEqual({ type: 'notice', notice });
+  expect(await socket.waitForEvents(2)).toContainEqual({
+    type: 'notice',
+    notice,
+  });
 });
 
 test('a rollback stores, pushes and mails nothing', async () => {
@@ -44,7 +58,10 @@ test('a rollback stores, pushes and mails nothing', async () => {
   ).rejects.toThrow('Rollback');
   server.context.live.publish(holder.profileId, { type: 'changed', paths: [] });
 
-  expect(await socket.waitForEvents(2)).toMatchObject([{ type: 'ready' }, { type: 'changed' }]);
+  expect(await socket.waitForEvents(2)).toMatchObject([
+    { type: 'ready' },
+    { type: 'changed' },
+  ]);
   expect(await fetchNotices(holder)).toEqual([]);
   expect(await deliverMails(holder.email)).toEqual([]);
 });
@@ -53,12 +70,15 @@ test.each([
   ['es', 'AR', 'tu pago de €1.500,50 a Marta'],
   ['es', 'PE', 'tu pago de €1,500.50 a Marta'],
   ['en', 'ES', 'Your payment of €1.500,50 to Marta'],
-])('mail in %s to a resident of %s says "%s"', async (locale, residenceCountry, expectedText) => {
-  const holder = await server.createHolder({ locale, residenceCountry });
-  await notifyHolder(holder);
-  const [mail] = await deliverMails(holder.email);
-  expect(mail.text).toContain(expectedText);
-});
+])(
+  'mail in %s to a resident of %s says "%s"',
+  async (locale, residenceCountry, expectedText) => {
+    const holder = await server.createHolder({ locale, residenceCountry });
+    await notifyHolder(holder);
+    const [mail] = await deliverMails(holder.email);
+    expect(mail.text).toContain(expectedText);
+  },
+);
 
 test('markup in a name stays text in mail', async () => {
   const holder = await server.createHolder();
@@ -96,7 +116,9 @@ test('marking read leaves newer notices unread', async () => {
   await notifyHolder(holder);
   await notifyHolder(holder);
   const [olderNotice] = await fetchNotices(holder);
-  await holder.request(noticeRoutes.markRead, { body: { newestId: olderNotice.id } });
+  await holder.request(noticeRoutes.markRead, {
+    body: { newestId: olderNotice.id },
+  });
 
   expect(await holder.request(noticeRoutes.countUnread)).toEqual({ count: 1 });
 });
@@ -106,7 +128,9 @@ test('another holder cannot mark a notice read', async () => {
   await notifyHolder(holder);
   const [notice] = await fetchNotices(holder);
   const otherHolder = await server.createHolder();
-  await otherHolder.request(noticeRoutes.markRead, { body: { newestId: notice.id } });
+  await otherHolder.request(noticeRoutes.markRead, {
+    body: { newestId: notice.id },
+  });
 
   expect(await fetchNotices(holder)).toMatchObject([{ isRead: false }]);
 });

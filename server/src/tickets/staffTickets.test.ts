@@ -3,7 +3,11 @@ import { staffTicketRoutes } from '@orilla/contract/staff/tickets';
 import { afterAll, beforeEach, expect, test } from 'vitest';
 import { createTestServer } from '../../../test/server/createTestServer';
 import { fetchNoticeKinds } from '../../../test/server/fetchNotices';
-import { createTicket, fetchTicket, sendMessage } from '../../../test/server/ticketRequests';
+import {
+  createTicket,
+  fetchTicket,
+  sendMessage,
+} from '../../../test/server/ticketRequests';
 import { countOpenTickets } from './countOpenTickets';
 import { answerTicket } from './staffActions';
 
@@ -18,11 +22,17 @@ beforeEach(async () => {
 });
 
 function requestAnswer() {
-  return agent.request(staffTicketRoutes.answerTicket, { params: { id: ticket.id }, body: { message: 'It has arrived' } });
+  return agent.request(staffTicketRoutes.answerTicket, {
+    params: { id: ticket.id },
+    body: { message: 'It has arrived' },
+  });
 }
 
 function requestClose(readMessageCount) {
-  return agent.request(staffTicketRoutes.closeTicket, { params: { id: ticket.id }, body: { readMessageCount } });
+  return agent.request(staffTicketRoutes.closeTicket, {
+    params: { id: ticket.id },
+    body: { readMessageCount },
+  });
 }
 
 async function listQueueIds(filter = {}) {
@@ -58,15 +68,25 @@ test('the holder reads the answer without the agent’s name', async () => {
   await requestAnswer();
   const { messages } = await fetchTicket(holder, ticket.id);
 
-  expect(messages[1]).toEqual({ id: expect.any(String), author: 'agent', body: 'It has arrived', at: expect.any(String) });
+  expect(messages[1]).toEqual({
+    id: expect.any(String),
+    author: 'agent',
+    body: 'It has arrived',
+    at: expect.any(String),
+  });
 });
 
 test('the e-mail about an answer does not quote it', async () => {
   await requestAnswer();
   await server.runJobs();
 
-  expect(server.outbox.mails.filter(mail => mail.to === holder.email)).toMatchObject([
-    { subject: 'Support replied', text: expect.not.stringContaining('It has arrived') },
+  expect(
+    server.outbox.mails.filter(mail => mail.to === holder.email),
+  ).toMatchObject([
+    {
+      subject: 'Support replied',
+      text: expect.not.stringContaining('It has arrived'),
+    },
   ]);
 });
 
@@ -81,7 +101,10 @@ test('a repeated answer notifies once', async () => {
 test('answering and closing are audited', async () => {
   await requestAnswer();
   await requestClose(2);
-  expect(await agent.listAuditActions()).toEqual(['ticket_answered', 'ticket_closed']);
+  expect(await agent.listAuditActions()).toEqual([
+    'ticket_answered',
+    'ticket_closed',
+  ]);
 });
 
 test('a ticket with an unread message cannot be closed', async () => {
@@ -91,5 +114,7 @@ test('a ticket with an unread message cannot be closed', async () => {
 
 test('the holder’s message reopens a closed ticket', async () => {
   await requestClose(1);
-  expect(await sendMessage(holder, ticket.id)).toMatchObject({ status: 'open' });
+  expect(await sendMessage(holder, ticket.id)).toMatchObject({
+    status: 'open',
+  });
 });

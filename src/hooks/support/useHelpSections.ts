@@ -16,7 +16,10 @@ interface HelpSection {
   articles: HelpArticle[];
 }
 
-function countMatchingWords({ question, answer, keywords }: HelpArticle, words: string[]): number {
+function countMatchingWords(
+  { question, answer, keywords }: HelpArticle,
+  words: string[],
+): number {
   const text = `${question} ${answer} ${keywords}`;
   return words.filter(word => matchesSearch(text, word)).length;
 }
@@ -24,18 +27,24 @@ function countMatchingWords({ question, answer, keywords }: HelpArticle, words: 
 /** Keeps the articles that contain the most words of `searchText`, and at least half of them. */
 export function useHelpSections(searchText: string): HelpSection[] {
   const { t } = useTranslation('help');
-  const sections = Object.values(t('sections', { returnObjects: true })).map(({ title, articles }) => ({
-    title,
-    articles: Object.values<HelpArticle>(articles),
-  }));
+  const sections = Object.values(t('sections', { returnObjects: true })).map(
+    ({ title, articles }) => ({
+      title,
+      articles: Object.values<HelpArticle>(articles),
+    }),
+  );
   const words = searchText.match(SEARCH_WORD_PATTERN) ?? [];
-  const matchCounts = sections.flatMap(section => section.articles).map(article => countMatchingWords(article, words));
+  const matchCounts = sections
+    .flatMap(section => section.articles)
+    .map(article => countMatchingWords(article, words));
   const requiredCount = Math.max(words.length / 2, ...matchCounts);
 
   return sections
     .map(({ title, articles }) => ({
       title,
-      articles: articles.filter(article => countMatchingWords(article, words) >= requiredCount),
+      articles: articles.filter(
+        article => countMatchingWords(article, words) >= requiredCount,
+      ),
     }))
     .filter(section => section.articles.length > 0);
 }

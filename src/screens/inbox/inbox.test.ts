@@ -8,12 +8,20 @@ import { usePreferencesStore } from '../../stores/preferencesStore';
 
 const DEPOSIT_NOTICE = buildNotice({
   kind: 'money_received',
-  params: { transactionId: 'transaction-id', amount: '25.5', currency: 'EUR', counterparty: 'Acme' },
+  params: {
+    transactionId: 'transaction-id',
+    amount: '25.5',
+    currency: 'EUR',
+    counterparty: 'Acme',
+  },
 });
 
 async function openInbox(notice) {
   const { api } = await renderApp();
-  api.setResponse(noticeRoutes.listNotices, { items: [notice], nextCursor: null });
+  api.setResponse(noticeRoutes.listNotices, {
+    items: [notice],
+    nextCursor: null,
+  });
   api.setResponse(noticeRoutes.markRead, {});
   await pressButton('Notices');
 }
@@ -21,12 +29,16 @@ async function openInbox(notice) {
 test('amounts are masked while balances are hidden', async () => {
   usePreferencesStore.setState({ hideBalances: true });
   await openInbox(DEPOSIT_NOTICE);
-  expect(await screen.findByText('You received •••• EUR from Acme.')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('You received •••• EUR from Acme.'),
+  ).toBeOnTheScreen();
 });
 
 test('an unknown kind asks for an update', async () => {
   await openInbox(buildNotice({ kind: 'newer_kind' }));
-  expect(await screen.findByText('Update Orilla to read it.')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('Update Orilla to read it.'),
+  ).toBeOnTheScreen();
 });
 
 test('a toast opens its notice’s target', async () => {

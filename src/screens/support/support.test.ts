@@ -10,7 +10,10 @@ const COMPOSER_LABEL = 'Write a message';
 
 async function openHelp() {
   const app = await renderApp();
-  app.api.setResponse(ticketRoutes.listTickets, { items: [TICKET], nextCursor: null });
+  app.api.setResponse(ticketRoutes.listTickets, {
+    items: [TICKET],
+    nextCursor: null,
+  });
   app.api.setResponse(ticketRoutes.getTicket, TICKET);
   app.api.setResponse(ticketRoutes.sendMessage, TICKET);
   await pressButton('Account');
@@ -30,7 +33,11 @@ async function sendMessage(text) {
 }
 
 function countMessageIds(api) {
-  return new Set(api.getRequests(ticketRoutes.sendMessage).map(({ body }) => body.clientMessageId)).size;
+  return new Set(
+    api
+      .getRequests(ticketRoutes.sendMessage)
+      .map(({ body }) => body.clientMessageId),
+  ).size;
 }
 
 test.each([
@@ -64,7 +71,9 @@ describe('after a failed send', () => {
   });
 
   test('the text stays in the composer', () => {
-    expect(screen.getByLabelText(COMPOSER_LABEL)).toHaveDisplayValue('Any news?');
+    expect(screen.getByLabelText(COMPOSER_LABEL)).toHaveDisplayValue(
+      'Any news?',
+    );
   });
 
   test('a retry has the same id', async () => {
