@@ -1,0 +1,23 @@
+import { ibanRoutes } from '@orilla/contract/iban';
+import { staffKycRoutes } from '@orilla/contract/staff/kyc';
+import type { Feature } from '../Feature';
+import { registerRoute } from '../http/registerRoute';
+import { createJobHandler } from '../jobs/job';
+import { getLatestIban } from './getLatestIban';
+import { requestIban } from './requestIban';
+import { submitIban, submitIbanJob } from './submitIban';
+
+export const ibanFeature: Feature = {
+  registerRoutes(api, context) {
+    registerRoute(api, ibanRoutes.getIban, ({ session }) =>
+      getLatestIban(context.database, session.profileId),
+    );
+    registerRoute(api, ibanRoutes.requestIban, ({ session, body }) =>
+      requestIban(context, session.profileId, body),
+    );
+    registerRoute(api, staffKycRoutes.getHolderIban, ({ params }) =>
+      getLatestIban(context.database, params.id),
+    );
+  },
+  jobHandlers: [createJobHandler(submitIbanJob, submitIban)],
+};

@@ -1,0 +1,6 @@
+import type { IbanRequest } from '@orilla/contract/partner/ibans';
+
+export interface IbanRail {
+  /** Safe to repeat. The outcome arrives later, as an `iban.settled` event. */
+  requestIban(request: IbanRequest): Promise<unknown>;
+}
