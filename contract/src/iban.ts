@@ -3,7 +3,7 @@ import { idSchema, timestampSchema } from './common';
 import { locationReadingSchema } from './location';
 import { defineRoute } from './route';
 
-export const ibanSchema = z.object({
+const ibanSchema = z.object({
   id: idSchema,
   profileId: idSchema,
   /** Null until the partner has issued the number. */
@@ -14,13 +14,16 @@ export const ibanSchema = z.object({
 });
 export type Iban = z.infer<typeof ibanSchema>;
 
+/** `iban` is null if the holder never requested one. */
+export const latestIbanSchema = z.object({ iban: ibanSchema.nullable() });
+
 export const ibanRoutes = {
   getIban: defineRoute({
     method: 'GET',
     path: '/iban',
-    summary: "Read the holder's latest IBAN, or null if none was requested",
+    summary: "Read the holder's latest IBAN",
     access: 'holder',
-    response: ibanSchema.nullable(),
+    response: latestIbanSchema,
   }),
   requestIban: defineRoute({
     method: 'POST',

@@ -6,7 +6,7 @@ import {
   idSchema,
   pageQuerySchema,
 } from '../common';
-import { ibanSchema } from '../iban';
+import { latestIbanSchema } from '../iban';
 import { kycCheckSchema, kycRejectReasonSchema } from '../kyc';
 import { defineRoute } from '../route';
 
@@ -78,6 +78,6 @@ export const staffKycRoutes = {
     summary: "Read a holder's latest IBAN",
     access: 'staff',
     params: idParamsSchema,
-    response: ibanSchema.nullable(),
+    response: latestIbanSchema,
   }),
 };

@@ -9,15 +9,15 @@ import { submitIban, submitIbanJob } from './submitIban';
 
 export const ibanFeature: Feature = {
   registerRoutes(api, context) {
-    registerRoute(api, ibanRoutes.getIban, ({ session }) =>
-      getLatestIban(context.database, session.profileId),
-    );
+    registerRoute(api, ibanRoutes.getIban, async ({ session }) => ({
+      iban: await getLatestIban(context.database, session.profileId),
+    }));
     registerRoute(api, ibanRoutes.requestIban, ({ session, body }) =>
       requestIban(context, session.profileId, body),
     );
-    registerRoute(api, staffKycRoutes.getHolderIban, ({ params }) =>
-      getLatestIban(context.database, params.id),
-    );
+    registerRoute(api, staffKycRoutes.getHolderIban, async ({ params }) => ({
+      iban: await getLatestIban(context.database, params.id),
+    }));
   },
   jobHandlers: [createJobHandler(submitIbanJob, submitIban)],
 };

@@ -6,6 +6,9 @@ export function countPendingChecks({
 }: ServerContext): Promise<number> {
   return countRows(
     database,
-    database.selectFrom('kycChecks').select('id').where('status', '=', 'pending'),
+    database
+      .selectFrom('kycChecks')
+      .select('id')
+      .where('status', '=', 'pending'),
   );
 }

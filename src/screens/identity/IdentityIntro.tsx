@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import FormHeading from '../../components/auth/FormHeading';
+import Button from '../../components/Button';
+import StepCard from '../../components/identity/StepCard';
+import Notice from '../../components/Notice';
+import Screen from '../../components/Screen';
+
+const STEPS = [
+  { name: 'passport', icon: 'passport' },
+  { name: 'selfie', icon: 'face-recognition' },
+  { name: 'location', icon: 'map-marker-outline' },
+] as const;
+
+interface IdentityIntroProps {
+  /** Why the previous check was rejected, if it was. */
+  rejectReason: string | null;
+}
+
+export default function IdentityIntro({
+  rejectReason,
+}: IdentityIntroProps): ReactElement {
+  const { t } = useTranslation('identity');
+  const navigation = useNavigation();
+
+  return (
+    <Screen
+      title={t('title')}
+      footer={
+        <Button
+          label={t(rejectReason ? 'intro.resubmit' : 'intro.start')}
+          onPress={() => navigation.navigate('IdentityCheck')}
+        />
+      }
+    >
+      {rejectReason ? (
+        <Notice
+          tone="error"
+          title={t('rejected.title')}
+          // The default covers a reason that is newer than this version of the app.
+          message={t(`rejected.reasons.${rejectReason}`, {
+            defaultValue: t('rejected.reasons.not_verifiable'),
+          })}
+        />
+      ) : (
+        <FormHeading title={t('verify')} message={t('intro.message')} />
+      )}
+      {STEPS.map(({ name, icon }) => (
+        <StepCard
+          key={name}
+          icon={icon}
+          title={t(`${name}.title`)}
+          description={t(`${name}.description`)}
+        />
+      ))}
+      <Notice tone="success" icon="lock-outline" message={t('intro.privacy')} />
+    </Screen>
+  );
+}
