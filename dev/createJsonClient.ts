@@ -6,19 +6,21 @@ import {
   type RouteInput,
   type RouteOutput,
 } from '@orilla/contract/route';
+import { buildUploadForm, type FilesInput } from '@orilla/contract/upload';
 import axios from 'axios';
 
 interface RequestParts {
   params?: Record<string, string>;
   query?: unknown;
   body?: unknown;
+  files?: Record<string, Blob>;
 }
 
 export interface JsonClient {
   /** Sends a new idempotency key each time, and rejects with `ApiError` on a refusal. */
   request<E extends Endpoint>(
     endpoint: E,
-    input?: RouteInput<E>,
+    input?: RouteInput<E> | (RouteInput<E> & FilesInput<E, Blob>),
   ): Promise<RouteOutput<E>>;
 }
 
@@ -26,14 +28,14 @@ export interface JsonClient {
 export function createJsonClient(baseURL: string, token?: string): JsonClient {
   return {
     async request(endpoint, input) {
-      const { params, query, body } = (input ?? {}) as RequestParts;
+      const { params, query, body, files } = (input ?? {}) as RequestParts;
       const response = await axios.request({
         baseURL,
         proxy: false,
         method: endpoint.method,
         url: buildPath(endpoint, params),
         params: query,
-        data: body,
+        data: files ? buildUploadForm(body, files) : body,
         headers: {
           authorization: token && `Bearer ${token}`,
           [IDEMPOTENCY_HEADER]: crypto.randomUUID(),

@@ -2,6 +2,7 @@ import { approvalsResource } from './approvals/resource';
 import { auditResource } from './audit/resource';
 import type { ConsoleResource } from './ConsoleResource';
 import { holdersResource } from './holders/resource';
+import { identityResource } from './identity/resource';
 import { maintenanceResource } from './restrictions/resource';
 import { staffResource } from './staff/resource';
 import { ticketsResource } from './tickets/resource';
@@ -10,6 +11,7 @@ import { treasuryResource } from './treasury/resource';
 
 /** In menu order. */
 export const RESOURCES: ConsoleResource[] = [
+  identityResource,
   ticketsResource,
   holdersResource,
   transactionsResource,

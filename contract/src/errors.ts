@@ -60,6 +60,15 @@ export const ERROR_STATUS = {
   invoice_amount_changed: 409,
   invoice_already_paid: 409,
   saved_bill_limit_reached: 422,
+
+  image_invalid: 422,
+  image_too_large: 413,
+  kyc_already_submitted: 409,
+  kyc_required: 403,
+  location_consent_required: 422,
+  location_unknown: 422,
+  location_outside_eu: 422,
+  phone_outside_eu: 422,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUS;

@@ -33,6 +33,7 @@ export const profileSchema = z.object({
   kycRejectReason: z.string().nullable(),
   displayCurrency: currencySchema,
   locale: localeSchema,
+  locationConsent: z.boolean(),
   deletionRequestedAt: timestampSchema.nullable(),
   createdAt: timestampSchema,
 });
@@ -105,7 +106,11 @@ export const profileRoutes = {
     summary: "Change the holder's preferences",
     access: 'holder',
     body: z
-      .object({ displayCurrency: currencySchema, locale: localeSchema })
+      .object({
+        displayCurrency: currencySchema,
+        locale: localeSchema,
+        locationConsent: z.boolean(),
+      })
       .partial(),
     response: profileSchema,
   }),

@@ -25,6 +25,8 @@ export interface Route extends Endpoint {
   access: Access;
   /** The request must carry an `Idempotency-Key` header. */
   idempotent?: true;
+  /** The names of the files to upload. The request is then a form from `buildUploadForm`. */
+  files?: readonly string[];
 }
 
 type RequestPart = 'params' | 'query' | 'body';

@@ -14,6 +14,7 @@ export const SAMPLE_ACCOUNTS = {
     homeCountry: 'AR',
     phone: '+34600000001',
     kycStatus: 'approved',
+    hasIban: true,
   },
   mateo: {
     email: 'mateo@example.com',

@@ -2,6 +2,7 @@ import type { Feature } from '../../server/src/Feature';
 import { accountsFeature } from './accounts/feature';
 import { billsFeature } from './bills/feature';
 import { depositsFeature } from './deposits/feature';
+import { ibansFeature } from './ibans/feature';
 import { partnerEventsFeature } from './partner/partnerEvents';
 import { payeeNamesFeature } from './payeeNames/feature';
 import { payoutsFeature } from './payouts/feature';
@@ -13,6 +14,7 @@ export const SANDBOX_FEATURES: Feature[] = [
   staffFeature,
   ratesFeature,
   depositsFeature,
+  ibansFeature,
   payoutsFeature,
   payeeNamesFeature,
   billsFeature,

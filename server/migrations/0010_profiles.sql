@@ -11,6 +11,7 @@ create table profiles (
   kyc_reject_reason text,
   display_currency text not null default 'EUR',
   locale text not null,
+  location_consent_at timestamptz,
   pin_locked_until timestamptz,
   -- While set, no money leaves any of the holder's wallets.
   locked_at timestamptz,

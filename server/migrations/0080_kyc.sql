@@ -1,6 +1,7 @@
 create table identity_images (
   id uuid primary key,
-  profile_id uuid not null references profiles,
+  -- Null if the image came without a sign-in and names no holder.
+  profile_id uuid references profiles,
   encrypted_jpeg bytea not null,
   created_at timestamptz not null
 );

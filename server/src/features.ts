@@ -9,8 +9,12 @@ import { exchangeFeature } from './exchange/feature';
 import type { Feature } from './Feature';
 import { holdersFeature } from './holders/feature';
 import { httpFeature } from './http/feature';
+import { ibanFeature } from './iban/feature';
+import { identityImagesFeature } from './identityImages/feature';
 import { incomingFeature } from './incoming/feature';
+import { kycFeature } from './kyc/feature';
 import { liveFeature } from './live/feature';
+import { locationFeature } from './location/feature';
 import { noticesFeature } from './notices/feature';
 import { outgoingFeature } from './outgoing/feature';
 import { overviewFeature } from './overview/feature';
@@ -55,4 +59,8 @@ export const FEATURES: Feature[] = [
   billsFeature,
   topupsFeature,
   sepaFeature,
+  locationFeature,
+  identityImagesFeature,
+  kycFeature,
+  ibanFeature,
 ];

@@ -4,9 +4,16 @@ import type {
   RouteInput,
   RouteOutput,
 } from '@orilla/contract/route';
+import type { FilesInput } from '@orilla/contract/upload';
+import type { FormFile } from './DeviceServices';
 
 export type RequestOptions<R extends Route> = RouteInput<R> &
-  IdempotencyInput<R> & { signal?: AbortSignal };
+  IdempotencyInput<R> &
+  FilesInput<R, FormFile> & {
+    signal?: AbortSignal;
+    /** Receives the fraction of the request that has been sent, from 0 to 1. */
+    onUploadProgress?(progress: number): void;
+  };
 
 /** The app's only way to the server. */
 export interface ApiClient {

@@ -59,11 +59,17 @@ export interface CropLabels {
   cancel: string;
 }
 
-/** Both methods resolve to null if the user cancels. */
+/** A file as the platform's `FormData` takes it. */
+export type FormFile = { uri: string; name: string; type: string } | Blob;
+
+/** `pickImage` and `cropImage` resolve to a temporary file, or to null if the user cancels. */
 export interface Images {
   pickImage(): Promise<LocalFile | null>;
   /** Crops to the shape of a passport page. */
   cropImage(image: LocalFile, labels: CropLabels): Promise<LocalFile | null>;
+  toFormFile(image: LocalFile): Promise<FormFile>;
+  /** Deletes a temporary file of the camera, the picker or the cropper. */
+  deleteImage(image: LocalFile): void;
 }
 
 /** Dismissing the share sheet is not an error. */

@@ -3,6 +3,7 @@ import { beneficiaryRoutes } from '@orilla/contract/beneficiaries';
 import { ApiError } from '@orilla/contract/errors';
 import { exchangeRoutes } from '@orilla/contract/exchange';
 import { healthRoutes } from '@orilla/contract/health';
+import { ibanRoutes } from '@orilla/contract/iban';
 import { noticeRoutes } from '@orilla/contract/notices/inbox';
 import { profileRoutes } from '@orilla/contract/profile';
 import type { Route, RouteOutput } from '@orilla/contract/route';
@@ -59,6 +60,7 @@ function setCannedResponses({ setResponse }: FakeApiClient) {
     walletRoutes.listWallets,
     buildWalletList({ EUR: { balance: '100' }, USDC: { balance: '20' } }),
   );
+  setResponse(ibanRoutes.getIban, { iban: null });
   setResponse(exchangeRoutes.createQuote, ({ body }) => buildQuote(body));
   setResponse(beneficiaryRoutes.listBeneficiaries, emptyPage);
   setResponse(noticeRoutes.countUnread, { count: 0 });

@@ -9,6 +9,7 @@ import type {
 } from '../../src/services/DeviceServices';
 
 const PHOTO = { uri: 'file:///photo.jpg', mimeType: 'image/jpeg' };
+const CROPPED_PHOTO = { ...PHOTO, uri: 'file:///cropped.jpg' };
 const MADRID = { latitude: 40.4168, longitude: -3.7038 };
 
 /** Drive the view with, for example, `fireEvent(getByTestId(testID), 'scan', text)`. */
@@ -63,7 +64,13 @@ export function createFakeDevice() {
     geolocation: { getCoordinates: jest.fn(async () => MADRID) },
     images: {
       pickImage: jest.fn(async () => PHOTO),
-      cropImage: jest.fn(async () => PHOTO),
+      cropImage: jest.fn(async () => CROPPED_PHOTO),
+      toFormFile: jest.fn(async ({ uri, mimeType }) => ({
+        uri,
+        name: 'photo',
+        type: mimeType,
+      })),
+      deleteImage: jest.fn(),
     },
     sharing: {
       shareText: jest.fn(async () => {}),

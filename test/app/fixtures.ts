@@ -33,6 +33,7 @@ export function buildProfile(overrides: Partial<Profile> = {}): Profile {
     phoneVerified: true,
     kycStatus: 'none',
     kycRejectReason: null,
+    locationConsent: false,
     displayCurrency: 'EUR',
     locale: 'en',
     deletionRequestedAt: null,

@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import AuditTable from '../audit/AuditTable';
+import HolderIdentityTab from '../identity/HolderIdentityTab';
 import RestrictionTables from '../restrictions/RestrictionTables';
 import TicketTable from '../tickets/TicketTable';
 import TransactionTable from '../transactions/TransactionTable';
@@ -12,6 +13,7 @@ interface HolderTab {
 export const HOLDER_TABS: [HolderTab, ...HolderTab[]] = [
   { label: 'Transactions', component: TransactionTable },
   { label: 'Tickets', component: TicketTable },
+  { label: 'Identity', component: HolderIdentityTab },
   { label: 'Restrictions', component: RestrictionTables },
   { label: 'Staff actions', component: AuditTable },
 ];

@@ -6,6 +6,8 @@ export type NoticeTarget =
   | { name: 'Receipt'; params: { transactionId: string } }
   | { name: 'WalletDetail'; params: { currency: Currency } }
   | { name: 'Deposit'; params: { currency: Currency } }
+  | { name: 'Identity'; params: undefined }
+  | { name: 'Iban'; params: undefined }
   | { name: 'Ticket'; params: { ticketId: string } };
 
 /** Writes values for the reader: by the phone's settings in the app, by the profile in e-mail. */

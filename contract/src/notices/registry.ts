@@ -1,9 +1,11 @@
 import type { NoticeDefinition } from './defineNotice';
+import { identityNotices } from './kinds/identity';
 import { moneyNotices } from './kinds/money';
 import { restrictionNotices } from './kinds/restrictions';
 import { supportNotices } from './kinds/support';
 
 const NOTICE_DEFINITIONS = {
+  ...identityNotices,
   ...moneyNotices,
   ...restrictionNotices,
   ...supportNotices,

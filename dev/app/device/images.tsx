@@ -12,4 +12,11 @@ export const images: Images = {
       <Cropper source={source} labels={labels} onClose={close} />
     ));
   },
+
+  async toFormFile({ uri }) {
+    const response = await fetch(uri);
+    return response.blob();
+  },
+
+  deleteImage: ({ uri }) => URL.revokeObjectURL(uri),
 };

@@ -18,6 +18,7 @@ export const accountRequestSchema = personalDetailsSchema
     phone: z.e164(),
     locale: localeSchema,
     kycStatus: kycStatusSchema,
+    hasIban: z.boolean(),
     balances: z.partialRecord(currencySchema, decimalSchema),
   })
   .partial();

@@ -6,11 +6,12 @@ import type { ServerContext } from '../../../server/src/context';
 import { completeDeposit } from '../../../server/src/incoming/deposits';
 import { assertValidPrecision } from '../../../server/src/ledger/amounts';
 import { createProfile } from '../../../server/src/profiles/createProfile';
+import { insertActiveIban } from '../ibans/insertActiveIban';
 import { SANDBOX_PIN, type Account, type AccountRequest } from './contract';
 
 export async function createAccount(
   context: ServerContext,
-  { kycStatus = 'none', balances = {}, ...details }: AccountRequest,
+  { kycStatus = 'none', hasIban, balances = {}, ...details }: AccountRequest,
 ): Promise<Account> {
   const deposits = CURRENCIES.map(currency => ({
     currency,
@@ -36,6 +37,9 @@ export async function createAccount(
     .set({ kycStatus })
     .where('id', '=', id)
     .execute();
+  if (hasIban) {
+    await insertActiveIban(context, id);
+  }
   for (const { currency, amount } of deposits) {
     await completeDeposit(context, {
       rail: 'sandbox',

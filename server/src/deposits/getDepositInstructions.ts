@@ -8,6 +8,8 @@ import {
 import type { DepositInstructions } from '@orilla/contract/deposits';
 import { ApiError } from '@orilla/contract/errors';
 import type { ServerContext } from '../context';
+import { getActiveIban } from '../iban/getActiveIban';
+import { getProfile } from '../profiles/getProfile';
 import { requireRail } from '../rails/requireRail';
 import { ensureDepositAddress } from './depositAddresses';
 import { ensureDepositReference } from './depositReferences';
@@ -29,6 +31,22 @@ export function resolveDepositNetwork(
   return network;
 }
 
+async function getEuroInstructions(
+  { database, rails }: ServerContext,
+  profileId: string,
+): Promise<DepositInstructions> {
+  const ownIban = await getActiveIban(database, profileId);
+  if (ownIban) {
+    const { fullName } = await getProfile(database, profileId);
+    return { kind: 'iban', ...ownIban, holderName: fullName, reference: null };
+  }
+  return {
+    kind: 'iban',
+    ...requireRail(rails.collectionAccount, 'EUR deposits'),
+    reference: await ensureDepositReference(database, profileId),
+  };
+}
+
 export async function getDepositInstructions(
   context: ServerContext,
   profileId: string,
@@ -41,11 +59,7 @@ export async function getDepositInstructions(
     return { kind: 'crypto', network, address };
   }
   if (currency === 'EUR') {
-    return {
-      kind: 'iban',
-      ...requireRail(context.rails.collectionAccount, 'EUR deposits'),
-      reference: await ensureDepositReference(context.database, profileId),
-    };
+    return getEuroInstructions(context, profileId);
   }
   return {
     kind: LOCAL_ACCOUNT_KINDS[currency],

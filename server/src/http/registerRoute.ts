@@ -66,6 +66,7 @@ function toFastifySchema(route: Route): FastifySchema {
     ...(route.params && { params: route.params }),
     ...(route.query && { querystring: route.query }),
     ...(route.body && { body: route.body }),
+    ...(route.files && { consumes: ['multipart/form-data'] }),
     ...(route.idempotent && { headers: idempotencyHeadersSchema }),
     response: { 200: route.response, '4xx': errorBodySchema },
   };

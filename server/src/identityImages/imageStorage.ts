@@ -21,7 +21,7 @@ export function getImagePath(id: string): string {
 /** Stores a result of `normalizePhotos`, encrypted, and returns its id. */
 export async function storeImage(
   { database, clock, settings }: TransactionContext,
-  profileId: string,
+  profileId: string | null,
   jpeg: Buffer,
 ): Promise<string> {
   const id = uuidv7();

@@ -1,6 +1,6 @@
 export interface IdentityImagesTable {
   id: string;
-  profileId: string;
+  profileId: string | null;
   encryptedJpeg: Buffer;
   createdAt: Date;
 }

@@ -1,5 +1,6 @@
 import { countPendingApprovals } from '../approvals/listApprovals';
 import type { ServerContext } from '../context';
+import { countPendingChecks } from '../kyc/countPendingChecks';
 import { countFilesToReview } from '../rails/sepa/files/listFiles';
 import { countOverdueMaintenance } from '../restrictions/listRestrictions';
 import { countHeldItems } from '../suspense/listItems';
@@ -13,6 +14,7 @@ type AttentionCounter = (context: ServerContext) => Promise<number>;
 
 /** A console resource shows a counter by naming its key in `attentionLabels`. */
 export const ATTENTION_COUNTERS: Record<string, AttentionCounter> = {
+  identityChecks: countPendingChecks,
   openTickets: countOpenTickets,
   pendingApprovals: countPendingApprovals,
   outdatedPrices: countOutdatedPrices,

@@ -19,6 +19,7 @@ export function toProfile(row: Selectable<ProfilesTable>): Profile {
     kycRejectReason: row.kycRejectReason,
     displayCurrency: row.displayCurrency,
     locale: row.locale,
+    locationConsent: row.locationConsentAt !== null,
     deletionRequestedAt: row.deletionRequestedAt?.toISOString() ?? null,
     createdAt: row.createdAt.toISOString(),
   };

@@ -7,12 +7,13 @@ import { registerRoute } from '../http/registerRoute';
 import { assertOnboarding, completeOnboarding } from './completeOnboarding';
 import { getProfile } from './getProfile';
 import { requireMobilePhone } from './requireMobilePhone';
+import { updatePreferences } from './updatePreferences';
 
 export function registerProfileRoutes(
   api: FastifyInstance,
   context: ServerContext,
 ): void {
-  const { database, live } = context;
+  const { database } = context;
 
   registerRoute(
     api,
@@ -51,17 +52,7 @@ export function registerProfileRoutes(
   );
 
   registerRoute(api, profileRoutes.updateProfile, async ({ body, session }) => {
-    if (Object.keys(body).length > 0) {
-      await database
-        .updateTable('profiles')
-        .set(body)
-        .where('id', '=', session.profileId)
-        .execute();
-      live.publish(session.profileId, {
-        type: 'changed',
-        paths: ['/profile', '/wallets'],
-      });
-    }
+    await updatePreferences(context, session.profileId, body);
     return getProfile(database, session.profileId);
   });
 }

@@ -15,6 +15,7 @@ export interface ProfilesTable {
   kycRejectReason: string | null;
   displayCurrency: Generated<Currency>;
   locale: Locale;
+  locationConsentAt: Date | null;
   pinLockedUntil: Date | null;
   lockedAt: Date | null;
   deletionRequestedAt: Date | null;

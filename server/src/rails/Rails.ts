@@ -1,6 +1,7 @@
 import type { Network } from '@orilla/contract/currency';
 import type { BillRail } from './bills/BillRail';
 import type { DepositAddressRail } from './chains/DepositAddressRail';
+import type { IbanRail } from './ibans/IbanRail';
 import type { LocalDepositRail } from './localDeposits/LocalDepositRail';
 import type { MailRail } from './mail/MailRail';
 import type { PayeeNameRail } from './payeeNames/PayeeNameRail';
@@ -18,6 +19,7 @@ export interface Rails {
   collectionAccount?: CollectionAccount;
   bankServer?: BankServer;
   bills?: BillRail;
+  ibans?: IbanRail;
   localDeposits?: LocalDepositRail;
   depositAddresses?: Partial<Record<Network, DepositAddressRail>>;
 }

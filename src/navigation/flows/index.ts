@@ -1,5 +1,6 @@
 import { beneficiaryScreens, type BeneficiaryParams } from './beneficiaries';
 import { billScreens, type BillParams } from './bills';
+import { identityScreens, type IdentityParams } from './identity';
 import { inboxScreens, type InboxParams } from './inbox';
 import { moneyScreens, type MoneyParams } from './money';
 import { supportScreens, type SupportParams } from './support';
@@ -9,6 +10,7 @@ import { walletScreens, type WalletParams } from './wallets';
 export type HolderParams = BeneficiaryParams &
   BillParams &
   InboxParams &
+  IdentityParams &
   MoneyParams &
   SupportParams &
   WalletParams;
@@ -17,6 +19,7 @@ export const holderScreens = {
   ...beneficiaryScreens,
   ...billScreens,
   ...inboxScreens,
+  ...identityScreens,
   ...moneyScreens,
   ...supportScreens,
   ...walletScreens,

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import SignOutSheet from '../../components/auth/SignOutSheet';
+import IdentityRow from '../../components/identity/IdentityRow';
 import LanguageSheet from '../../components/LanguageSheet';
 import ListGroup from '../../components/ListGroup';
 import ListRow from '../../components/ListRow';
@@ -14,6 +15,7 @@ import { useDevice } from '../../contexts/DeviceContext';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useProfile } from '../../hooks/useProfile';
 import { LANGUAGE_NAMES } from '../../i18n/languageNames';
+import IbanRow from '../iban/IbanRow';
 import BiometricsRow from './BiometricsRow';
 import ProfileSummary from './ProfileSummary';
 
@@ -34,6 +36,10 @@ export default function AccountScreen(): ReactElement {
         {profile => <ProfileSummary profile={profile} />}
       </QueryView>
       <ListGroup>
+        {profileQuery.data && (
+          <IdentityRow status={profileQuery.data.kycStatus} />
+        )}
+        <IbanRow />
         <ListRow
           icon="account-multiple-outline"
           title={t('beneficiaries:title')}

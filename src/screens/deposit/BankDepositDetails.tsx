@@ -3,7 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import DetailList from '../../components/DetailList';
 import DetailRow from '../../components/DetailRow';
+import ListGroup from '../../components/ListGroup';
 import Notice from '../../components/Notice';
+import IbanRow from '../iban/IbanRow';
 import { getDepositFields } from './depositFields';
 
 interface BankDepositDetailsProps {
@@ -33,7 +35,12 @@ export default function BankDepositDetails({
         )}
       </DetailList>
       {needsReference ? (
-        <Notice tone="warning" message={t('notes.reference')} />
+        <>
+          <Notice tone="warning" message={t('notes.reference')} />
+          <ListGroup>
+            <IbanRow />
+          </ListGroup>
+        </>
       ) : (
         <Notice message={t(`notes.${instructions.kind}`)} />
       )}

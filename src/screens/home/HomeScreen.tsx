@@ -14,6 +14,7 @@ import { usePreferencesStore } from '../../stores/preferencesStore';
 import InboxButton from '../inbox/InboxButton';
 import FirstDepositPrompt from './FirstDepositPrompt';
 import HomeSkeleton from './HomeSkeleton';
+import IdentityPrompt from './IdentityPrompt';
 import RecentActivity from './RecentActivity';
 import TotalValueCard from './TotalValueCard';
 import WalletRow from './WalletRow';
@@ -61,6 +62,7 @@ export default function HomeScreen(): ReactElement {
                 />
               ))}
             </ListGroup>
+            <IdentityPrompt />
             {!isNewAccount && <RecentActivity query={transactionsQuery} />}
           </>
         )}

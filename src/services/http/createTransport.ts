@@ -9,12 +9,15 @@ import {
   type Route,
   type RouteOutput,
 } from '@orilla/contract/route';
-import axios, { type AxiosResponse } from 'axios';
+import { buildUploadForm } from '@orilla/contract/upload';
+import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import { z } from 'zod';
 import { NetworkError } from '../ApiClient';
+import type { FormFile } from '../DeviceServices';
 
 const READ_TIMEOUT_MS = 10_000;
 const WRITE_TIMEOUT_MS = 30_000;
+const UPLOAD_TIMEOUT_MS = 120_000;
 
 // A newer server may send a code that this version of the app doesn't list.
 const refusalSchema = errorBodySchema.extend({ code: z.string() });
@@ -23,6 +26,8 @@ export interface TransportRequest {
   params?: Record<string, string>;
   query?: unknown;
   body?: unknown;
+  files?: Record<string, FormFile>;
+  onUploadProgress?(progress: number): void;
   idempotencyKey?: string;
   signal?: AbortSignal;
   token?: string;
@@ -50,10 +55,25 @@ function parseResponse<Output>({ status, data }: AxiosResponse): Output {
   throw new NetworkError(`Unusable response with HTTP status ${status}`);
 }
 
+function getUploadConfig({
+  body,
+  files,
+  onUploadProgress,
+}: TransportRequest): AxiosRequestConfig | undefined {
+  return (
+    files && {
+      data: buildUploadForm(body, files),
+      timeout: UPLOAD_TIMEOUT_MS,
+      onUploadProgress: ({ progress = 0 }) => onUploadProgress?.(progress),
+    }
+  );
+}
+
 export function createTransport(apiUrl: string): Transport {
   const http = axios.create({ baseURL: apiUrl, validateStatus: null });
 
   return async (route, request) => {
+    const isJson = request.body !== undefined && !request.files;
     const response = await http
       .request({
         method: route.method,
@@ -65,9 +85,10 @@ export function createTransport(apiUrl: string): Transport {
         headers: {
           Authorization: request.token && `Bearer ${request.token}`,
           // `false` stops axios from labelling an empty POST as a form.
-          'Content-Type': request.body !== undefined && 'application/json',
+          'Content-Type': isJson && 'application/json',
           [IDEMPOTENCY_HEADER]: request.idempotencyKey,
         },
+        ...getUploadConfig(request),
       })
       .catch((error: Error) => {
         // No `cause`: an axios error holds the token and the request body.

@@ -53,4 +53,13 @@ export const images: Images = {
       throw error;
     }
   },
+
+  async toFormFile({ uri, mimeType }) {
+    return { uri, name: 'photo', type: mimeType };
+  },
+
+  deleteImage({ uri }) {
+    // iOS takes only a bare path. After a failure the file stays in the app's private cache.
+    ImageCropPicker.cleanSingle(uri.replace('file://', '')).catch(() => {});
+  },
 };

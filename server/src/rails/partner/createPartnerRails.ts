@@ -1,4 +1,5 @@
 import { partnerDepositRoutes } from '@orilla/contract/partner/deposits';
+import { partnerIbanRoutes } from '@orilla/contract/partner/ibans';
 import { partnerPayeeNameRoutes } from '@orilla/contract/partner/payeeNames';
 import type { Logger } from 'pino';
 import type { Settings } from '../../settings';
@@ -26,6 +27,10 @@ export function createPartnerRails(
   }
   const partner = createPartnerClient({ url, apiKey }, logger);
   return {
+    ibans: {
+      requestIban: body =>
+        partner.request(partnerIbanRoutes.requestIban, { body }),
+    },
     localDeposits: {
       openAccount: body =>
         partner.request(partnerDepositRoutes.openAccount, { body }),

@@ -1,6 +1,7 @@
 import { servicePaymentSettledEvent } from '@orilla/contract/partner/bills';
 import { payoutSettledEvent } from '@orilla/contract/partner/payouts';
 import { localDepositHandler } from '../../deposits/localDepositHandler';
+import { ibanSettledHandler } from '../../iban/settleIban';
 import { BILL_RAIL_NAME } from '../../servicePayments/billRail';
 import { createSettlementHandler } from './createSettlementHandler';
 import type { PartnerEventHandler } from './PartnerEventHandler';
@@ -9,4 +10,5 @@ export const PARTNER_EVENT_HANDLERS: PartnerEventHandler[] = [
   localDepositHandler,
   createSettlementHandler(payoutSettledEvent, ['AR', 'PE']),
   createSettlementHandler(servicePaymentSettledEvent, [BILL_RAIL_NAME]),
+  ibanSettledHandler,
 ];

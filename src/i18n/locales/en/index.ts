@@ -11,6 +11,8 @@ import errors from './errors.json';
 import exchange from './exchange.json';
 import help from './help.json';
 import home from './home.json';
+import iban from './iban.json';
+import identity from './identity.json';
 import inbox from './inbox.json';
 import live from './live.json';
 import moneyRequest from './moneyRequest.json';
@@ -37,6 +39,8 @@ export const en = {
   exchange,
   help,
   home,
+  iban,
+  identity,
   inbox,
   live,
   moneyRequest,
