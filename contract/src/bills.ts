@@ -33,6 +33,8 @@ const invoiceSchema = z.object({
 export type Invoice = z.infer<typeof invoiceSchema>;
 
 const billEnquirySchema = z.object({
+  /** The biller's canonical spelling, under which the bill should be saved. */
+  customerRef: z.string(),
   customerName: z.string().nullable(),
   /** Earliest due date first. Empty if the biller's `amountMode` is `entered`. */
   invoices: z.array(invoiceSchema),

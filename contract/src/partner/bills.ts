@@ -56,7 +56,7 @@ const partnerInvoiceSchema = z.object({
 export type PartnerInvoice = z.infer<typeof partnerInvoiceSchema>;
 
 const partnerCustomerSchema = z.object({
-  /** The biller's canonical spelling, such as with its leading zeros. */
+  /** The canonical spelling in the biller's `referenceFormat`, such as with its leading zeros. */
   customerRef: customerRefSchema,
   customerName: partyNameSchema.nullable(),
   invoices: z.array(partnerInvoiceSchema).max(200),

@@ -44,17 +44,16 @@ export function useBillReferenceForm(
     defaultValues: { customerRef: '', isSaved: true, nickname: '' },
   });
 
-  async function findBill({
-    isSaved,
-    ...fields
-  }: z.output<FormSchema>): Promise<Bill> {
-    const bill = { biller, ...fields };
-    await queryClient.fetchQuery(getEnquiryOptions(api, bill));
+  async function findBill(values: z.output<FormSchema>): Promise<Bill> {
+    const { isSaved, nickname } = values;
+    const { customerRef } = await queryClient.fetchQuery(
+      getEnquiryOptions(api, { biller, ...values }),
+    );
     if (!isSaved) {
-      return bill;
+      return { biller, customerRef, nickname: null };
     }
     const savedBill = await api.request(billRoutes.saveBill, {
-      body: { billerId: biller.id, ...fields },
+      body: { billerId: biller.id, customerRef, nickname },
     });
     invalidatePaths(queryClient, [billRoutes.listSavedBills.path]);
     return savedBill;
