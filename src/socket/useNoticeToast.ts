@@ -2,6 +2,7 @@ import type { NoticeTarget } from '@orilla/contract/notices/defineNotice';
 import type { Notice } from '@orilla/contract/notices/inbox';
 import { useNavigation } from '@react-navigation/native';
 import { useNoticePresenter } from '../hooks/notices/useNoticePresenter';
+import { createNavigateAction } from '../navigation/createNavigateAction';
 import { showToast } from '../utils/showToast';
 
 export function useNoticeToast(): (notice: Notice) => void {
@@ -26,7 +27,7 @@ export function useNoticeToast(): (notice: Notice) => void {
       title,
       message: body,
       onPress: () =>
-        navigation.navigate(target ?? { name: 'Inbox', params: undefined }),
+        navigation.dispatch(createNavigateAction(target ?? { name: 'Inbox' })),
     });
   };
 }

@@ -74,6 +74,28 @@ test('a closed ticket reopens when the holder writes again', async ({
   ).toBeVisible();
 });
 
+test('clearing the status filter lists an answered ticket', async ({
+  sandbox,
+  openConsole,
+}) => {
+  const holder = await sandbox.createHolder({ fullName: 'Inés Filtro' });
+  const { id } = await holder.request(ticketRoutes.createTicket, {
+    body: { topic: 'other', message: 'Hello' },
+  });
+  const agent = await openConsole({ path: `/tickets/${id}/show` });
+  await agent.getByRole('textbox', { name: 'Reply' }).fill('Solved');
+  await agent.keyboard.press('Control+Enter');
+  await expect(agent.getByRole('textbox', { name: 'Reply' })).toBeEmpty();
+  await agent.getByRole('link', { name: 'Tickets' }).last().click();
+
+  await agent.getByRole('combobox', { name: 'Status' }).click();
+  await agent.getByRole('option').first().click();
+
+  await expect(agent.getByRole('row', { name: 'Inés Filtro' })).toContainText(
+    'Answered',
+  );
+});
+
 test('markup in a message stays text in the app and the console', async ({
   app,
   page,

@@ -10,6 +10,7 @@ import { TONE_ICONS } from '../../components/toneIcons';
 import Touchable from '../../components/Touchable';
 import { useNoticePresenter } from '../../hooks/notices/useNoticePresenter';
 import { useDateFormat } from '../../hooks/useDateFormat';
+import { createNavigateAction } from '../../navigation/createNavigateAction';
 import { layout, spacing, useTheme } from '../../theme';
 
 interface InboxRowProps {
@@ -45,7 +46,10 @@ function InboxRow({ notice }: InboxRowProps): ReactElement {
     return <View style={rowStyle}>{content}</View>;
   }
   return (
-    <Touchable onPress={() => navigation.navigate(target)} style={rowStyle}>
+    <Touchable
+      onPress={() => navigation.dispatch(createNavigateAction(target))}
+      style={rowStyle}
+    >
       {content}
     </Touchable>
   );
