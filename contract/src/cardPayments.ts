@@ -49,6 +49,8 @@ export const cardPaymentSchema = z.object({
   merchantCurrency: z.string(),
   billingAmount: decimalSchema,
   billingCurrency: currencySchema,
+  /** Units of `merchantCurrency` for one of `billingCurrency`. Null if either amount is zero. */
+  networkRate: decimalSchema.nullable(),
   /** Units of `billingCurrency` for one of the wallet's currency. */
   rate: decimalSchema,
   declineReason: declineReasonSchema.nullable(),

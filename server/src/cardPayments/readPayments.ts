@@ -1,4 +1,4 @@
-import { toAmountString } from '@orilla/contract/amount';
+import { Decimal, toAmountString } from '@orilla/contract/amount';
 import type { CardPayment } from '@orilla/contract/cardPayments';
 import type { CardTransaction } from '@orilla/contract/cards';
 import type { Page, PageQuery } from '@orilla/contract/common';
@@ -13,6 +13,13 @@ import { toTransaction } from '../transactions/toTransaction';
 import { getPinnedPair } from './pricing';
 import type { CardPaymentRow } from './tables';
 
+const NETWORK_RATE_DIGITS = 12;
+
+function getNetworkRate({ merchantAmount, billingAmount }: CardPaymentRow): string | null {
+  const amount = new Decimal(merchantAmount);
+  return amount.times(billingAmount).gt('0') ? amount.div(billingAmount).prec(NETWORK_RATE_DIGITS).toFixed() : null;
+}
+
 function toCardPayment(payment: CardPaymentRow, { currency }: TransactionRow, card: CardRow): CardPayment {
   return {
     cardId: card.id,
@@ -24,6 +31,7 @@ function toCardPayment(payment: CardPaymentRow, { currency }: TransactionRow, ca
     merchantCurrency: payment.merchantCurrency,
     billingAmount: toAmountString(payment.billingAmount, payment.billingCurrency),
     billingCurrency: payment.billingCurrency,
+    networkRate: getNetworkRate(payment),
     rate: getQuoteRate('1', getPinnedPair(payment, currency)),
     declineReason: payment.declineReason,
     holdExpiresAt: payment.holdExpiresAt?.toISOString() ?? null,
