@@ -38,7 +38,7 @@ export default function CardTable({ profileId }: CardTableProps): ReactElement {
     <QueryView query={query}>
       {({ items }) =>
         items.length === 0 ? (
-          <EmptyState title="This holder has no cards" />
+          <EmptyState message="This holder has no cards." />
         ) : (
           <RecordTable records={items}>
             <Column label="Card" render={card => <strong>{formatCardName(card)}</strong>} />

@@ -1,7 +1,7 @@
 import { defineNotice, type NoticeTarget } from '../defineNotice';
 
 function getCardsTarget({ cardId }: { cardId?: string }): NoticeTarget {
-  return { name: 'Tabs', params: { screen: 'Cards', params: { cardId } } };
+  return { name: 'Tabs', params: { screen: 'Cards', params: { cardId } }, pop: true };
 }
 
 // A mailbox alone must reveal no card data, so no text names a card.
