@@ -70,8 +70,12 @@ const CATEGORY_CODE_PATTERNS = {
 };
 export type MerchantCategory = keyof typeof CATEGORY_CODE_PATTERNS | 'other';
 
-export function getMerchantCategory({ categoryCode }: Merchant): MerchantCategory {
+export function getMerchantCategory({
+  categoryCode,
+}: Merchant): MerchantCategory {
   const [category = 'other'] =
-    Object.entries(CATEGORY_CODE_PATTERNS).find(([, pattern]) => pattern.test(categoryCode)) ?? [];
+    Object.entries(CATEGORY_CODE_PATTERNS).find(([, pattern]) =>
+      pattern.test(categoryCode),
+    ) ?? [];
   return category as MerchantCategory;
 }

@@ -3,14 +3,28 @@ import { amountSchema, Decimal, decimalSchema } from './amount';
 import { confirmationSchema } from './auth';
 import { cardPaymentSchema } from './cardPayments';
 import { cardConditionSchema, cardProgramSchema } from './cardPrograms';
-import { createLineSchema, createPageSchema, emptySchema, idParamsSchema, idSchema, pageQuerySchema, timestampSchema } from './common';
+import {
+  createLineSchema,
+  createPageSchema,
+  emptySchema,
+  idParamsSchema,
+  idSchema,
+  pageQuerySchema,
+  timestampSchema,
+} from './common';
 import { countrySchema } from './countries';
 import { currencySchema } from './currency';
 import { defineRoute } from './route';
 import { newMessageSchema } from './tickets';
 import { transactionSchema } from './transactions';
 
-export const cardStatusSchema = z.enum(['ordered', 'shipped', 'active', 'frozen', 'cancelled']);
+export const cardStatusSchema = z.enum([
+  'ordered',
+  'shipped',
+  'active',
+  'frozen',
+  'cancelled',
+]);
 export type CardStatus = z.infer<typeof cardStatusSchema>;
 
 export const deliveryAddressSchema = z.object({
@@ -21,7 +35,11 @@ export const deliveryAddressSchema = z.object({
 });
 export type DeliveryAddress = z.infer<typeof deliveryAddressSchema>;
 
-export const CARD_SWITCHES = ['allowsOnline', 'allowsCash', 'allowsAbroad'] as const;
+export const CARD_SWITCHES = [
+  'allowsOnline',
+  'allowsCash',
+  'allowsAbroad',
+] as const;
 
 const cardControlsSchema = z.object({
   /** In the program's currency, for each calendar month in UTC. Null is no limit. */
@@ -32,16 +50,25 @@ const cardControlsSchema = z.object({
 });
 export type CardControls = z.infer<typeof cardControlsSchema>;
 
-const cardChangesSchema = cardControlsSchema.extend({ fundingWalletId: idSchema }).partial();
+const cardChangesSchema = cardControlsSchema
+  .extend({ fundingWalletId: idSchema })
+  .partial();
 export type CardChanges = z.infer<typeof cardChangesSchema>;
 
 /** Whether `changes` allow a payment that `controls` decline, and so need a confirmation. */
-export function isLooseningControls(controls: CardControls, changes: CardChanges): boolean {
+export function isLooseningControls(
+  controls: CardControls,
+  changes: CardChanges,
+): boolean {
   const { monthlyLimit = controls.monthlyLimit } = changes;
   const isLimitRaised =
     controls.monthlyLimit !== null &&
-    (monthlyLimit === null || new Decimal(monthlyLimit).gt(controls.monthlyLimit));
-  return isLimitRaised || CARD_SWITCHES.some(name => changes[name] && !controls[name]);
+    (monthlyLimit === null ||
+      new Decimal(monthlyLimit).gt(controls.monthlyLimit));
+  return (
+    isLimitRaised ||
+    CARD_SWITCHES.some(name => changes[name] && !controls[name])
+  );
 }
 
 export const cardSchema = cardControlsSchema.extend({
@@ -87,7 +114,9 @@ export type CardDetails = z.infer<typeof cardDetailsSchema>;
 export const cardPinSchema = z.object({ pin: z.string().regex(/^\d{4,6}$/) });
 export type CardPin = z.infer<typeof cardPinSchema>;
 
-const cardTransactionSchema = transactionSchema.extend({ cardPayment: cardPaymentSchema });
+const cardTransactionSchema = transactionSchema.extend({
+  cardPayment: cardPaymentSchema,
+});
 export type CardTransaction = z.infer<typeof cardTransactionSchema>;
 
 const confirmedSchema = z.object({ confirmation: confirmationSchema });
@@ -119,14 +148,16 @@ export const cardRoutes = {
   freezeAllCards: defineRoute({
     method: 'POST',
     path: '/cards/freeze',
-    summary: 'Freeze every active card without the PIN; the response does not tell whether any exists',
+    summary:
+      'Freeze every active card without the PIN; the response does not tell whether any exists',
     access: 'session',
     response: emptySchema,
   }),
   updateCard: defineRoute({
     method: 'PATCH',
     path: '/cards/:id',
-    summary: 'Change the funding wallet or the controls; loosening a control needs a confirmation',
+    summary:
+      'Change the funding wallet or the controls; loosening a control needs a confirmation',
     access: 'holder',
     params: idParamsSchema,
     body: cardChangesSchema.extend(confirmedSchema.partial().shape),
@@ -169,7 +200,8 @@ export const cardRoutes = {
   replaceCard: defineRoute({
     method: 'POST',
     path: '/cards/:id/replace',
-    summary: 'Cancel a card and order another with the same wallet and controls',
+    summary:
+      'Cancel a card and order another with the same wallet and controls',
     access: 'holder',
     idempotent: true,
     params: idParamsSchema,
@@ -206,7 +238,8 @@ export const cardRoutes = {
   disputePayment: defineRoute({
     method: 'POST',
     path: '/transactions/:id/dispute',
-    summary: 'Open a ticket that disputes a card payment; a repeat returns the same ticket',
+    summary:
+      'Open a ticket that disputes a card payment; a repeat returns the same ticket',
     access: 'holder',
     params: idParamsSchema,
     body: newMessageSchema.pick({ message: true }),

@@ -7,21 +7,34 @@ import { createActiveCard } from '../sandbox/cards/createActiveCard';
 import type { MerchantId } from '../sandbox/cards/merchants';
 import type { SampleAction, SampleContext, SampleHistory } from './SampleEvent';
 
-async function getCardParams({ holder }: SampleContext): Promise<{ id: string }> {
+async function getCardParams({
+  holder,
+}: SampleContext): Promise<{ id: string }> {
   const { items } = await holder.request(cardRoutes.listCards);
   return { id: items[0]!.id };
 }
 
-function addCard(program: CardProgram, fundingCurrency: Currency): SampleAction {
-  return ({ sandbox, holder }) => createActiveCard(sandbox, holder, program, fundingCurrency);
+function addCard(
+  program: CardProgram,
+  fundingCurrency: Currency,
+): SampleAction {
+  return ({ sandbox, holder }) =>
+    createActiveCard(sandbox, holder, program, fundingCurrency);
 }
 
-function payMerchant(merchantId: MerchantId, amount: string, kinds: PurchaseEventKind[] = ['authorization', 'clearing']): SampleAction {
+function payMerchant(
+  merchantId: MerchantId,
+  amount: string,
+  kinds: PurchaseEventKind[] = ['authorization', 'clearing'],
+): SampleAction {
   return async context => {
     const params = await getCardParams(context);
     let purchaseId: string | undefined;
     for (const kind of kinds) {
-      const purchase = await context.sandbox.request(cardCalls.sendEvent, { params, body: { kind, merchantId, amount, purchaseId } });
+      const purchase = await context.sandbox.request(cardCalls.sendEvent, {
+        params,
+        body: { kind, merchantId, amount, purchaseId },
+      });
       purchaseId = purchase.id;
     }
   };
@@ -33,7 +46,10 @@ function runWhileFrozen(action: SampleAction): SampleAction {
     const params = await getCardParams(context);
     await request(cardRoutes.freezeCard, { params });
     await action(context);
-    await request(cardRoutes.unfreezeCard, { params, body: { confirmation: { pin } } });
+    await request(cardRoutes.unfreezeCard, {
+      params,
+      body: { confirmation: { pin } },
+    });
   };
 }
 
@@ -42,7 +58,10 @@ export const CARD_HISTORY: SampleHistory = {
     [35, addCard('EU_VISA', 'EUR')],
     [30, payMerchant('supermarket', '41.85')],
     [25, payMerchant('hotel', '96')],
-    [18, payMerchant('bookshop', '18.99', ['authorization', 'clearing', 'refund'])],
+    [
+      18,
+      payMerchant('bookshop', '18.99', ['authorization', 'clearing', 'refund']),
+    ],
     [5, payMerchant('metro', '12.20')],
     [4, runWhileFrozen(payMerchant('airline', '310', ['authorization']))],
     [3, payMerchant('limaAtm', '200', ['cash_withdrawal'])],

@@ -13,30 +13,47 @@ function openCardsTab(page: Page): Promise<void> {
   return page.getByRole('tab', { name: 'Cards' }).click();
 }
 
-test('an unmet condition disables ordering and leads to its fix', async ({ app, page }) => {
+test('an unmet condition disables ordering and leads to its fix', async ({
+  app,
+  page,
+}) => {
   await app.openAsNewHolder({ kycStatus: 'approved' });
   await openCardsTab(page);
   await pressButton(page, /^VISA Europe/);
-  await expect(page.getByRole('button', { name: 'Order this card' })).toBeDisabled();
+  await expect(
+    page.getByRole('button', { name: 'Order this card' }),
+  ).toBeDisabled();
 
   await pressButton(page, 'Activate your IBAN');
 
-  await expect(page.getByRole('heading', { name: /IBAN/ }).first()).toBeVisible();
+  await expect(
+    page.getByRole('heading', { name: /IBAN/ }).first(),
+  ).toBeVisible();
 });
 
-test('a card is ordered, shipped and activated', async ({ app, page, sandbox }) => {
+test('a card is ordered, shipped and activated', async ({
+  app,
+  page,
+  sandbox,
+}) => {
   const { email } = await app.openAsNewHolder({ kycStatus: 'approved' });
   await openCardsTab(page);
   await pressButton(page, /^VISA Argentina/);
   await pressButton(page, 'Order this card');
-  await page.getByRole('textbox', { name: 'Street, number and flat' }).fill('Calle del Ejemplo 12');
+  await page
+    .getByRole('textbox', { name: 'Street, number and flat' })
+    .fill('Calle del Ejemplo 12');
   await page.getByRole('textbox', { name: 'City' }).fill('Madrid');
   await page.getByRole('textbox', { name: 'Postal code' }).fill('28004');
   await pressButton(page, 'Order card');
   await app.enterPin();
-  await expect(page.getByText('Calle del Ejemplo 12, 28004 Madrid, Spain')).toBeVisible();
+  await expect(
+    page.getByText('Calle del Ejemplo 12, 28004 Madrid, Spain'),
+  ).toBeVisible();
 
-  const { items } = await sandbox.request(cardCalls.listCards, { query: { email } });
+  const { items } = await sandbox.request(cardCalls.listCards, {
+    query: { email },
+  });
   await sandbox.request(cardCalls.shipCard, { params: { id: items[0]!.id } });
   await pressButton(page, 'Activate card');
   await app.enterPin();
@@ -48,40 +65,65 @@ test.describe('an active card', () => {
   let card: Card;
 
   test.beforeEach(async ({ app, page, sandbox }) => {
-    const holder = await sandbox.createHolder({ kycStatus: 'approved', balances: { EUR: '500' } });
+    const holder = await sandbox.createHolder({
+      kycStatus: 'approved',
+      balances: { EUR: '500' },
+    });
     card = await createActiveCard(sandbox, holder, 'PE_MC', 'EUR');
     await app.openAs(holder);
     await openCardsTab(page);
   });
 
-  test('acceptance check 10: a frozen card declines a payment and shows as frozen', async ({ page, sandbox }) => {
+  test('acceptance check 10: a frozen card declines a payment and shows as frozen', async ({
+    page,
+    sandbox,
+  }) => {
     await pressButton(page, 'Freeze');
     await expect(page.getByText('Frozen', { exact: true })).toBeVisible();
 
-    const { outcome } = await sandbox.request(cardCalls.sendEvent, { params: { id: card.id }, body: { amount: '23.40' } });
+    const { outcome } = await sandbox.request(cardCalls.sendEvent, {
+      params: { id: card.id },
+      body: { amount: '23.40' },
+    });
 
     expect(outcome).toBe('card_frozen');
-    await expect(page.getByRole('button', { name: /^Mercado Ejemplo/ })).toContainText('Declined: card frozen');
+    await expect(
+      page.getByRole('button', { name: /^Mercado Ejemplo/ }),
+    ).toContainText('Declined: card frozen');
   });
 
-  test('shows its number after the PIN, and stores it nowhere', async ({ app, page }) => {
+  test('shows its number after the PIN, and stores it nowhere', async ({
+    app,
+    page,
+  }) => {
     const { number } = deriveCardSecrets(card);
 
     await pressButton(page, 'Details');
     await app.enterPin();
 
-    await expect(page.getByText(number.match(/\d{4}/g)!.join(' '))).toBeVisible();
+    await expect(
+      page.getByText(number.match(/\d{4}/g)!.join(' ')),
+    ).toBeVisible();
     const storage = await page.context().storageState({ indexedDB: true });
     expect(JSON.stringify(storage)).not.toContain(number);
   });
 
-  test('leads from a decline to the limit that caused it', async ({ app, page, sandbox }) => {
-    const purchase = { params: { id: card.id }, body: { merchantId: 'cevicheria', amount: '86' } } as const;
+  test('leads from a decline to the limit that caused it', async ({
+    app,
+    page,
+    sandbox,
+  }) => {
+    const purchase = {
+      params: { id: card.id },
+      body: { merchantId: 'cevicheria', amount: '86' },
+    } as const;
     await pressButton(page, 'Limits');
     await pressButton(page, /^Monthly limit/);
     await page.getByRole('textbox', { name: 'New limit in PEN' }).fill('80,50');
     await pressButton(page, 'Save limit');
-    await expect(page.getByRole('button', { name: /^Monthly limit/ })).toContainText('80.50');
+    await expect(
+      page.getByRole('button', { name: /^Monthly limit/ }),
+    ).toContainText('80.50');
     await pressButton(page, 'Back');
     await sandbox.request(cardCalls.sendEvent, purchase);
 
@@ -89,15 +131,25 @@ test.describe('an active card', () => {
     await pressButton(page, 'Open Limits');
     await pressButton(page, /^Monthly limit/);
     await pressButton(page, 'Remove limit');
-    await expect(page.getByRole('heading', { name: 'Enter your PIN' })).toBeVisible();
+    await expect(
+      page.getByRole('heading', { name: 'Enter your PIN' }),
+    ).toBeVisible();
     await app.enterPin();
 
     await expect(page.getByText('No limit')).toBeVisible();
-    expect(await sandbox.request(cardCalls.sendEvent, purchase)).toMatchObject({ outcome: 'approved' });
+    expect(await sandbox.request(cardCalls.sendEvent, purchase)).toMatchObject({
+      outcome: 'approved',
+    });
   });
 
-  test('has a receipt in both currencies, from which a dispute opens a ticket', async ({ page, sandbox }) => {
-    await sandbox.request(cardCalls.sendEvent, { params: { id: card.id }, body: { merchantId: 'ramen', amount: '4800' } });
+  test('has a receipt in both currencies, from which a dispute opens a ticket', async ({
+    page,
+    sandbox,
+  }) => {
+    await sandbox.request(cardCalls.sendEvent, {
+      params: { id: card.id },
+      body: { merchantId: 'ramen', amount: '4800' },
+    });
     await pressButton(page, /^Sample Ramen Tokyo/);
     await expect(page.getByText(/^JPY\s4,800$/).last()).toBeVisible();
     await expect(page.getByText(/^1 EUR = [\d.]+ PEN$/)).toBeVisible();
@@ -106,7 +158,11 @@ test.describe('an active card', () => {
     await page.getByRole('radio', { name: 'I was charged twice' }).click();
     await pressButton(page, 'Send dispute');
 
-    await expect(page.getByText('I dispute my card payment at Sample Ramen Tokyo. I was charged twice.')).toBeVisible();
+    await expect(
+      page.getByText(
+        'I dispute my card payment at Sample Ramen Tokyo. I was charged twice.',
+      ),
+    ).toBeVisible();
   });
 
   test('is reported lost and replaced', async ({ app, page }) => {
@@ -125,11 +181,19 @@ test.describe('an active card', () => {
     await expect(page.getByText('Pay like a local, anywhere')).toBeVisible();
   });
 
-  test('is frozen from the console, and its holder cannot unfreeze it', async ({ page, openConsole }) => {
-    const agent = await openConsole({ path: `/holders/${card.profileId}/show` });
+  test('is frozen from the console, and its holder cannot unfreeze it', async ({
+    page,
+    openConsole,
+  }) => {
+    const agent = await openConsole({
+      path: `/holders/${card.profileId}/show`,
+    });
     await agent.getByRole('tab', { name: 'Cards' }).click();
     await pressButton(agent, 'Freeze card');
-    await agent.getByRole('dialog').getByRole('button', { name: 'Freeze card' }).click();
+    await agent
+      .getByRole('dialog')
+      .getByRole('button', { name: 'Freeze card' })
+      .click();
 
     await expect(page.getByText('Orilla froze this card')).toBeVisible();
     await expect(page.getByRole('button', { name: 'Unfreeze' })).toBeDisabled();

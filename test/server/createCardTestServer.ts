@@ -2,7 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { CARD_PROGRAMS, type CardProgram } from '@orilla/contract/cardPrograms';
 import { cardRoutes, type Card } from '@orilla/contract/cards';
 import type { Currency } from '@orilla/contract/currency';
-import { cardShippedEvent, purchaseEvents, type AmountMessage, type PurchaseEventKind } from '@orilla/contract/partner/cards';
+import {
+  cardShippedEvent,
+  purchaseEvents,
+  type AmountMessage,
+  type PurchaseEventKind,
+} from '@orilla/contract/partner/cards';
 import { partnerEventRoute } from '@orilla/contract/partner/event';
 import { expect, vi } from 'vitest';
 import { deriveIban, SANDBOX_BIC } from '../../dev/sandbox/accountNumbers';
@@ -13,8 +18,16 @@ import type { TestHolder, TestHolderOptions } from './createTestHolder';
 import { fetchWallets } from './moneyRequests';
 
 export const WEBHOOK_SECRET = `whsec_${btoa('a-test-secret-of-enough-length')}`;
-export const CARD_SECRETS = { number: '4111111190374821', cvv: '737', pin: '9046' };
-export const MERCHANT = { name: 'Mercado Ejemplo', country: 'ES', categoryCode: '5411' };
+export const CARD_SECRETS = {
+  number: '4111111190374821',
+  cvv: '737',
+  pin: '9046',
+};
+export const MERCHANT = {
+  name: 'Mercado Ejemplo',
+  country: 'ES',
+  categoryCode: '5411',
+};
 
 interface TestEvent {
   id: string;
@@ -28,7 +41,10 @@ interface CardOptions {
 }
 
 /** Returns a builder of the events of one new purchase. */
-export function createPurchase(card: Card, details: Partial<AmountMessage> = {}) {
+export function createPurchase(
+  card: Card,
+  details: Partial<AmountMessage> = {},
+) {
   const purchaseId = randomUUID();
   const { currency } = CARD_PROGRAMS[card.program];
   return (kind: PurchaseEventKind, amount = '0'): TestEvent => ({
@@ -57,10 +73,17 @@ export async function createCardTestServer() {
     getDetails: vi.fn(async () => CARD_SECRETS),
     getPin: vi.fn(async () => CARD_SECRETS),
   };
-  const server = await createMoneyTestServer({ rails: { cards: cardRail }, settings: { PARTNER_WEBHOOK_SECRET: WEBHOOK_SECRET } });
+  const server = await createMoneyTestServer({
+    rails: { cards: cardRail },
+    settings: { PARTNER_WEBHOOK_SECRET: WEBHOOK_SECRET },
+  });
 
   function postEvent(request: ReturnType<typeof signPartnerEvent>) {
-    return server.api.inject({ method: 'POST', url: partnerEventRoute.path, ...request });
+    return server.api.inject({
+      method: 'POST',
+      url: partnerEventRoute.path,
+      ...request,
+    });
   }
 
   /** Returns the response body of an event that the server accepts. */
@@ -71,16 +94,31 @@ export async function createCardTestServer() {
   }
 
   async function createEligibleHolder(options: TestHolderOptions = {}) {
-    const holder = await server.createHolder({ kycStatus: 'approved', balances: { EUR: '100' }, ...options });
+    const holder = await server.createHolder({
+      kycStatus: 'approved',
+      balances: { EUR: '100' },
+      ...options,
+    });
     const { profileId } = holder;
     await server.context.database
       .insertInto('ibans')
-      .values({ id: randomUUID(), profileId, status: 'active', iban: deriveIban(profileId), bic: SANDBOX_BIC, locationCountry: 'ES', createdAt: server.clock.now() })
+      .values({
+        id: randomUUID(),
+        profileId,
+        status: 'active',
+        iban: deriveIban(profileId),
+        bic: SANDBOX_BIC,
+        locationCountry: 'ES',
+        createdAt: server.clock.now(),
+      })
       .execute();
     return holder;
   }
 
-  async function buildOrder(holder: TestHolder, { program = 'EU_VISA', fundingCurrency = 'EUR' }: CardOptions = {}) {
+  async function buildOrder(
+    holder: TestHolder,
+    { program = 'EU_VISA', fundingCurrency = 'EUR' }: CardOptions = {},
+  ) {
     return {
       program,
       fundingWalletId: (await fetchWallets(holder))[fundingCurrency].id,
@@ -90,22 +128,45 @@ export async function createCardTestServer() {
   }
 
   async function orderCard(holder: TestHolder, options?: CardOptions) {
-    return holder.request(cardRoutes.orderCard, { body: await buildOrder(holder, options) });
+    return holder.request(cardRoutes.orderCard, {
+      body: await buildOrder(holder, options),
+    });
   }
 
   function shipCard({ id: cardId }: Card) {
-    return sendEvent({ id: randomUUID(), type: cardShippedEvent.type, data: { cardId } });
+    return sendEvent({
+      id: randomUUID(),
+      type: cardShippedEvent.type,
+      data: { cardId },
+    });
   }
 
   /** The holder has 100 EUR by default. `params` and `body` address and confirm a card request. */
-  async function createActiveCard({ program, fundingCurrency, ...holderOptions }: CardOptions & TestHolderOptions = {}) {
+  async function createActiveCard({
+    program,
+    fundingCurrency,
+    ...holderOptions
+  }: CardOptions & TestHolderOptions = {}) {
     const holder = await createEligibleHolder(holderOptions);
     const orderedCard = await orderCard(holder, { program, fundingCurrency });
     await shipCard(orderedCard);
-    const request = { params: { id: orderedCard.id }, body: { confirmation: { pin: holder.pin } } };
+    const request = {
+      params: { id: orderedCard.id },
+      body: { confirmation: { pin: holder.pin } },
+    };
     const card = await holder.request(cardRoutes.activateCard, request);
     return { holder, card, ...request };
   }
 
-  return { ...server, cardRail, postEvent, sendEvent, createEligibleHolder, buildOrder, orderCard, shipCard, createActiveCard };
+  return {
+    ...server,
+    cardRail,
+    postEvent,
+    sendEvent,
+    createEligibleHolder,
+    buildOrder,
+    orderCard,
+    shipCard,
+    createActiveCard,
+  };
 }

@@ -9,7 +9,9 @@ interface CardFreezeButtonProps {
   card: Card;
 }
 
-export default function CardFreezeButton({ card }: CardFreezeButtonProps): ReactElement | null {
+export default function CardFreezeButton({
+  card,
+}: CardFreezeButtonProps): ReactElement | null {
   const params = { id: card.profileId, cardId: card.id };
 
   if (card.status !== 'active' && card.status !== 'frozen') {

@@ -14,16 +14,24 @@ import { formatCardName } from './formatCardName';
 
 const Column = DataTable.Col<Card>;
 
-const SWITCH_LABELS = { allowsOnline: 'Online', allowsCash: 'Cash', allowsAbroad: 'Abroad' };
+const SWITCH_LABELS = {
+  allowsOnline: 'Online',
+  allowsCash: 'Cash',
+  allowsAbroad: 'Abroad',
+};
 
 function formatSpending({ program, monthlySpent, monthlyLimit }: Card): string {
   const { currency } = CARD_PROGRAMS[program];
   const spent = formatMoney(monthlySpent, currency);
-  return monthlyLimit ? `${spent} of ${formatMoney(monthlyLimit, currency)}` : spent;
+  return monthlyLimit
+    ? `${spent} of ${formatMoney(monthlyLimit, currency)}`
+    : spent;
 }
 
 function formatDisabledSwitches(card: Card): string {
-  const labels = CARD_SWITCHES.filter(name => !card[name]).map(name => SWITCH_LABELS[name]);
+  const labels = CARD_SWITCHES.filter(name => !card[name]).map(
+    name => SWITCH_LABELS[name],
+  );
   return labels.join(', ') || 'Nothing';
 }
 
@@ -32,7 +40,9 @@ interface CardTableProps {
 }
 
 export default function CardTable({ profileId }: CardTableProps): ReactElement {
-  const query = useRouteQuery(staffCardRoutes.listCards, { params: { id: profileId } });
+  const query = useRouteQuery(staffCardRoutes.listCards, {
+    params: { id: profileId },
+  });
 
   return (
     <QueryView query={query}>
@@ -41,13 +51,31 @@ export default function CardTable({ profileId }: CardTableProps): ReactElement {
           <EmptyState message="This holder has no cards." />
         ) : (
           <RecordTable records={items}>
-            <Column label="Card" render={card => <strong>{formatCardName(card)}</strong>} />
-            <Column label="Status" render={card => <StatusBadge status={card.status} label={card.isBlocked ? 'Frozen by staff' : undefined} />} />
+            <Column
+              label="Card"
+              render={card => <strong>{formatCardName(card)}</strong>}
+            />
+            <Column
+              label="Status"
+              render={card => (
+                <StatusBadge
+                  status={card.status}
+                  label={card.isBlocked ? 'Frozen by staff' : undefined}
+                />
+              )}
+            />
             <Column label="Pays from" render={card => card.fundingCurrency} />
             <Column label="Spent this month" render={formatSpending} />
             <Column label="Turned off" render={formatDisabledSwitches} />
-            <Column label="Ordered" render={card => formatDateTime(card.createdAt)} />
-            <Column label="Actions" align="right" render={card => <CardFreezeButton card={card} />} />
+            <Column
+              label="Ordered"
+              render={card => formatDateTime(card.createdAt)}
+            />
+            <Column
+              label="Actions"
+              align="right"
+              render={card => <CardFreezeButton card={card} />}
+            />
           </RecordTable>
         )
       }

@@ -7,6 +7,11 @@ const PROGRAM_NAMES: Record<CardProgram, string> = {
   PE_MC: 'Mastercard Peru',
 };
 
-export function formatCardName({ program, last4 }: Pick<Card, 'program' | 'last4'>): string {
-  return last4 ? `${PROGRAM_NAMES[program]} ···· ${last4}` : PROGRAM_NAMES[program];
+export function formatCardName({
+  program,
+  last4,
+}: Pick<Card, 'program' | 'last4'>): string {
+  return last4
+    ? `${PROGRAM_NAMES[program]} ···· ${last4}`
+    : PROGRAM_NAMES[program];
 }

@@ -1,13 +1,22 @@
 import { formatDecimal, formatRate } from '@orilla/contract/amountFormat';
 import type { Receipt } from '@orilla/contract/transactions';
-import { formatDateTime, formatEnumValue, formatMoney, SEPARATORS } from '../format';
+import {
+  formatDateTime,
+  formatEnumValue,
+  formatMoney,
+  SEPARATORS,
+} from '../format';
 import { formatCardName } from './formatCardName';
 
-export function getCardPaymentDetails({ cardPayment: payment, currency }: Receipt): Record<string, string | null> | undefined {
+export function getCardPaymentDetails({
+  cardPayment: payment,
+  currency,
+}: Receipt): Record<string, string | null> | undefined {
   if (!payment) {
     return undefined;
   }
-  const { merchant, billingCurrency, rate, declineReason, holdExpiresAt } = payment;
+  const { merchant, billingCurrency, rate, declineReason, holdExpiresAt } =
+    payment;
   return {
     Card: formatCardName(payment),
     'Decline reason': declineReason && formatEnumValue(declineReason),
@@ -16,7 +25,10 @@ export function getCardPaymentDetails({ cardPayment: payment, currency }: Receip
     'Merchant category code': merchant.categoryCode,
     'Merchant amount': `${payment.merchantCurrency} ${formatDecimal(payment.merchantAmount, SEPARATORS)}`,
     Billed: formatMoney(payment.billingAmount, billingCurrency),
-    Rate: currency === billingCurrency ? null : formatRate({ from: currency, to: billingCurrency, rate }, SEPARATORS),
+    Rate:
+      currency === billingCurrency
+        ? null
+        : formatRate({ from: currency, to: billingCurrency, rate }, SEPARATORS),
     'Hold expires': holdExpiresAt && formatDateTime(holdExpiresAt),
   };
 }

@@ -1,8 +1,16 @@
 import { z } from 'zod';
 import { MAX_INTEGER_DIGITS } from '../amount';
-import { cardChannelSchema, declineReasonSchema, merchantSchema } from '../cardPayments';
+import {
+  cardChannelSchema,
+  declineReasonSchema,
+  merchantSchema,
+} from '../cardPayments';
 import { cardProgramSchema } from '../cardPrograms';
-import { cardDetailsSchema, cardPinSchema, deliveryAddressSchema } from '../cards';
+import {
+  cardDetailsSchema,
+  cardPinSchema,
+  deliveryAddressSchema,
+} from '../cards';
 import { emptySchema, idParamsSchema, idSchema } from '../common';
 import { currencySchema } from '../currency';
 import { defineEndpoint } from '../route';
@@ -62,7 +70,11 @@ export const cardShippedEvent = definePartnerEvent({
 
 /** Zero is valid: merchants verify a card by authorizing nothing. */
 function createAmountSchema(maxPlaces: number): z.ZodString {
-  return z.string().regex(new RegExp(`^\\d{1,${MAX_INTEGER_DIGITS}}(\\.\\d{1,${maxPlaces}})?$`));
+  return z
+    .string()
+    .regex(
+      new RegExp(`^\\d{1,${MAX_INTEGER_DIGITS}}(\\.\\d{1,${maxPlaces}})?$`),
+    );
 }
 
 const purchaseMessageSchema = z.object({
@@ -110,7 +122,9 @@ export const purchaseEvents = {
   cash_withdrawal: definePartnerEvent({
     type: 'card.cash_withdrawal',
     summary: 'A cash machine asks to debit an amount, with no later clearing',
-    data: amountMessageSchema.extend({ channel: cardChannelSchema.extract(['atm']) }),
+    data: amountMessageSchema.extend({
+      channel: cardChannelSchema.extract(['atm']),
+    }),
   }),
   partial_reversal: definePartnerEvent({
     type: 'card.partial_reversal',

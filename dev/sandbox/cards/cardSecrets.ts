@@ -14,8 +14,13 @@ function computeLuhnDigit(payload: string): number {
 }
 
 /** Derived from the card's id, because the sandbox shares the server's database. */
-export function deriveCardSecrets({ id, program }: Pick<Card, 'id' | 'program'>): CardDetails & CardPin {
-  const payload = TEST_PREFIXES[CARD_PROGRAMS[program].network] + deriveDigits(`number/${id}`, 7);
+export function deriveCardSecrets({
+  id,
+  program,
+}: Pick<Card, 'id' | 'program'>): CardDetails & CardPin {
+  const payload =
+    TEST_PREFIXES[CARD_PROGRAMS[program].network] +
+    deriveDigits(`number/${id}`, 7);
   return {
     number: payload + computeLuhnDigit(payload),
     cvv: deriveDigits(`cvv/${id}`, 3),

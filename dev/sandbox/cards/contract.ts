@@ -2,16 +2,26 @@ import { amountSchema } from '@orilla/contract/amount';
 import { emailSchema } from '@orilla/contract/auth';
 import { cardSchema } from '@orilla/contract/cards';
 import { emptySchema, idParamsSchema, idSchema } from '@orilla/contract/common';
-import { purchaseEvents, type PurchaseEventKind } from '@orilla/contract/partner/cards';
+import {
+  purchaseEvents,
+  type PurchaseEventKind,
+} from '@orilla/contract/partner/cards';
 import { defineRoute } from '@orilla/contract/route';
 import { z } from 'zod';
 import { MERCHANT_IDS } from './merchants';
 
-const cardSummarySchema = cardSchema.pick({ id: true, program: true, status: true, last4: true });
+const cardSummarySchema = cardSchema.pick({
+  id: true,
+  program: true,
+  status: true,
+  last4: true,
+});
 export type CardSummary = z.infer<typeof cardSummarySchema>;
 
 const eventRequestSchema = z.object({
-  kind: z.enum(Object.keys(purchaseEvents) as PurchaseEventKind[]).default('authorization'),
+  kind: z
+    .enum(Object.keys(purchaseEvents) as PurchaseEventKind[])
+    .default('authorization'),
   merchantId: z.enum(MERCHANT_IDS).default('supermarket'),
   /** In the merchant's currency. */
   amount: amountSchema,
@@ -57,7 +67,8 @@ export const cardCalls = {
   sendEvent: defineRoute({
     method: 'POST',
     path: '/cards/:id/events',
-    summary: 'Send an event of a terminal or a cash machine, and wait for its outcome',
+    summary:
+      'Send an event of a terminal or a cash machine, and wait for its outcome',
     access: 'public',
     params: idParamsSchema,
     body: eventRequestSchema,

@@ -12,16 +12,26 @@ import { sendCardEvent } from './sendCardEvent';
 
 const MAX_LISTED_PURCHASES = 3;
 
-export function registerCardControlRoutes(api: FastifyInstance, context: ServerContext): void {
+export function registerCardControlRoutes(
+  api: FastifyInstance,
+  context: ServerContext,
+): void {
   const { database } = context;
 
   registerRoute(api, cardCalls.listCards, async ({ query }) => {
-    const cards = await listCardRows(database, await getProfileId(database, query.email));
+    const cards = await listCardRows(
+      database,
+      await getProfileId(database, query.email),
+    );
     return { items: cards.reverse() };
   });
 
   registerRoute(api, cardCalls.shipCard, async ({ params }) => {
-    await deliverPartnerEvent(context, { id: randomUUID(), type: cardShippedEvent.type, data: { cardId: params.id } });
+    await deliverPartnerEvent(context, {
+      id: randomUUID(),
+      type: cardShippedEvent.type,
+      data: { cardId: params.id },
+    });
     return {};
   });
 
@@ -35,14 +45,19 @@ export function registerCardControlRoutes(api: FastifyInstance, context: ServerC
       .execute(),
   }));
 
-  registerRoute(api, cardCalls.sendEvent, ({ params, body }) => sendCardEvent(context, params.id, body));
+  registerRoute(api, cardCalls.sendEvent, ({ params, body }) =>
+    sendCardEvent(context, params.id, body),
+  );
 
   registerRoute(api, cardCalls.repeatEvent, async ({ params }) => {
     const { lastEvent } = await database
       .selectFrom('sandbox.cardPurchases')
       .select('lastEvent')
       .where('id', '=', params.id)
-      .executeTakeFirstOrThrow(() => new ApiError('not_found', `Purchase "${params.id}" does not exist`));
+      .executeTakeFirstOrThrow(
+        () =>
+          new ApiError('not_found', `Purchase "${params.id}" does not exist`),
+      );
     await deliverPartnerEvent(context, lastEvent);
     return {};
   });

@@ -1,4 +1,7 @@
-import { cardShippedEvent, partnerCardRoutes } from '@orilla/contract/partner/cards';
+import {
+  cardShippedEvent,
+  partnerCardRoutes,
+} from '@orilla/contract/partner/cards';
 import { addYears } from 'date-fns/addYears';
 import { format } from 'date-fns/format';
 import type { FastifyInstance } from 'fastify';
@@ -11,11 +14,18 @@ import { deriveCardSecrets } from './cardSecrets';
 const SHIPPING_DELAY_SECONDS = 45;
 const VALIDITY_YEARS = 4;
 
-export function registerPartnerCardRoutes(api: FastifyInstance, context: ServerContext): void {
+export function registerPartnerCardRoutes(
+  api: FastifyInstance,
+  context: ServerContext,
+): void {
   const { database, clock } = context;
   const { issueCard, cancelCard, getDetails, getPin } = partnerCardRoutes;
 
-  async function getSecrets({ params }: { params: { id: string } }): Promise<ReturnType<typeof deriveCardSecrets>> {
+  async function getSecrets({
+    params,
+  }: {
+    params: { id: string };
+  }): Promise<ReturnType<typeof deriveCardSecrets>> {
     const card = await database
       .selectFrom('cards')
       .select(['id', 'program'])
@@ -25,7 +35,12 @@ export function registerPartnerCardRoutes(api: FastifyInstance, context: ServerC
   }
 
   registerPartnerRoute(api, context, issueCard, async ({ body }) => {
-    await enqueuePartnerEvent(database, cardShippedEvent, { cardId: body.id }, SHIPPING_DELAY_SECONDS);
+    await enqueuePartnerEvent(
+      database,
+      cardShippedEvent,
+      { cardId: body.id },
+      SHIPPING_DELAY_SECONDS,
+    );
     return {
       last4: deriveCardSecrets(body).number.slice(-4),
       expiry: format(addYears(clock.now(), VALIDITY_YEARS), 'MM/yy'),

@@ -1,16 +1,34 @@
 import { CARD_PROGRAMS } from '@orilla/contract/cardPrograms';
 import { ApiError } from '@orilla/contract/errors';
-import type { AmountMessage, PurchaseEventKind, PurchaseMessage } from '@orilla/contract/partner/cards';
+import type {
+  AmountMessage,
+  PurchaseEventKind,
+  PurchaseMessage,
+} from '@orilla/contract/partner/cards';
 import { post } from '../ledger/posting';
 import type { Ledger } from '../ledger/withLedger';
 import { sendDebtNotice } from '../notices/moneyNotices';
 import { sendNotice } from '../notices/sendNotice';
-import { buildDecline, buildPurchase, buildRefund, type PaymentPlan } from './buildPayment';
+import {
+  buildDecline,
+  buildPurchase,
+  buildRefund,
+  type PaymentPlan,
+} from './buildPayment';
 import { getCardState, type CardState } from './cardState';
 import { findDeclineReason } from './findDeclineReason';
-import { buildEventRow, findPurchase, listPurchaseEvents, type PaymentRecord } from './paymentRecords';
+import {
+  buildEventRow,
+  findPurchase,
+  listPurchaseEvents,
+  type PaymentRecord,
+} from './paymentRecords';
 import { getCurrentPair, getPinnedPair } from './pricing';
-import { isPurchaseClosed, REQUEST_KINDS, summarizePurchase } from './summarizePurchase';
+import {
+  isPurchaseClosed,
+  REQUEST_KINDS,
+  summarizePurchase,
+} from './summarizePurchase';
 import type { CardEventRow } from './tables';
 import { updatePurchase } from './updatePurchase';
 
@@ -20,14 +38,24 @@ interface PurchaseHistory {
   purchase: PaymentRecord | undefined;
 }
 
-function assertBillingCurrency({ card }: CardState, { billingCurrency }: AmountMessage): void {
+function assertBillingCurrency(
+  { card }: CardState,
+  { billingCurrency }: AmountMessage,
+): void {
   const { currency } = CARD_PROGRAMS[card.program];
   if (billingCurrency !== currency) {
-    throw new ApiError('currency_mismatch', `${card.program} bills in ${currency}, not in ${billingCurrency}`);
+    throw new ApiError(
+      'currency_mismatch',
+      `${card.program} bills in ${currency}, not in ${billingCurrency}`,
+    );
   }
 }
 
-async function postPayment(ledger: Ledger, profileId: string, { posting, notice }: PaymentPlan): Promise<void> {
+async function postPayment(
+  ledger: Ledger,
+  profileId: string,
+  { posting, notice }: PaymentPlan,
+): Promise<void> {
   await post(ledger, posting);
   await sendNotice(ledger, profileId, notice);
 }
@@ -42,8 +70,12 @@ async function applyAmountEvent(
   const { kind, profileId } = event;
   const state = await getCardState(ledger, message);
   assertBillingCurrency(state, message);
-  const walletCurrency = purchase?.transaction.currency ?? state.card.fundingCurrency;
-  const pinnedPair = purchase && kind !== 'refund' ? getPinnedPair(purchase.payment, walletCurrency) : undefined;
+  const walletCurrency =
+    purchase?.transaction.currency ?? state.card.fundingCurrency;
+  const pinnedPair =
+    purchase && kind !== 'refund'
+      ? getPinnedPair(purchase.payment, walletCurrency)
+      : undefined;
   const origin = {
     account: state.account,
     pair: pinnedPair ?? getCurrentPair(state, walletCurrency),
@@ -86,15 +118,23 @@ export async function applyPurchaseEvent(
   message: PurchaseMessage | AmountMessage,
 ): Promise<CardEventRow> {
   const events = await listPurchaseEvents(ledger.database, message);
-  const storedEvent = events.find(candidate => candidate.kind === kind && candidate.id === message.id);
+  const storedEvent = events.find(
+    candidate => candidate.kind === kind && candidate.id === message.id,
+  );
   if (storedEvent) {
     return storedEvent;
   }
 
   const purchase = await findPurchase(ledger.database, message);
-  const event = buildEventRow(kind, message, { profileId, receivedAt: ledger.now });
+  const event = buildEventRow(kind, message, {
+    profileId,
+    receivedAt: ledger.now,
+  });
   if ('billingAmount' in message) {
-    event.declineReason = await applyAmountEvent(ledger, event, message, { events, purchase });
+    event.declineReason = await applyAmountEvent(ledger, event, message, {
+      events,
+      purchase,
+    });
   } else {
     const summary = summarizePurchase([...events, event]);
     if (summary && purchase) {

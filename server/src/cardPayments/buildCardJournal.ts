@@ -6,7 +6,10 @@ import type { PaymentRecord } from './paymentRecords';
 const RAIL_ACCOUNT = 'rail:cards';
 
 /** What has left the wallet and what the network has billed for it. Both are negative for a refund. */
-function getBookedAmounts(record: PaymentRecord | undefined): { debited: Decimal; billed: Decimal } {
+function getBookedAmounts(record: PaymentRecord | undefined): {
+  debited: Decimal;
+  billed: Decimal;
+} {
   if (record?.transaction.status !== 'completed') {
     return { debited: new Decimal('0'), billed: new Decimal('0') };
   }
@@ -19,7 +22,11 @@ function getBookedAmounts(record: PaymentRecord | undefined): { debited: Decimal
 }
 
 /** Books the difference between two states of a payment. `previous` is undefined for a new one. */
-export function buildCardJournal(current: PaymentRecord, previous: PaymentRecord | undefined, now: Date): JournalEntryRow[] {
+export function buildCardJournal(
+  current: PaymentRecord,
+  previous: PaymentRecord | undefined,
+  now: Date,
+): JournalEntryRow[] {
   const { transaction, payment } = current;
   const target = getBookedAmounts(current);
   const booked = getBookedAmounts(previous);
@@ -27,8 +34,14 @@ export function buildCardJournal(current: PaymentRecord, previous: PaymentRecord
     return [];
   }
 
-  const debit = { currency: transaction.currency, amount: target.debited.minus(booked.debited).toFixed() };
-  const bill = { currency: payment.billingCurrency, amount: target.billed.minus(booked.billed).toFixed() };
+  const debit = {
+    currency: transaction.currency,
+    amount: target.debited.minus(booked.debited).toFixed(),
+  };
+  const bill = {
+    currency: payment.billingCurrency,
+    amount: target.billed.minus(booked.billed).toFixed(),
+  };
   return buildJournal(
     debit.currency === bill.currency
       ? [{ from: transaction, to: RAIL_ACCOUNT, ...debit }]

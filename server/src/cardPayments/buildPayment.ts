@@ -7,7 +7,11 @@ import type { AmountMessage } from '@orilla/contract/partner/cards';
 import type { Account } from '../ledger/account';
 import { assertCreditFits } from '../ledger/amounts';
 import { negateAmount } from '../ledger/journal';
-import { buildTransaction, type NewTransaction, type Posting } from '../ledger/posting';
+import {
+  buildTransaction,
+  type NewTransaction,
+  type Posting,
+} from '../ledger/posting';
 import type { TransactionRow } from '../ledger/tables';
 import { buildCardJournal } from './buildCardJournal';
 import { getPurchaseFields } from './getPurchaseFields';
@@ -24,11 +28,16 @@ export interface PaymentOrigin {
 }
 
 export interface PaymentPlan {
-  posting: Required<Pick<Posting, 'transactions' | 'cardPayments' | 'journalEntries'>>;
+  posting: Required<
+    Pick<Posting, 'transactions' | 'cardPayments' | 'journalEntries'>
+  >;
   notice: NoticeContent;
 }
 
-export function toNoticeParams({ id, amount, currency }: TransactionRow, merchant: Merchant): CardPaymentNoticeParams {
+export function toNoticeParams(
+  { id, amount, currency }: TransactionRow,
+  merchant: Merchant,
+): CardPaymentNoticeParams {
   return {
     transactionId: id,
     amount: toAmountString(new Decimal(amount).abs(), currency),
@@ -47,7 +56,11 @@ function buildRows(
   paymentFields: Pick<CardPaymentRow, 'kind'> & Partial<CardPaymentRow>,
 ): Pick<PaymentPlan, 'posting'> & { noticeParams: CardPaymentNoticeParams } {
   const { merchant } = message;
-  const transaction = buildTransaction(account.wallets[pair.from], { ...transactionFields, counterparty: merchant.name }, now);
+  const transaction = buildTransaction(
+    account.wallets[pair.from],
+    { ...transactionFields, counterparty: merchant.name },
+    now,
+  );
   const payment: CardPaymentRow = {
     ...message,
     id: transaction.id,
@@ -65,15 +78,25 @@ function buildRows(
     posting: {
       transactions: [transaction],
       cardPayments: [payment],
-      journalEntries: buildCardJournal({ transaction, payment }, undefined, now),
+      journalEntries: buildCardJournal(
+        { transaction, payment },
+        undefined,
+        now,
+      ),
     },
     noticeParams: toNoticeParams(transaction, merchant),
   };
 }
 
-export function buildPurchase(origin: PaymentOrigin, summary: PurchaseSummary): PaymentPlan {
+export function buildPurchase(
+  origin: PaymentOrigin,
+  summary: PurchaseSummary,
+): PaymentPlan {
   const { pair, message, now } = origin;
-  const fields = getPurchaseFields(summary, pair, { merchant: message.merchant, createdAt: now });
+  const fields = getPurchaseFields(summary, pair, {
+    merchant: message.merchant,
+    createdAt: now,
+  });
   const { posting, noticeParams } = buildRows(
     origin,
     { type: getDebitType(message), ...fields.transaction },
@@ -82,7 +105,10 @@ export function buildPurchase(origin: PaymentOrigin, summary: PurchaseSummary): 
   return { posting, notice: { kind: 'card_payment_made', ...noticeParams } };
 }
 
-export function buildDecline(origin: PaymentOrigin, reason: DeclineReason): PaymentPlan {
+export function buildDecline(
+  origin: PaymentOrigin,
+  reason: DeclineReason,
+): PaymentPlan {
   const { pair, message } = origin;
   const { posting, noticeParams } = buildRows(
     origin,
@@ -94,7 +120,10 @@ export function buildDecline(origin: PaymentOrigin, reason: DeclineReason): Paym
     },
     { kind: 'decline', declineReason: reason },
   );
-  return { posting, notice: { kind: 'card_payment_declined', reason, ...noticeParams } };
+  return {
+    posting,
+    notice: { kind: 'card_payment_declined', reason, ...noticeParams },
+  };
 }
 
 export function buildRefund(origin: PaymentOrigin): PaymentPlan {
@@ -106,6 +135,13 @@ export function buildRefund(origin: PaymentOrigin): PaymentPlan {
     toPrice: pair.fromPrice,
   });
   assertCreditFits(account.wallets[pair.from], amount);
-  const { posting, noticeParams } = buildRows(origin, { type: 'refund', status: 'completed', amount }, { kind: 'refund' });
-  return { posting, notice: { kind: 'card_payment_refunded', ...noticeParams } };
+  const { posting, noticeParams } = buildRows(
+    origin,
+    { type: 'refund', status: 'completed', amount },
+    { kind: 'refund' },
+  );
+  return {
+    posting,
+    notice: { kind: 'card_payment_refunded', ...noticeParams },
+  };
 }

@@ -2,17 +2,28 @@ import assert from 'node:assert';
 import type { Card } from '@orilla/contract/cards';
 import type { PurchaseMessage } from '@orilla/contract/partner/cards';
 import { CompiledQuery } from 'kysely';
-import { ACCOUNT_JSON_SQL, parseAccount, type Account, type AccountJson } from '../ledger/account';
+import {
+  ACCOUNT_JSON_SQL,
+  parseAccount,
+  type Account,
+  type AccountJson,
+} from '../ledger/account';
 import type { Ledger } from '../ledger/withLedger';
 import type { PriceRow } from '../rates/tables';
 
-export interface CardLookup extends Pick<PurchaseMessage, 'cardId' | 'purchaseId'> {
+export interface CardLookup extends Pick<
+  PurchaseMessage,
+  'cardId' | 'purchaseId'
+> {
   now: Date;
 }
 
 /** Everything that decides an authorization, read from one snapshot. */
 export interface CardState {
-  card: Omit<Card, 'last4' | 'fundingWalletId' | 'deliveryAddress' | 'createdAt' | 'shippedAt'>;
+  card: Omit<
+    Card,
+    'last4' | 'fundingWalletId' | 'deliveryAddress' | 'createdAt' | 'shippedAt'
+  >;
   account: Account;
   prices: PriceRow[];
   /** Whether any event of the looked-up purchase is stored. */
@@ -64,11 +75,17 @@ export function parseCardState(json: CardStateJson, now: Date): CardState {
   return {
     ...json,
     account: parseAccount(json.account, now),
-    prices: json.prices.map(price => ({ ...price, recordedAt: new Date(price.recordedAt) })),
+    prices: json.prices.map(price => ({
+      ...price,
+      recordedAt: new Date(price.recordedAt),
+    })),
   };
 }
 
-export async function getCardState({ database, now }: Ledger, { cardId, purchaseId }: PurchaseMessage): Promise<CardState> {
+export async function getCardState(
+  { database, now }: Ledger,
+  { cardId, purchaseId }: PurchaseMessage,
+): Promise<CardState> {
   const lookup: CardLookup = { cardId, purchaseId, now };
   const { rows } = await database.executeQuery<{ state: CardStateJson | null }>(
     CompiledQuery.raw(SELECT_CARD_STATES, [JSON.stringify([lookup])]),

@@ -19,7 +19,10 @@ export async function expireHolds(context: ServerContext): Promise<void> {
     .execute();
   for (const { profileId, ...purchase } of purchases) {
     await withLedger(context, [profileId], ledger =>
-      applyPurchaseEvent(ledger, profileId, 'expiry', { ...purchase, id: expireHoldsJob.name }),
+      applyPurchaseEvent(ledger, profileId, 'expiry', {
+        ...purchase,
+        id: expireHoldsJob.name,
+      }),
     );
   }
 }

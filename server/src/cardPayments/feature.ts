@@ -12,15 +12,27 @@ export const cardPaymentsFeature: Feature = {
   registerRoutes(api, context) {
     const { database } = context;
 
-    registerRoute(api, cardRoutes.listTransactions, async ({ session, params, query }) => {
-      const card = await getCardRow(database, session.profileId, params.id);
-      return listCardTransactions(database, card, query);
-    });
+    registerRoute(
+      api,
+      cardRoutes.listTransactions,
+      async ({ session, params, query }) => {
+        const card = await getCardRow(database, session.profileId, params.id);
+        return listCardTransactions(database, card, query);
+      },
+    );
 
-    registerRoute(api, cardRoutes.disputePayment, ({ session: { profileId }, params, body }) =>
-      withLedger(context, [profileId], async ledger => ({
-        ticketId: await disputePayment(ledger, profileId, params.id, body.message),
-      })),
+    registerRoute(
+      api,
+      cardRoutes.disputePayment,
+      ({ session: { profileId }, params, body }) =>
+        withLedger(context, [profileId], async ledger => ({
+          ticketId: await disputePayment(
+            ledger,
+            profileId,
+            params.id,
+            body.message,
+          ),
+        })),
     );
   },
   jobHandlers: [createJobHandler(expireHoldsJob, expireHolds)],

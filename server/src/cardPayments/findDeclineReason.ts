@@ -1,11 +1,17 @@
 import { Decimal } from '@orilla/contract/amount';
-import { declineReasonSchema, type DeclineReason } from '@orilla/contract/cardPayments';
+import {
+  declineReasonSchema,
+  type DeclineReason,
+} from '@orilla/contract/cardPayments';
 import { CARD_PROGRAMS } from '@orilla/contract/cardPrograms';
 import { ApiError } from '@orilla/contract/errors';
 import type { PricedPair } from '@orilla/contract/exchangeMath';
 import type { AmountMessage } from '@orilla/contract/partner/cards';
 import type { Account } from '../ledger/account';
-import { assertOutflowsAllowed, assertSufficientBalance } from '../ledger/guards';
+import {
+  assertOutflowsAllowed,
+  assertSufficientBalance,
+} from '../ledger/guards';
 import type { Ledger } from '../ledger/withLedger';
 import { getPriceExpiry } from '../rates/getPrices';
 import type { CardState } from './cardState';
@@ -19,7 +25,10 @@ function isExpired(expiry: string, now: Date): boolean {
   return `20${year}-${month}` < now.toISOString().slice(0, 7);
 }
 
-function findStatusReason({ card }: CardState, now: Date): DeclineReason | null {
+function findStatusReason(
+  { card }: CardState,
+  now: Date,
+): DeclineReason | null {
   switch (card.status) {
     case 'ordered':
     case 'shipped':
@@ -33,7 +42,10 @@ function findStatusReason({ card }: CardState, now: Date): DeclineReason | null 
   }
 }
 
-function findControlReason({ card }: CardState, { channel, merchant, billingAmount }: AmountMessage): DeclineReason | null {
+function findControlReason(
+  { card }: CardState,
+  { channel, merchant, billingAmount }: AmountMessage,
+): DeclineReason | null {
   const { domesticCountries } = CARD_PROGRAMS[card.program];
   if (channel === 'online' && !card.allowsOnline) {
     return 'online_disabled';
@@ -44,15 +56,33 @@ function findControlReason({ card }: CardState, { channel, merchant, billingAmou
   if (!card.allowsAbroad && !domesticCountries.includes(merchant.country)) {
     return 'abroad_disabled';
   }
-  const isOverLimit = card.monthlyLimit !== null && new Decimal(card.monthlySpent).plus(billingAmount).gt(card.monthlyLimit);
+  const isOverLimit =
+    card.monthlyLimit !== null &&
+    new Decimal(card.monthlySpent).plus(billingAmount).gt(card.monthlyLimit);
   return isOverLimit ? 'monthly_limit_exceeded' : null;
 }
 
-function hasStalePrice({ settings, now }: Scope, { prices }: CardState, { from, to }: PricedPair): boolean {
-  return from !== to && prices.some(price => [from, to].includes(price.currency) && getPriceExpiry(settings, price) < now);
+function hasStalePrice(
+  { settings, now }: Scope,
+  { prices }: CardState,
+  { from, to }: PricedPair,
+): boolean {
+  return (
+    from !== to &&
+    prices.some(
+      price =>
+        [from, to].includes(price.currency) &&
+        getPriceExpiry(settings, price) < now,
+    )
+  );
 }
 
-function findLedgerReason(account: Account, pair: PricedPair, billingAmount: string, now: Date): DeclineReason | null {
+function findLedgerReason(
+  account: Account,
+  pair: PricedPair,
+  billingAmount: string,
+  now: Date,
+): DeclineReason | null {
   // This makes the limit on unverified holders, the one guard that needs a query, unnecessary.
   if (account.kycStatus !== 'approved') {
     return 'identity_unverified';
@@ -71,7 +101,12 @@ function findLedgerReason(account: Account, pair: PricedPair, billingAmount: str
 }
 
 /** Decides a request without any query; null approves it. An increment passes its `pinnedPair`. */
-export function findDeclineReason(scope: Scope, state: CardState, message: AmountMessage, pinnedPair?: PricedPair): DeclineReason | null {
+export function findDeclineReason(
+  scope: Scope,
+  state: CardState,
+  message: AmountMessage,
+  pinnedPair?: PricedPair,
+): DeclineReason | null {
   const pair = pinnedPair ?? getCurrentPair(state);
   const isRateUnavailable = !pinnedPair && hasStalePrice(scope, state, pair);
   return (

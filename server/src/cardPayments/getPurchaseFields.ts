@@ -11,8 +11,14 @@ const HOLD_HOURS = 7 * 24;
 const HOTEL_HOLD_HOURS = 31 * 24;
 
 interface PurchaseFields {
-  transaction: Pick<TransactionRow, 'status' | 'failureReason' | 'amount' | 'heldAmount'>;
-  payment: Pick<CardPaymentRow, 'merchantAmount' | 'billingAmount' | 'spentAmount' | 'holdExpiresAt'>;
+  transaction: Pick<
+    TransactionRow,
+    'status' | 'failureReason' | 'amount' | 'heldAmount'
+  >;
+  payment: Pick<
+    CardPaymentRow,
+    'merchantAmount' | 'billingAmount' | 'spentAmount' | 'holdExpiresAt'
+  >;
 }
 
 /** Returns every stored value that follows from a purchase's `summary`. */
@@ -23,9 +29,15 @@ export function getPurchaseFields(
 ): PurchaseFields {
   const debitAmount = getDebitAmount(billingAmount, pair);
   const isHeld = status === 'pending';
-  const holdHours = getMerchantCategory(merchant) === 'hotel' ? HOTEL_HOLD_HOURS : HOLD_HOURS;
+  const holdHours =
+    getMerchantCategory(merchant) === 'hotel' ? HOTEL_HOLD_HOURS : HOLD_HOURS;
   return {
-    transaction: { status, failureReason, amount: negateAmount(debitAmount), heldAmount: isHeld ? debitAmount : '0' },
+    transaction: {
+      status,
+      failureReason,
+      amount: negateAmount(debitAmount),
+      heldAmount: isHeld ? debitAmount : '0',
+    },
     payment: {
       merchantAmount,
       billingAmount,

@@ -1,4 +1,8 @@
-import type { AmountMessage, PurchaseEventKind, PurchaseMessage } from '@orilla/contract/partner/cards';
+import type {
+  AmountMessage,
+  PurchaseEventKind,
+  PurchaseMessage,
+} from '@orilla/contract/partner/cards';
 import type { Database } from '../database/tables';
 import { getTransactionRow } from '../ledger/posting';
 import type { TransactionRow } from '../ledger/tables';
@@ -11,13 +15,31 @@ export interface PaymentRecord {
 
 export function buildEventRow(
   kind: PurchaseEventKind,
-  { id, cardId, purchaseId, merchantAmount = '0', billingAmount = '0' }: PurchaseMessage & Partial<AmountMessage>,
+  {
+    id,
+    cardId,
+    purchaseId,
+    merchantAmount = '0',
+    billingAmount = '0',
+  }: PurchaseMessage & Partial<AmountMessage>,
   details: Pick<CardEventRow, 'profileId' | 'receivedAt'>,
 ): CardEventRow {
-  return { id, cardId, purchaseId, kind, merchantAmount, billingAmount, declineReason: null, ...details };
+  return {
+    id,
+    cardId,
+    purchaseId,
+    kind,
+    merchantAmount,
+    billingAmount,
+    declineReason: null,
+    ...details,
+  };
 }
 
-export function listPurchaseEvents(database: Database, { cardId, purchaseId }: PurchaseMessage): Promise<CardEventRow[]> {
+export function listPurchaseEvents(
+  database: Database,
+  { cardId, purchaseId }: PurchaseMessage,
+): Promise<CardEventRow[]> {
   return database
     .selectFrom('cardEvents')
     .selectAll()
@@ -26,7 +48,10 @@ export function listPurchaseEvents(database: Database, { cardId, purchaseId }: P
     .execute();
 }
 
-export async function findPurchase(database: Database, { cardId, purchaseId }: PurchaseMessage): Promise<PaymentRecord | undefined> {
+export async function findPurchase(
+  database: Database,
+  { cardId, purchaseId }: PurchaseMessage,
+): Promise<PaymentRecord | undefined> {
   const payment = await database
     .selectFrom('cardPayments')
     .selectAll()
@@ -34,5 +59,10 @@ export async function findPurchase(database: Database, { cardId, purchaseId }: P
     .where('purchaseId', '=', purchaseId)
     .where('kind', '=', 'purchase')
     .executeTakeFirst();
-  return payment && { payment, transaction: await getTransactionRow({ database }, payment.id) };
+  return (
+    payment && {
+      payment,
+      transaction: await getTransactionRow({ database }, payment.id),
+    }
+  );
 }

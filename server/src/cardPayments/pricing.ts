@@ -1,5 +1,8 @@
 import { CARD_PROGRAMS } from '@orilla/contract/cardPrograms';
-import { getRequiredFromAmount, type PricedPair } from '@orilla/contract/exchangeMath';
+import {
+  getRequiredFromAmount,
+  type PricedPair,
+} from '@orilla/contract/exchangeMath';
 import type { Currency } from '@orilla/contract/currency';
 import { assertStorableAmount } from '../ledger/amounts';
 import { requirePrice, type Prices } from '../rates/getPrices';
@@ -9,7 +12,10 @@ import type { CardPaymentRow } from './tables';
 // A payment's `PricedPair` runs from its wallet's currency to the card's billing currency.
 
 /** Uses the last known prices. */
-export function getCurrentPair({ card, prices }: CardState, from: Currency = card.fundingCurrency): PricedPair {
+export function getCurrentPair(
+  { card, prices }: CardState,
+  from: Currency = card.fundingCurrency,
+): PricedPair {
   const to = CARD_PROGRAMS[card.program].currency;
   if (from === to) {
     return { from, to, fromPrice: '1', toPrice: '1' };
@@ -18,10 +24,18 @@ export function getCurrentPair({ card, prices }: CardState, from: Currency = car
   for (const price of prices) {
     unitsPerEuro[price.currency] = price.unitsPerEuro;
   }
-  return { from, to, fromPrice: requirePrice(unitsPerEuro, from), toPrice: requirePrice(unitsPerEuro, to) };
+  return {
+    from,
+    to,
+    fromPrice: requirePrice(unitsPerEuro, from),
+    toPrice: requirePrice(unitsPerEuro, to),
+  };
 }
 
-export function getPinnedPair(payment: CardPaymentRow, walletCurrency: Currency): PricedPair {
+export function getPinnedPair(
+  payment: CardPaymentRow,
+  walletCurrency: Currency,
+): PricedPair {
   return {
     from: walletCurrency,
     to: payment.billingCurrency,
@@ -31,7 +45,10 @@ export function getPinnedPair(payment: CardPaymentRow, walletCurrency: Currency)
 }
 
 /** Returns the least amount of the wallet's currency that covers `billingAmount`. */
-export function getDebitAmount(billingAmount: string, pair: PricedPair): string {
+export function getDebitAmount(
+  billingAmount: string,
+  pair: PricedPair,
+): string {
   const amount = getRequiredFromAmount(billingAmount, pair);
   assertStorableAmount(amount);
   return amount;

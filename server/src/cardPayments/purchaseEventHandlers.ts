@@ -1,12 +1,22 @@
-import { purchaseEvents, type CardDecision, type PurchaseEventKind, type PurchaseMessage } from '@orilla/contract/partner/cards';
+import {
+  purchaseEvents,
+  type CardDecision,
+  type PurchaseEventKind,
+  type PurchaseMessage,
+} from '@orilla/contract/partner/cards';
 import { findCardProfileId } from '../cards/cardRecords';
-import { definePartnerEventHandler, type PartnerEventHandler } from '../rails/partner/PartnerEventHandler';
+import {
+  definePartnerEventHandler,
+  type PartnerEventHandler,
+} from '../rails/partner/PartnerEventHandler';
 import { applyPurchaseEvent } from './applyPurchaseEvent';
 import { REQUEST_KINDS } from './summarizePurchase';
 import type { CardEventRow } from './tables';
 
 function toDecision({ declineReason }: CardEventRow): CardDecision {
-  return declineReason ? { approved: false, reason: declineReason } : { approved: true };
+  return declineReason
+    ? { approved: false, reason: declineReason }
+    : { approved: true };
 }
 
 function createHandler(kind: PurchaseEventKind): PartnerEventHandler {
@@ -20,4 +30,6 @@ function createHandler(kind: PurchaseEventKind): PartnerEventHandler {
   });
 }
 
-export const purchaseEventHandlers = (Object.keys(purchaseEvents) as PurchaseEventKind[]).map(createHandler);
+export const purchaseEventHandlers = (
+  Object.keys(purchaseEvents) as PurchaseEventKind[]
+).map(createHandler);

@@ -15,12 +15,21 @@ import type { CardPaymentRow } from './tables';
 
 const NETWORK_RATE_DIGITS = 12;
 
-function getNetworkRate({ merchantAmount, billingAmount }: CardPaymentRow): string | null {
+function getNetworkRate({
+  merchantAmount,
+  billingAmount,
+}: CardPaymentRow): string | null {
   const amount = new Decimal(merchantAmount);
-  return amount.times(billingAmount).gt('0') ? amount.div(billingAmount).prec(NETWORK_RATE_DIGITS).toFixed() : null;
+  return amount.times(billingAmount).gt('0')
+    ? amount.div(billingAmount).prec(NETWORK_RATE_DIGITS).toFixed()
+    : null;
 }
 
-function toCardPayment(payment: CardPaymentRow, { currency }: TransactionRow, card: CardRow): CardPayment {
+function toCardPayment(
+  payment: CardPaymentRow,
+  { currency }: TransactionRow,
+  card: CardRow,
+): CardPayment {
   return {
     cardId: card.id,
     program: card.program,
@@ -29,7 +38,10 @@ function toCardPayment(payment: CardPaymentRow, { currency }: TransactionRow, ca
     channel: payment.channel,
     merchantAmount: payment.merchantAmount,
     merchantCurrency: payment.merchantCurrency,
-    billingAmount: toAmountString(payment.billingAmount, payment.billingCurrency),
+    billingAmount: toAmountString(
+      payment.billingAmount,
+      payment.billingCurrency,
+    ),
     billingCurrency: payment.billingCurrency,
     networkRate: getNetworkRate(payment),
     rate: getQuoteRate('1', getPinnedPair(payment, currency)),
@@ -39,7 +51,11 @@ function toCardPayment(payment: CardPaymentRow, { currency }: TransactionRow, ca
   };
 }
 
-export async function listCardTransactions(database: Database, card: CardRow, query: PageQuery): Promise<Page<CardTransaction>> {
+export async function listCardTransactions(
+  database: Database,
+  card: CardRow,
+  query: PageQuery,
+): Promise<Page<CardTransaction>> {
   const page = await selectPageById(
     database
       .selectFrom('cardPayments')
@@ -49,12 +65,22 @@ export async function listCardTransactions(database: Database, card: CardRow, qu
     'cardPayments.id',
     query,
   );
-  const items = page.items.map(row => ({ ...toTransaction(row), cardPayment: toCardPayment(row, row, card) }));
+  const items = page.items.map(row => ({
+    ...toTransaction(row),
+    cardPayment: toCardPayment(row, row, card),
+  }));
   return { ...page, items };
 }
 
-export async function getCardPaymentSection(database: Database, transaction: TransactionRow): Promise<Pick<Receipt, 'cardPayment'> | undefined> {
-  const payment = await database.selectFrom('cardPayments').selectAll().where('id', '=', transaction.id).executeTakeFirst();
+export async function getCardPaymentSection(
+  database: Database,
+  transaction: TransactionRow,
+): Promise<Pick<Receipt, 'cardPayment'> | undefined> {
+  const payment = await database
+    .selectFrom('cardPayments')
+    .selectAll()
+    .where('id', '=', transaction.id)
+    .executeTakeFirst();
   if (!payment) {
     return undefined;
   }

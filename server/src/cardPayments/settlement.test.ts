@@ -2,8 +2,15 @@ import { cardRoutes } from '@orilla/contract/cards';
 import { noticeRoutes } from '@orilla/contract/notices/inbox';
 import { ticketRoutes } from '@orilla/contract/tickets';
 import { describe, expect, test } from 'vitest';
-import { createCardTestServer, createPurchase, MERCHANT } from '../../../test/server/createCardTestServer';
-import { fetchTransactions, fetchWallets } from '../../../test/server/moneyRequests';
+import {
+  createCardTestServer,
+  createPurchase,
+  MERCHANT,
+} from '../../../test/server/createCardTestServer';
+import {
+  fetchTransactions,
+  fetchWallets,
+} from '../../../test/server/moneyRequests';
 import { restrictWallet } from '../../../test/server/restrictWallet';
 import { setPrices } from '../rates/setPrices';
 import { expireHoldsJob } from './expireHolds';
@@ -36,45 +43,69 @@ test.each([
   ['cash_withdrawal 150', '100.00', '0.00'],
   ['cash_withdrawal 50, partial_reversal 20', '70.00', '0.00'],
   ['cash_withdrawal 50, reversal', '100.00', '0.00'],
-])('from 100 EUR, "%s" leaves %s with %s held', async (sequence, balance, heldAmount) => {
-  const { holder, card } = await server.createActiveCard();
-  const channel = sequence.startsWith('cash') ? 'atm' : 'in_store';
+])(
+  'from 100 EUR, "%s" leaves %s with %s held',
+  async (sequence, balance, heldAmount) => {
+    const { holder, card } = await server.createActiveCard();
+    const channel = sequence.startsWith('cash') ? 'atm' : 'in_store';
 
-  await sendSequence(createPurchase(card, { channel }), sequence);
+    await sendSequence(createPurchase(card, { channel }), sequence);
 
-  expect((await fetchWallets(holder)).EUR).toMatchObject({ balance, heldAmount });
-});
+    expect((await fetchWallets(holder)).EUR).toMatchObject({
+      balance,
+      heldAmount,
+    });
+  },
+);
 
 test('an authorization pins the wallet and the rate for its clearing', async () => {
   const { holder, card, params } = await server.createActiveCard(USDT_FUNDING);
   const buildEvent = createPurchase(card);
   await server.sendEvent(buildEvent('authorization', '10'));
   await setPrices(server.context, { USDT: '1.10' });
-  await holder.request(cardRoutes.updateCard, { params, body: { fundingWalletId: (await fetchWallets(holder)).EUR.id } });
+  await holder.request(cardRoutes.updateCard, {
+    params,
+    body: { fundingWalletId: (await fetchWallets(holder)).EUR.id },
+  });
 
   await server.sendEvent(buildEvent('clearing', '10'));
 
-  expect(await fetchWallets(holder)).toMatchObject({ USDT: { balance: '89.200000' }, EUR: { balance: '0.00' } });
+  expect(await fetchWallets(holder)).toMatchObject({
+    USDT: { balance: '89.200000' },
+    EUR: { balance: '0.00' },
+  });
 });
 
 test.each([
   ['refund', '111.000000'],
   ['clearing', '89.000000'],
-])('a %s with no authorization posts at the last known rate, in maintenance too', async (kind, balance) => {
-  const { holder, card } = await server.createActiveCard(USDT_FUNDING);
-  await setPrices(server.context, { USDT: '1.10' });
-  await restrictWallet(server.context, { profileId: holder.profileId, currency: 'USDT', status: 'maintenance' });
-  server.clock.advance({ hours: 1 });
+])(
+  'a %s with no authorization posts at the last known rate, in maintenance too',
+  async (kind, balance) => {
+    const { holder, card } = await server.createActiveCard(USDT_FUNDING);
+    await setPrices(server.context, { USDT: '1.10' });
+    await restrictWallet(server.context, {
+      profileId: holder.profileId,
+      currency: 'USDT',
+      status: 'maintenance',
+    });
+    server.clock.advance({ hours: 1 });
 
-  await server.sendEvent(createPurchase(card)(kind, '10'));
+    await server.sendEvent(createPurchase(card)(kind, '10'));
 
-  expect((await fetchWallets(holder)).USDT.balance).toBe(balance);
-});
+    expect((await fetchWallets(holder)).USDT.balance).toBe(balance);
+  },
+);
 
 test('a purchase and its refund never round in a way that creates money', async () => {
-  const { holder, card } = await server.createActiveCard({ program: 'AR_VISA' });
+  const { holder, card } = await server.createActiveCard({
+    program: 'AR_VISA',
+  });
 
-  await sendSequence(createPurchase(card), 'authorization 1000, clearing 1000, refund 1000');
+  await sendSequence(
+    createPurchase(card),
+    'authorization 1000, clearing 1000, refund 1000',
+  );
 
   const [refund, purchase] = await fetchTransactions(holder);
   expect([purchase.amount, refund.amount]).toEqual(['-0.67', '0.66']);
@@ -85,55 +116,82 @@ test('a clearing that takes the wallet below zero tells the holder', async () =>
 
   await server.sendEvent(createPurchase(card)('clearing', '130'));
 
-  const { items } = await holder.request(noticeRoutes.listNotices, { query: {} });
-  expect(items[0]).toMatchObject({ kind: 'wallet_in_debt', params: { amount: '30' } });
+  const { items } = await holder.request(noticeRoutes.listNotices, {
+    query: {},
+  });
+  expect(items[0]).toMatchObject({
+    kind: 'wallet_in_debt',
+    params: { amount: '30' },
+  });
 });
 
 test.each([
   ['5411', 7],
   ['7011', 31],
-])('a hold of category %s expires after %i days', async (categoryCode, days) => {
-  const { holder, card } = await server.createActiveCard();
-  await server.sendEvent(createPurchase(card, { merchant: { ...MERCHANT, categoryCode } })('authorization', '20'));
+])(
+  'a hold of category %s expires after %i days',
+  async (categoryCode, days) => {
+    const { holder, card } = await server.createActiveCard();
+    await server.sendEvent(
+      createPurchase(card, { merchant: { ...MERCHANT, categoryCode } })(
+        'authorization',
+        '20',
+      ),
+    );
 
-  async function fetchHoldAfter(duration) {
-    server.clock.advance(duration);
-    await server.runJob(expireHoldsJob, {});
-    return (await fetchWallets(holder)).EUR.heldAmount;
-  }
+    async function fetchHoldAfter(duration) {
+      server.clock.advance(duration);
+      await server.runJob(expireHoldsJob, {});
+      return (await fetchWallets(holder)).EUR.heldAmount;
+    }
 
-  expect(await fetchHoldAfter({ hours: days * 24 - 1 })).toBe('20.00');
-  expect(await fetchHoldAfter({ hours: 1 })).toBe('0.00');
-});
+    expect(await fetchHoldAfter({ hours: days * 24 - 1 })).toBe('20.00');
+    expect(await fetchHoldAfter({ hours: 1 })).toBe('0.00');
+  },
+);
 
 describe('a dispute', () => {
   async function createDisputeRequest(sequence) {
     const { holder, card } = await server.createActiveCard();
     await sendSequence(createPurchase(card), sequence);
     const [{ id }] = await fetchTransactions(holder);
-    return { holder, request: { params: { id }, body: { message: 'I was charged twice' } } };
+    return {
+      holder,
+      request: { params: { id }, body: { message: 'I was charged twice' } },
+    };
   }
 
   test('opens one linked ticket, however often it is sent', async () => {
     const { holder, request } = await createDisputeRequest('clearing 20');
 
     await holder.request(cardRoutes.disputePayment, request);
-    const { ticketId } = await holder.request(cardRoutes.disputePayment, request);
+    const { ticketId } = await holder.request(
+      cardRoutes.disputePayment,
+      request,
+    );
 
-    const { items } = await holder.request(ticketRoutes.listTickets, { query: {} });
-    expect(items).toMatchObject([{ id: ticketId, topic: 'card', linkedTransactionId: request.params.id }]);
+    const { items } = await holder.request(ticketRoutes.listTickets, {
+      query: {},
+    });
+    expect(items).toMatchObject([
+      { id: ticketId, topic: 'card', linkedTransactionId: request.params.id },
+    ]);
   });
 
   test('of a declined payment is refused', async () => {
     const { holder, request } = await createDisputeRequest('authorization 500');
 
-    await expect(holder.request(cardRoutes.disputePayment, request)).rejects.toMatchObject({ code: 'conflict' });
+    await expect(
+      holder.request(cardRoutes.disputePayment, request),
+    ).rejects.toMatchObject({ code: 'conflict' });
   });
 
   test("of another holder's payment finds nothing", async () => {
     const { request } = await createDisputeRequest('clearing 20');
     const otherHolder = await server.createHolder();
 
-    await expect(otherHolder.request(cardRoutes.disputePayment, request)).rejects.toMatchObject({ code: 'not_found' });
+    await expect(
+      otherHolder.request(cardRoutes.disputePayment, request),
+    ).rejects.toMatchObject({ code: 'not_found' });
   });
 });

@@ -1,4 +1,8 @@
-import type { CardChannel, DeclineReason, Merchant } from '@orilla/contract/cardPayments';
+import type {
+  CardChannel,
+  DeclineReason,
+  Merchant,
+} from '@orilla/contract/cardPayments';
 import type { Currency } from '@orilla/contract/currency';
 import type { PurchaseEventKind } from '@orilla/contract/partner/cards';
 

@@ -16,7 +16,11 @@ function getEffectiveAmount({ status, amount }: TransactionRow): Decimal {
 }
 
 /** Brings the hold and the debit of a stored purchase to `summary`, at its pinned prices. */
-export async function updatePurchase(ledger: Ledger, previous: PaymentRecord, summary: PurchaseSummary): Promise<void> {
+export async function updatePurchase(
+  ledger: Ledger,
+  previous: PaymentRecord,
+  summary: PurchaseSummary,
+): Promise<void> {
   const pair = getPinnedPair(previous.payment, previous.transaction.currency);
   const fields = getPurchaseFields(summary, pair, previous.payment);
   const { status, ...otherChanges } = fields.transaction;
@@ -32,11 +36,24 @@ export async function updatePurchase(ledger: Ledger, previous: PaymentRecord, su
     .where('id', '=', transaction.id)
     .returningAll()
     .executeTakeFirstOrThrow();
-  await post(ledger, { journalEntries: buildCardJournal({ transaction, payment }, previous, ledger.now) });
+  await post(ledger, {
+    journalEntries: buildCardJournal(
+      { transaction, payment },
+      previous,
+      ledger.now,
+    ),
+  });
 
-  if (!getEffectiveAmount(transaction).eq(getEffectiveAmount(previous.transaction))) {
+  if (
+    !getEffectiveAmount(transaction).eq(
+      getEffectiveAmount(previous.transaction),
+    )
+  ) {
     await sendNotice(ledger, transaction.profileId, {
-      kind: status === 'reversed' ? 'card_payment_released' : 'card_payment_changed',
+      kind:
+        status === 'reversed'
+          ? 'card_payment_released'
+          : 'card_payment_changed',
       ...toNoticeParams(transaction, payment.merchant),
     });
   }

@@ -9,7 +9,10 @@ export const cardShippedHandler = definePartnerEventHandler({
   async apply(ledger, profileId, { cardId }) {
     const card = await getCardRow(ledger.database, profileId, cardId);
     if (card.status === 'ordered') {
-      await updateCardRow(ledger, card, { status: 'shipped', shippedAt: ledger.now });
+      await updateCardRow(ledger, card, {
+        status: 'shipped',
+        shippedAt: ledger.now,
+      });
       await sendNotice(ledger, profileId, { kind: 'card_shipped', cardId });
     }
   },

@@ -1,6 +1,11 @@
 import type { Ledger } from '../ledger/withLedger';
 import { sendNotice } from '../notices/sendNotice';
-import { assertCardStatus, assertNotBlocked, listCardRows, updateCardRow } from './cardRecords';
+import {
+  assertCardStatus,
+  assertNotBlocked,
+  listCardRows,
+  updateCardRow,
+} from './cardRecords';
 import { enqueueCardSync } from './syncCard';
 import type { CardRow } from './tables';
 
@@ -36,7 +41,11 @@ export function cancelCard(ledger: Ledger, card: CardRow): Promise<CardRow> {
 }
 
 /** Either way the card ends up frozen: only its holder unfreezes it. */
-export async function setCardBlocked(ledger: Ledger, card: CardRow, isBlocked: boolean): Promise<CardRow> {
+export async function setCardBlocked(
+  ledger: Ledger,
+  card: CardRow,
+  isBlocked: boolean,
+): Promise<CardRow> {
   assertCardStatus(card, ['active', 'frozen']);
   if (card.isBlocked === isBlocked) {
     return card;
@@ -48,7 +57,10 @@ export async function setCardBlocked(ledger: Ledger, card: CardRow, isBlocked: b
   return updateCardRow(ledger, card, { status: 'frozen', isBlocked });
 }
 
-export async function freezeAllCards(ledger: Ledger, profileId: string): Promise<void> {
+export async function freezeAllCards(
+  ledger: Ledger,
+  profileId: string,
+): Promise<void> {
   const cards = await listCardRows(ledger.database, profileId);
   const activeCards = cards.filter(card => card.status === 'active');
   for (const card of activeCards) {
@@ -59,7 +71,10 @@ export async function freezeAllCards(ledger: Ledger, profileId: string): Promise
   }
 }
 
-export async function cancelAllCards(ledger: Ledger, profileId: string): Promise<void> {
+export async function cancelAllCards(
+  ledger: Ledger,
+  profileId: string,
+): Promise<void> {
   for (const card of await listCardRows(ledger.database, profileId)) {
     await markCancelled(ledger, card);
   }

@@ -1,10 +1,17 @@
-import { CARD_PROGRAMS, cardProgramSchema, type CardCondition } from '@orilla/contract/cardPrograms';
+import {
+  CARD_PROGRAMS,
+  cardProgramSchema,
+  type CardCondition,
+} from '@orilla/contract/cardPrograms';
 import type { CardOffer } from '@orilla/contract/cards';
 import type { Database } from '../database/tables';
 import { getActiveIban } from '../iban/getActiveIban';
 import type { Account } from '../ledger/account';
 
-export async function listOffers(database: Database, account: Account): Promise<CardOffer[]> {
+export async function listOffers(
+  database: Database,
+  account: Account,
+): Promise<CardOffer[]> {
   const iban = await getActiveIban(database, account.profileId);
   return cardProgramSchema.options.map(program => {
     const { conditions, currency } = CARD_PROGRAMS[program];
@@ -13,6 +20,9 @@ export async function listOffers(database: Database, account: Account): Promise<
       iban: iban !== undefined,
       wallet: account.wallets[currency].restriction === undefined,
     };
-    return { program, unmetConditions: conditions.filter(condition => !isMet[condition]) };
+    return {
+      program,
+      unmetConditions: conditions.filter(condition => !isMet[condition]),
+    };
   });
 }

@@ -1,4 +1,8 @@
-import type { CardControls, CardOrder, DeliveryAddress } from '@orilla/contract/cards';
+import type {
+  CardControls,
+  CardOrder,
+  DeliveryAddress,
+} from '@orilla/contract/cards';
 import { ApiError } from '@orilla/contract/errors';
 import { subDays } from 'date-fns/subDays';
 import { v7 as uuidv7 } from 'uuid';
@@ -6,7 +10,11 @@ import { getAccount, type Account } from '../ledger/account';
 import { post } from '../ledger/posting';
 import type { Ledger } from '../ledger/withLedger';
 import { requireRail } from '../rails/requireRail';
-import { assertCardStatus, listCardRows, publishCardChange } from './cardRecords';
+import {
+  assertCardStatus,
+  listCardRows,
+  publishCardChange,
+} from './cardRecords';
 import { cancelCard } from './cardStatus';
 import { getFunding } from './getFunding';
 import { listOffers } from './offers';
@@ -24,24 +32,49 @@ const DEFAULT_CONTROLS: CardControls = {
   allowsAbroad: true,
 };
 
-async function assertOrderAllowed({ database, now }: Ledger, account: Account, { program }: CardOrder): Promise<void> {
+async function assertOrderAllowed(
+  { database, now }: Ledger,
+  account: Account,
+  { program }: CardOrder,
+): Promise<void> {
   const offers = await listOffers(database, account);
-  const { unmetConditions = [] } = offers.find(offer => offer.program === program) ?? {};
+  const { unmetConditions = [] } =
+    offers.find(offer => offer.program === program) ?? {};
   if (unmetConditions.length > 0) {
-    throw new ApiError('card_ineligible', `${program} has unmet conditions: ${unmetConditions.join(', ')}`, { unmetConditions });
+    throw new ApiError(
+      'card_ineligible',
+      `${program} has unmet conditions: ${unmetConditions.join(', ')}`,
+      { unmetConditions },
+    );
   }
 
   const cards = await listCardRows(database, account.profileId);
-  if (cards.some(card => card.program === program && card.status !== 'cancelled')) {
-    throw new ApiError('card_exists', `The holder already has a card of ${program}`);
+  if (
+    cards.some(card => card.program === program && card.status !== 'cancelled')
+  ) {
+    throw new ApiError(
+      'card_exists',
+      `The holder already has a card of ${program}`,
+    );
   }
   const windowStart = subDays(now, ORDER_WINDOW_DAYS);
-  if (cards.filter(card => card.createdAt > windowStart).length >= MAX_ORDERS_PER_WINDOW) {
-    throw new ApiError('card_order_limit_reached', `At most ${MAX_ORDERS_PER_WINDOW} cards may be ordered in ${ORDER_WINDOW_DAYS} days`);
+  if (
+    cards.filter(card => card.createdAt > windowStart).length >=
+    MAX_ORDERS_PER_WINDOW
+  ) {
+    throw new ApiError(
+      'card_order_limit_reached',
+      `At most ${MAX_ORDERS_PER_WINDOW} cards may be ordered in ${ORDER_WINDOW_DAYS} days`,
+    );
   }
 }
 
-export async function orderCard(ledger: Ledger, profileId: string, order: CardOrder, controls = DEFAULT_CONTROLS): Promise<CardRow> {
+export async function orderCard(
+  ledger: Ledger,
+  profileId: string,
+  order: CardOrder,
+  controls = DEFAULT_CONTROLS,
+): Promise<CardRow> {
   requireRail(ledger.rails.cards, 'cards');
   const account = await getAccount(ledger, profileId);
   await assertOrderAllowed(ledger, account, order);
@@ -67,9 +100,18 @@ export async function orderCard(ledger: Ledger, profileId: string, order: CardOr
 }
 
 /** Returns the new card, which keeps the wallet and the controls of `card`. */
-export async function replaceCard(ledger: Ledger, card: CardRow, deliveryAddress: DeliveryAddress): Promise<CardRow> {
+export async function replaceCard(
+  ledger: Ledger,
+  card: CardRow,
+  deliveryAddress: DeliveryAddress,
+): Promise<CardRow> {
   assertCardStatus(card, ['shipped', 'active', 'frozen']);
   await cancelCard(ledger, card);
   const { profileId, program, fundingWalletId } = card;
-  return orderCard(ledger, profileId, { program, fundingWalletId, deliveryAddress }, card);
+  return orderCard(
+    ledger,
+    profileId,
+    { program, fundingWalletId, deliveryAddress },
+    card,
+  );
 }

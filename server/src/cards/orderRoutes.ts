@@ -28,27 +28,42 @@ async function runOrder(
   try {
     await syncCard(context, { id, profileId });
   } catch (error) {
-    context.logger.warn({ err: error, cardId: id }, 'Card issuing is left to its job');
+    context.logger.warn(
+      { err: error, cardId: id },
+      'Card issuing is left to its job',
+    );
   }
   return toCard(context, await getCardRow(context.database, profileId, id));
 }
 
-export function registerCardOrderRoutes(api: FastifyInstance, context: ServerContext): void {
+export function registerCardOrderRoutes(
+  api: FastifyInstance,
+  context: ServerContext,
+): void {
   const { database, clock } = context;
 
   registerRoute(api, cardRoutes.listOffers, async ({ session }) => {
-    const account = await getAccount({ database, now: clock.now() }, session.profileId);
+    const account = await getAccount(
+      { database, now: clock.now() },
+      session.profileId,
+    );
     return { items: await listOffers(database, account), nextCursor: null };
   });
 
   registerRoute(api, cardRoutes.orderCard, input =>
-    runOrder(context, cardRoutes.orderCard, input, ledger => orderCard(ledger, input.session.profileId, input.body)),
+    runOrder(context, cardRoutes.orderCard, input, ledger =>
+      orderCard(ledger, input.session.profileId, input.body),
+    ),
   );
 
   registerRoute(api, cardRoutes.replaceCard, input =>
     runOrder(context, cardRoutes.replaceCard, input, async ledger => {
       const { session, params, body } = input;
-      const card = await getCardRow(ledger.database, session.profileId, params.id);
+      const card = await getCardRow(
+        ledger.database,
+        session.profileId,
+        params.id,
+      );
       return replaceCard(ledger, card, body.deliveryAddress);
     }),
   );

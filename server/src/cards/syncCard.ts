@@ -16,7 +16,10 @@ export const syncCardJob: Job<CardKey> = {
   payloadSchema: z.object({ id: idSchema, profileId: idSchema }),
 };
 
-export function enqueueCardSync(database: Database, { id, profileId }: CardKey): Promise<void> {
+export function enqueueCardSync(
+  database: Database,
+  { id, profileId }: CardKey,
+): Promise<void> {
   return enqueueJob(database, syncCardJob, { id, profileId });
 }
 
@@ -24,7 +27,10 @@ export function enqueueCardSync(database: Database, { id, profileId }: CardKey):
  * Has the processor issue the card, and cancel it if it is cancelled. The processor needs no other
  * status, because this server decides every authorization.
  */
-export async function syncCard(context: ServerContext, { id, profileId }: CardKey): Promise<void> {
+export async function syncCard(
+  context: ServerContext,
+  { id, profileId }: CardKey,
+): Promise<void> {
   const rail = requireRail(context.rails.cards, 'cards');
   const card = await getCardRow(context.database, profileId, id);
   // A cancelled card is issued too: an earlier request may have succeeded with its response lost.
@@ -36,7 +42,9 @@ export async function syncCard(context: ServerContext, { id, profileId }: CardKe
       holderName: fullName,
       deliveryAddress: card.deliveryAddress,
     });
-    await withLedger(context, [profileId], ledger => updateCardRow(ledger, card, { last4, expiry }));
+    await withLedger(context, [profileId], ledger =>
+      updateCardRow(ledger, card, { last4, expiry }),
+    );
   }
   if (card.status === 'cancelled') {
     await rail.cancelCard(id);

@@ -1,6 +1,9 @@
 import type { Card } from '@orilla/contract/cards';
 
-export interface CardRow extends Omit<Card, 'monthlySpent' | 'createdAt' | 'shippedAt'> {
+export interface CardRow extends Omit<
+  Card,
+  'monthlySpent' | 'createdAt' | 'shippedAt'
+> {
   createdAt: Date;
   shippedAt: Date | null;
 }

@@ -20,8 +20,14 @@ export async function updateCard(
     assertValidPrecision(monthlyLimit, CARD_PROGRAMS[card.program].currency);
   }
   if (!isConfirmed && isLooseningControls(card, changes)) {
-    throw new ApiError('forbidden', '"confirmation" is required to loosen the controls of a card');
+    throw new ApiError(
+      'forbidden',
+      '"confirmation" is required to loosen the controls of a card',
+    );
   }
   const account = await getAccount(ledger, card.profileId);
-  return updateCardRow(ledger, card, { ...changes, ...getFunding(account, fundingWalletId) });
+  return updateCardRow(ledger, card, {
+    ...changes,
+    ...getFunding(account, fundingWalletId),
+  });
 }

@@ -16,16 +16,40 @@ const SCENES: Record<CardProgram, ReactNode> = {
     <>
       <Circle cx={282} cy={54} r={21} fill={cardFaceColors.AR_VISA.sun} />
       {/* The dashes of a wide stroke draw 16 rays. */}
-      <Circle cx={282} cy={54} r={33} fill="none" stroke={cardFaceColors.AR_VISA.sun} strokeWidth={12} strokeDasharray="2.96 10" />
-      <Path d="M0 122q42-22 85 0t85 0 85 0 85 0v82H0z" fill={brandColors.white} opacity={0.08} />
-      <Path d="M0 140q42 22 85 0t85 0 85 0 85 0v64H0z" fill={brandColors.black} opacity={0.2} />
+      <Circle
+        cx={282}
+        cy={54}
+        r={33}
+        fill="none"
+        stroke={cardFaceColors.AR_VISA.sun}
+        strokeWidth={12}
+        strokeDasharray="2.96 10"
+      />
+      <Path
+        d="M0 122q42-22 85 0t85 0 85 0 85 0v82H0z"
+        fill={brandColors.white}
+        opacity={0.08}
+      />
+      <Path
+        d="M0 140q42 22 85 0t85 0 85 0 85 0v64H0z"
+        fill={brandColors.black}
+        opacity={0.2}
+      />
     </>
   ),
   PE_MC: (
     <>
       <Circle cx={284} cy={48} r={24} fill={cardFaceColors.PE_MC.sun} />
-      <Path d="M40 204 168 84l34 32 32-34 106 96v26z" fill={brandColors.white} opacity={0.28} />
-      <Path d="m130 204 92-70 26 18 56-52 36 30v74z" fill={brandColors.black} opacity={0.1} />
+      <Path
+        d="M40 204 168 84l34 32 32-34 106 96v26z"
+        fill={brandColors.white}
+        opacity={0.28}
+      />
+      <Path
+        d="m130 204 92-70 26 18 56-52 36 30v74z"
+        fill={brandColors.black}
+        opacity={0.1}
+      />
     </>
   ),
 };
@@ -35,14 +59,37 @@ interface CardArtworkProps extends ViewProps {
 }
 
 /** The surface of a program's card, at any width. */
-export default function CardArtwork({ program, style, children, ...viewProps }: CardArtworkProps): ReactElement {
+export default function CardArtwork({
+  program,
+  style,
+  children,
+  ...viewProps
+}: CardArtworkProps): ReactElement {
   const { Gradient } = useDevice();
   const { colors, isDark } = useTheme();
 
   return (
-    <View style={[styles.card, isDark && styles.outlined, { borderColor: colors.hairline }, style]} {...viewProps}>
-      <Gradient colors={cardFaceColors[program].gradient} start={{ x: 0, y: 0 }} end={{ x: 1, y: 1 }} style={StyleSheet.absoluteFill}>
-        <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`} preserveAspectRatio="xMaxYMin slice">
+    <View
+      style={[
+        styles.card,
+        isDark && styles.outlined,
+        { borderColor: colors.hairline },
+        style,
+      ]}
+      {...viewProps}
+    >
+      <Gradient
+        colors={cardFaceColors[program].gradient}
+        start={{ x: 0, y: 0 }}
+        end={{ x: 1, y: 1 }}
+        style={StyleSheet.absoluteFill}
+      >
+        <Svg
+          width="100%"
+          height="100%"
+          viewBox={`0 0 ${WIDTH} ${HEIGHT}`}
+          preserveAspectRatio="xMaxYMin slice"
+        >
           {SCENES[program]}
         </Svg>
       </Gradient>
@@ -52,6 +99,10 @@ export default function CardArtwork({ program, style, children, ...viewProps }: 
 }
 
 const styles = StyleSheet.create({
-  card: { aspectRatio: WIDTH / HEIGHT, borderRadius: radius.card, overflow: 'hidden' },
+  card: {
+    aspectRatio: WIDTH / HEIGHT,
+    borderRadius: radius.card,
+    overflow: 'hidden',
+  },
   outlined: { borderWidth: 1 },
 });

@@ -18,35 +18,67 @@ interface CardFaceProps {
   card?: Card;
 }
 
-export default function CardFace({ program, card }: CardFaceProps): ReactElement {
+export default function CardFace({
+  program,
+  card,
+}: CardFaceProps): ReactElement {
   const { t } = useTranslation(['cards', 'common']);
   const colors = cardFaceColors[program];
   const isFrozen = card?.status === 'frozen';
   const caption = card
-    ? [t('face.paysFrom', { wallet: t(`common:currencies.${card.fundingCurrency}`) }), card.expiry].filter(Boolean).join(' · ')
+    ? [
+        t('face.paysFrom', {
+          wallet: t(`common:currencies.${card.fundingCurrency}`),
+        }),
+        card.expiry,
+      ]
+        .filter(Boolean)
+        .join(' · ')
     : t(`programs.${program}.issuer`);
 
   return (
     <CardArtwork accessible program={program} style={styles.card}>
       {isFrozen && <View style={styles.frozenOverlay} />}
       <View style={styles.header}>
-        <Text variant="heading" allowFontScaling={false} style={{ color: colors.wordmark }}>
+        <Text
+          variant="heading"
+          allowFontScaling={false}
+          style={{ color: colors.wordmark }}
+        >
           orilla
         </Text>
         {card && card.status !== 'active' && (
-          <Badge label={t(`status.${card.status}`)} tone="info" icon={isFrozen ? 'snowflake' : 'truck-outline'} />
+          <Badge
+            label={t(`status.${card.status}`)}
+            tone="info"
+            icon={isFrozen ? 'snowflake' : 'truck-outline'}
+          />
         )}
       </View>
       <View style={styles.footer}>
         <View style={styles.details}>
-          <Text variant="subheading" maxFontSizeMultiplier={MAX_FONT_SCALE} style={{ color: colors.text }}>
-            {card?.last4 ? `···· ${card.last4}` : t(`programs.${program}.region`)}
+          <Text
+            variant="subheading"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            style={{ color: colors.text }}
+          >
+            {card?.last4
+              ? `···· ${card.last4}`
+              : t(`programs.${program}.region`)}
           </Text>
-          <Text variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALE} style={{ color: colors.muted }}>
+          <Text
+            variant="caption"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            style={{ color: colors.muted }}
+          >
             {caption}
           </Text>
         </View>
-        <Text variant={program === 'PE_MC' ? 'button' : 'heading'} allowFontScaling={false} style={{ color: colors.text }}>
+        <Text
+          variant={program === 'PE_MC' ? 'button' : 'heading'}
+          allowFontScaling={false}
+          style={{ color: colors.text }}
+        >
           {CARD_PROGRAMS[program].network}
         </Text>
       </View>
@@ -56,7 +88,10 @@ export default function CardFace({ program, card }: CardFaceProps): ReactElement
 
 const styles = StyleSheet.create({
   card: { justifyContent: 'space-between', padding: 20 },
-  frozenOverlay: { ...StyleSheet.absoluteFill, backgroundColor: frozenCardOverlay },
+  frozenOverlay: {
+    ...StyleSheet.absoluteFill,
+    backgroundColor: frozenCardOverlay,
+  },
   header: { gap: spacing.xs },
   footer: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
   details: { flex: 1 },

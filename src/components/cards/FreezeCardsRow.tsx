@@ -19,9 +19,18 @@ export default function FreezeCardsRow(): ReactElement {
   return (
     <>
       {freeze.isSuccess ? (
-        <ListRow left={<RoundIcon icon="check" tone="success" />} title={t('freezeAll.done')} subtitle={t('freezeAll.doneHint')} />
+        <ListRow
+          left={<RoundIcon icon="check" tone="success" />}
+          title={t('freezeAll.done')}
+          subtitle={t('freezeAll.doneHint')}
+        />
       ) : (
-        <ListRow icon="snowflake" title={t('freezeAll.action')} subtitle={t('freezeAll.hint')} onPress={() => setIsSheetOpen(true)} />
+        <ListRow
+          icon="snowflake"
+          title={t('freezeAll.action')}
+          subtitle={t('freezeAll.hint')}
+          onPress={() => setIsSheetOpen(true)}
+        />
       )}
       <ConfirmSheet
         visible={isSheetOpen}

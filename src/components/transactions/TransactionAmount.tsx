@@ -9,7 +9,8 @@ function getAmountColor(transaction: Transaction): TextProps['color'] {
   if (isVoided(transaction)) {
     return 'muted';
   }
-  const isCredited = transaction.status === 'completed' && !isOutgoing(transaction);
+  const isCredited =
+    transaction.status === 'completed' && !isOutgoing(transaction);
   return isCredited ? 'success' : 'text';
 }
 
@@ -17,7 +18,9 @@ interface TransactionAmountProps {
   transaction: Transaction;
 }
 
-export default function TransactionAmount({ transaction }: TransactionAmountProps): ReactElement {
+export default function TransactionAmount({
+  transaction,
+}: TransactionAmountProps): ReactElement {
   return (
     <Balance
       amount={transaction.amount}

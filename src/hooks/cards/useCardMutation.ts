@@ -1,10 +1,16 @@
 import { cardRoutes, type Card } from '@orilla/contract/cards';
 import type { Page } from '@orilla/contract/common';
-import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
+import {
+  useMutation,
+  useQueryClient,
+  type UseMutationResult,
+} from '@tanstack/react-query';
 import { getQueryKey, invalidatePaths } from '../../services/query/queryKeys';
 
 function mergeCard(cards: Card[], changedCard: Card): Card[] {
-  const cardsById = new Map([...cards, changedCard].map(card => [card.id, card]));
+  const cardsById = new Map(
+    [...cards, changedCard].map(card => [card.id, card]),
+  );
   return [...cardsById.values()].filter(card => card.status !== 'cancelled');
 }
 

@@ -5,5 +5,9 @@ import { useApiQuery } from '../useApiQuery';
 
 /** Refetches on focus, because the holder meets a condition on another screen. */
 export function useCardOffers(): UseQueryResult<CardOffer[]> {
-  return useApiQuery(cardRoutes.listOffers, {}, { select: page => page.items, subscribed: useIsFocused() });
+  return useApiQuery(
+    cardRoutes.listOffers,
+    {},
+    { select: page => page.items, subscribed: useIsFocused() },
+  );
 }

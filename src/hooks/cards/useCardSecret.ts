@@ -54,5 +54,9 @@ export function useCardSecret<Secret>(
     }
   }
 
-  return { reveal: appState === 'inactive' ? null : reveal, revealSecret, hideSecret };
+  return {
+    reveal: appState === 'inactive' ? null : reveal,
+    revealSecret,
+    hideSecret,
+  };
 }

@@ -4,7 +4,10 @@ import { currencySchema } from '@orilla/contract/currency';
 import { useAmountFormat } from '../useAmountFormat';
 
 /** Formats what the merchant charged, which can be in any currency: `JPY 4,800`. */
-export function useMerchantAmount({ merchantAmount, merchantCurrency }: CardPayment): string {
+export function useMerchantAmount({
+  merchantAmount,
+  merchantCurrency,
+}: CardPayment): string {
   const { formatAmount, separators } = useAmountFormat();
   const walletCurrency = currencySchema.safeParse(merchantCurrency).data;
   return walletCurrency

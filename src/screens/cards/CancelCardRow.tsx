@@ -12,13 +12,23 @@ interface CancelCardRowProps {
   disabled: boolean;
 }
 
-export default function CancelCardRow({ cardId, disabled }: CancelCardRowProps): ReactElement {
+export default function CancelCardRow({
+  cardId,
+  disabled,
+}: CancelCardRowProps): ReactElement {
   const { t } = useTranslation('cards');
-  const [sheetState, setSheetState] = useState<'closed' | 'open' | 'confirmed'>('closed');
+  const [sheetState, setSheetState] = useState<'closed' | 'open' | 'confirmed'>(
+    'closed',
+  );
   const cancellation = useApiMutation(cardRoutes.cancelCard, {
     invalidates: [cardRoutes.listCards.path],
     onSuccess: () => showToast({ title: t('cancel.done') }),
-    onError: error => showToast({ tone: 'error', title: t('cancel.failed'), message: getErrorMessage(error) }),
+    onError: error =>
+      showToast({
+        tone: 'error',
+        title: t('cancel.failed'),
+        message: getErrorMessage(error),
+      }),
   });
 
   // Cancelling unmounts this row, so the request waits until the sheet has closed.

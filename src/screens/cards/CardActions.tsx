@@ -27,9 +27,16 @@ export default function CardActions({ card }: CardActionsProps): ReactElement {
   const isFrozen = card.status === 'frozen';
   const freezeToggle = useCardMutation(() =>
     isFrozen
-      ? confirm(confirmation => api.request(cardRoutes.unfreezeCard, { params, body: { confirmation } }), {
-          title: t('actions.confirmUnfreeze'),
-        })
+      ? confirm(
+          confirmation =>
+            api.request(cardRoutes.unfreezeCard, {
+              params,
+              body: { confirmation },
+            }),
+          {
+            title: t('actions.confirmUnfreeze'),
+          },
+        )
       : api.request(cardRoutes.freezeCard, { params }),
   );
 
@@ -45,9 +52,15 @@ export default function CardActions({ card }: CardActionsProps): ReactElement {
         />
         <CardDetailsAction card={card} />
         <CardPinAction cardId={card.id} />
-        <ActionButton icon="tune-variant" label={t('limits.title')} onPress={() => navigate('CardLimits', { cardId: card.id })} />
+        <ActionButton
+          icon="tune-variant"
+          label={t('limits.title')}
+          onPress={() => navigate('CardLimits', { cardId: card.id })}
+        />
       </View>
-      {freezeToggle.error && <Notice tone="error" message={getErrorMessage(freezeToggle.error)} />}
+      {freezeToggle.error && (
+        <Notice tone="error" message={getErrorMessage(freezeToggle.error)} />
+      )}
     </>
   );
 }

@@ -10,7 +10,9 @@ import type { ScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme';
 import CardTransactionRow from './CardTransactionRow';
 
-export default function CardActivityScreen({ route }: ScreenProps<'CardActivity'>): ReactElement {
+export default function CardActivityScreen({
+  route,
+}: ScreenProps<'CardActivity'>): ReactElement {
   const { t } = useTranslation('cards');
   const query = useCardTransactions(route.params.cardId);
 
@@ -19,8 +21,16 @@ export default function CardActivityScreen({ route }: ScreenProps<'CardActivity'
       <StaleDataNotice query={query} />
       <PagedList
         query={query}
-        renderItem={({ item }) => <CardTransactionRow transaction={item} style={styles.row} />}
-        empty={<EmptyState icon="contactless-payment" title={t('activity.emptyTitle')} message={t('activity.emptyMessage')} />}
+        renderItem={({ item }) => (
+          <CardTransactionRow transaction={item} style={styles.row} />
+        )}
+        empty={
+          <EmptyState
+            icon="contactless-payment"
+            title={t('activity.emptyTitle')}
+            message={t('activity.emptyMessage')}
+          />
+        }
       />
     </Screen>
   );

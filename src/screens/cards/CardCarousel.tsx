@@ -13,7 +13,11 @@ interface CardCarouselProps {
   onSelect(cardId: string): void;
 }
 
-export default function CardCarousel({ cards, selectedCard, onSelect }: CardCarouselProps): ReactElement {
+export default function CardCarousel({
+  cards,
+  selectedCard,
+  onSelect,
+}: CardCarouselProps): ReactElement {
   const { t } = useTranslation('cards');
   const width = Math.min(useSafeAreaFrame().width, layout.maxContentWidth);
   const scrollView = useRef<ScrollView>(null);
@@ -22,7 +26,11 @@ export default function CardCarousel({ cards, selectedCard, onSelect }: CardCaro
 
   // An animation would select each card that it passes.
   const scrollToSelection = useCallback(
-    () => scrollView.current?.scrollTo({ x: selectedIndex * width, animated: false }),
+    () =>
+      scrollView.current?.scrollTo({
+        x: selectedIndex * width,
+        animated: false,
+      }),
     [selectedIndex, width],
   );
 
@@ -46,7 +54,10 @@ export default function CardCarousel({ cards, selectedCard, onSelect }: CardCaro
       {cards.length > 1 && (
         <PillSwitch
           label={t('title')}
-          options={cards.map(({ id, program }) => ({ value: id, label: t(`programs.${program}.region`) }))}
+          options={cards.map(({ id, program }) => ({
+            value: id,
+            label: t(`programs.${program}.region`),
+          }))}
           value={selectedCard.id}
           onChange={onSelect}
         />
@@ -58,12 +69,18 @@ export default function CardCarousel({ cards, selectedCard, onSelect }: CardCaro
         scrollEnabled={cards.length > 1}
         showsHorizontalScrollIndicator={false}
         scrollEventThrottle={16}
-        onScroll={({ nativeEvent }) => handleScroll(nativeEvent.contentOffset.x)}
+        onScroll={({ nativeEvent }) =>
+          handleScroll(nativeEvent.contentOffset.x)
+        }
         onContentSizeChange={scrollToSelection}
         style={styles.carousel}
       >
         {cards.map(card => (
-          <View key={card.id} aria-hidden={card !== selectedCard} style={[styles.page, { width }]}>
+          <View
+            key={card.id}
+            aria-hidden={card !== selectedCard}
+            style={[styles.page, { width }]}
+          >
             <CardFace program={card.program} card={card} />
           </View>
         ))}

@@ -1,4 +1,7 @@
-import { CARD_PROGRAMS, type CardCondition } from '@orilla/contract/cardPrograms';
+import {
+  CARD_PROGRAMS,
+  type CardCondition,
+} from '@orilla/contract/cardPrograms';
 import type { CardOffer } from '@orilla/contract/cards';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
@@ -10,7 +13,9 @@ interface CardConditionsProps {
 }
 
 /** A checklist in which each unmet condition leads to its fix. */
-export default function CardConditions({ offer }: CardConditionsProps): ReactElement {
+export default function CardConditions({
+  offer,
+}: CardConditionsProps): ReactElement {
   const { t } = useTranslation('cards');
   const { navigate } = useNavigation();
   const { conditions, currency } = CARD_PROGRAMS[offer.program];
@@ -23,7 +28,14 @@ export default function CardConditions({ offer }: CardConditionsProps): ReactEle
   function createStep(condition: CardCondition): TimelineStep {
     const title = t(`conditions.${condition}.title`, { currency });
     return offer.unmetConditions.includes(condition)
-      ? { title, status: 'upcoming', action: { label: t(`conditions.${condition}.action`), onPress: fixes[condition] } }
+      ? {
+          title,
+          status: 'upcoming',
+          action: {
+            label: t(`conditions.${condition}.action`),
+            onPress: fixes[condition],
+          },
+        }
       : { title, status: 'done' };
   }
 

@@ -17,7 +17,9 @@ interface CardDeliveryProps {
   card: Card;
 }
 
-export default function CardDelivery({ card: { id, createdAt, shippedAt, deliveryAddress } }: CardDeliveryProps): ReactElement {
+export default function CardDelivery({
+  card: { id, createdAt, shippedAt, deliveryAddress },
+}: CardDeliveryProps): ReactElement {
   const { t } = useTranslation('cards');
   const api = useApi();
   const confirm = useConfirmation();
@@ -26,28 +28,49 @@ export default function CardDelivery({ card: { id, createdAt, shippedAt, deliver
   const { formatDay } = useDateFormat();
   const { line1, postalCode, city, country } = deliveryAddress;
   const activation = useCardMutation(() =>
-    confirm(confirmation => api.request(cardRoutes.activateCard, { params: { id }, body: { confirmation } }), {
-      title: t('delivery.confirm'),
-    }),
+    confirm(
+      confirmation =>
+        api.request(cardRoutes.activateCard, {
+          params: { id },
+          body: { confirmation },
+        }),
+      {
+        title: t('delivery.confirm'),
+      },
+    ),
   );
 
   return (
     <>
       <Timeline
         steps={[
-          { title: t('delivery.ordered'), status: 'done', time: formatDay(createdAt) },
+          {
+            title: t('delivery.ordered'),
+            status: 'done',
+            time: formatDay(createdAt),
+          },
           {
             title: t(shippedAt ? 'delivery.shipped' : 'delivery.preparing'),
             status: shippedAt ? 'done' : 'current',
             time: shippedAt ? formatDay(shippedAt) : undefined,
             description: `${line1}, ${postalCode} ${city}, ${getCountryName(country, language)}`,
           },
-          { title: t('delivery.activation'), status: shippedAt ? 'current' : 'upcoming' },
+          {
+            title: t('delivery.activation'),
+            status: shippedAt ? 'current' : 'upcoming',
+          },
         ]}
       />
-      {activation.error && <Notice tone="error" message={getErrorMessage(activation.error)} />}
+      {activation.error && (
+        <Notice tone="error" message={getErrorMessage(activation.error)} />
+      )}
       {shippedAt !== null && (
-        <Button label={t('delivery.activate')} loading={activation.isPending} disabled={!isOnline} onPress={activation.mutate} />
+        <Button
+          label={t('delivery.activate')}
+          loading={activation.isPending}
+          disabled={!isOnline}
+          onPress={activation.mutate}
+        />
       )}
     </>
   );

@@ -16,18 +16,29 @@ interface CardDetailsActionProps {
   card: Card;
 }
 
-export default function CardDetailsAction({ card: { id, last4, expiry } }: CardDetailsActionProps): ReactElement {
+export default function CardDetailsAction({
+  card: { id, last4, expiry },
+}: CardDetailsActionProps): ReactElement {
   const { t } = useTranslation('cards');
   const api = useApi();
   const fullName = useProfile().data?.fullName;
   const cardSecret = useCardSecret(
-    confirmation => api.request(cardRoutes.revealDetails, { params: { id }, body: { confirmation } }),
+    confirmation =>
+      api.request(cardRoutes.revealDetails, {
+        params: { id },
+        body: { confirmation },
+      }),
     t('details.confirm'),
   );
   const details = cardSecret.reveal?.secret;
 
   return (
-    <SecretAction icon="eye-outline" label={t('details.action')} title={t('details.title')} cardSecret={cardSecret}>
+    <SecretAction
+      icon="eye-outline"
+      label={t('details.action')}
+      title={t('details.title')}
+      cardSecret={cardSecret}
+    >
       <DetailList>
         <DetailRow
           variant="stacked"
@@ -35,9 +46,24 @@ export default function CardDetailsAction({ card: { id, last4, expiry } }: CardD
           value={details ? groupCardNumber(details.number) : `···· ${last4}`}
           copyValue={details?.number}
         />
-        <DetailRow variant="stacked" label={t('details.expiry')} value={expiry} copyValue={expiry ?? undefined} />
-        <DetailRow variant="stacked" label={t('details.cvv')} value={details?.cvv ?? '···'} copyValue={details?.cvv} />
-        <DetailRow variant="stacked" label={t('details.name')} value={fullName} copyValue={fullName} />
+        <DetailRow
+          variant="stacked"
+          label={t('details.expiry')}
+          value={expiry}
+          copyValue={expiry ?? undefined}
+        />
+        <DetailRow
+          variant="stacked"
+          label={t('details.cvv')}
+          value={details?.cvv ?? '···'}
+          copyValue={details?.cvv}
+        />
+        <DetailRow
+          variant="stacked"
+          label={t('details.name')}
+          value={fullName}
+          copyValue={fullName}
+        />
       </DetailList>
     </SecretAction>
   );

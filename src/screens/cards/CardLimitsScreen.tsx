@@ -10,7 +10,9 @@ import CardSwitches from './CardSwitches';
 import MonthlyLimitRow from './MonthlyLimitRow';
 import MonthlySpending from './MonthlySpending';
 
-export default function CardLimitsScreen({ route }: ScreenProps<'CardLimits'>): ReactElement {
+export default function CardLimitsScreen({
+  route,
+}: ScreenProps<'CardLimits'>): ReactElement {
   const { t } = useTranslation('cards');
   const query = useCards();
   const card = query.data?.find(({ id }) => id === route.params.cardId);
@@ -27,7 +29,11 @@ export default function CardLimitsScreen({ route }: ScreenProps<'CardLimits'>): 
               <CardSwitches card={card} />
             </>
           ) : (
-            <EmptyState icon="credit-card-off-outline" title={t('cancel.done')} message={t('limits.cancelled')} />
+            <EmptyState
+              icon="credit-card-off-outline"
+              title={t('cancel.done')}
+              message={t('limits.cancelled')}
+            />
           )
         }
       </QueryView>

@@ -27,12 +27,18 @@ export default function CardOfferList(): ReactElement {
         left={<CardArtwork program={program} style={styles.thumbnail} />}
         title={t(`programs.${program}.name`)}
         subtitle={t(`offers.availability.${availability}`)}
-        onPress={() => (card ? openCard(card.id) : navigate('CardOffer', { program }))}
+        onPress={() =>
+          card ? openCard(card.id) : navigate('CardOffer', { program })
+        }
       />
     );
   }
 
-  return <QueryView query={query}>{offers => <ListGroup>{offers.map(renderOffer)}</ListGroup>}</QueryView>;
+  return (
+    <QueryView query={query}>
+      {offers => <ListGroup>{offers.map(renderOffer)}</ListGroup>}
+    </QueryView>
+  );
 }
 
 const styles = StyleSheet.create({

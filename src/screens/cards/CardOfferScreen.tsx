@@ -12,7 +12,10 @@ import { useCardOffers } from '../../hooks/cards/useCardOffers';
 import type { ScreenProps } from '../../navigation/types';
 import CardConditions from './CardConditions';
 
-export default function CardOfferScreen({ route, navigation }: ScreenProps<'CardOffer'>): ReactElement {
+export default function CardOfferScreen({
+  route,
+  navigation,
+}: ScreenProps<'CardOffer'>): ReactElement {
   const { program } = route.params;
   const { t } = useTranslation(['cards', 'common']);
   const query = useCardOffers();
@@ -31,11 +34,16 @@ export default function CardOfferScreen({ route, navigation }: ScreenProps<'Card
     >
       <CardFace program={program} />
       <SectionHeader title={t('offers.conditionsTitle')} />
-      <QueryView query={query}>{() => offer && <CardConditions offer={offer} />}</QueryView>
+      <QueryView query={query}>
+        {() => offer && <CardConditions offer={offer} />}
+      </QueryView>
       <SectionHeader title={t('offers.termsTitle')} />
       <DetailList>
         <DetailRow label={t('offers.usage')} value={t('offers.worldwide')} />
-        <DetailRow label={t('offers.currency')} value={t(`common:currencies.${CARD_PROGRAMS[program].currency}`)} />
+        <DetailRow
+          label={t('offers.currency')}
+          value={t(`common:currencies.${CARD_PROGRAMS[program].currency}`)}
+        />
         <DetailRow label={t('fundingWallet')} value={t('offers.anyWallet')} />
         <DetailRow label={t('offers.exchangeFee')} value={t('offers.noFee')} />
       </DetailList>

@@ -1,6 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { Confirmation } from '@orilla/contract/auth';
-import { deliveryAddressSchema, type Card, type DeliveryAddress } from '@orilla/contract/cards';
+import {
+  deliveryAddressSchema,
+  type Card,
+  type DeliveryAddress,
+} from '@orilla/contract/cards';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -30,7 +34,13 @@ interface CardOrderFormProps {
   children: ReactNode;
 }
 
-export default function CardOrderForm({ title, submitLabel, initialAddress, sendOrder, children }: CardOrderFormProps): ReactElement {
+export default function CardOrderForm({
+  title,
+  submitLabel,
+  initialAddress,
+  sendOrder,
+  children,
+}: CardOrderFormProps): ReactElement {
   const { t } = useTranslation('cards');
   const confirm = useConfirmation();
   const openCard = useOpenCard();
@@ -41,17 +51,29 @@ export default function CardOrderForm({ title, submitLabel, initialAddress, send
     defaultValues: initialAddress,
   });
   const order = useCardMutation((deliveryAddress: DeliveryAddress) =>
-    confirm(confirmation => sendOrder({ body: { deliveryAddress, confirmation }, idempotencyKey }), { title: t('order.confirm') }),
+    confirm(
+      confirmation =>
+        sendOrder({ body: { deliveryAddress, confirmation }, idempotencyKey }),
+      { title: t('order.confirm') },
+    ),
   );
-  const submitForm = handleSubmit(address => order.mutate(address, { onSuccess: card => card && openCard(card.id) }));
+  const submitForm = handleSubmit(address =>
+    order.mutate(address, { onSuccess: card => card && openCard(card.id) }),
+  );
 
   return (
     <Screen
       title={title}
       footer={
         <>
-          {order.error && <Notice tone="error" message={getErrorMessage(order.error)} />}
-          <Button label={submitLabel} loading={order.isPending} onPress={submitForm} />
+          {order.error && (
+            <Notice tone="error" message={getErrorMessage(order.error)} />
+          )}
+          <Button
+            label={submitLabel}
+            loading={order.isPending}
+            onPress={submitForm}
+          />
         </>
       }
     >

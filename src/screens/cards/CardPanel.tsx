@@ -25,7 +25,10 @@ export default function CardPanel({ card }: CardPanelProps): ReactElement {
           tone="warning"
           title={t('blocked.title')}
           message={t('blocked.message')}
-          action={{ label: t('remedies.support'), onPress: () => navigate('NewTicket', { topic: 'card' }) }}
+          action={{
+            label: t('remedies.support'),
+            onPress: () => navigate('NewTicket', { topic: 'card' }),
+          }}
         />
       )}
       {isInDelivery ? (

@@ -13,17 +13,28 @@ interface CardPinActionProps {
   cardId: string;
 }
 
-export default function CardPinAction({ cardId }: CardPinActionProps): ReactElement {
+export default function CardPinAction({
+  cardId,
+}: CardPinActionProps): ReactElement {
   const { t } = useTranslation('cards');
   const api = useApi();
   const cardSecret = useCardSecret(
-    confirmation => api.request(cardRoutes.revealPin, { params: { id: cardId }, body: { confirmation } }),
+    confirmation =>
+      api.request(cardRoutes.revealPin, {
+        params: { id: cardId },
+        body: { confirmation },
+      }),
     t('pin.confirm'),
   );
   const pin = cardSecret.reveal?.secret.pin ?? '····';
 
   return (
-    <SecretAction icon="dialpad" label={t('pin.action')} title={t('pin.title')} cardSecret={cardSecret}>
+    <SecretAction
+      icon="dialpad"
+      label={t('pin.action')}
+      title={t('pin.title')}
+      cardSecret={cardSecret}
+    >
       <Card style={styles.card}>
         {/* With spaces, a screen reader says each digit. */}
         <Text variant="display" align="center" style={styles.pin}>

@@ -15,7 +15,9 @@ interface CardSettingsProps {
   card: Card;
 }
 
-export default function CardSettings({ card }: CardSettingsProps): ReactElement {
+export default function CardSettings({
+  card,
+}: CardSettingsProps): ReactElement {
   const { t } = useTranslation('cards');
   const isOffline = !useIsOnline();
   const update = useUpdateCard(card);
@@ -23,15 +25,21 @@ export default function CardSettings({ card }: CardSettingsProps): ReactElement 
   return (
     <>
       <SectionHeader title={t('settings')} />
-      {update.error && <Notice tone="error" message={getErrorMessage(update.error)} />}
+      {update.error && (
+        <Notice tone="error" message={getErrorMessage(update.error)} />
+      )}
       <ListGroup>
         <FundingWalletRow
           currency={card.fundingCurrency}
           disabled={isOffline || update.isPending}
           onSelect={wallet => update.mutate({ fundingWalletId: wallet.id })}
         />
-        {!card.isBlocked && card.status !== 'ordered' && <ReportCardRow card={card} disabled={isOffline} />}
-        {!card.isBlocked && <CancelCardRow cardId={card.id} disabled={isOffline} />}
+        {!card.isBlocked && card.status !== 'ordered' && (
+          <ReportCardRow card={card} disabled={isOffline} />
+        )}
+        {!card.isBlocked && (
+          <CancelCardRow cardId={card.id} disabled={isOffline} />
+        )}
       </ListGroup>
     </>
   );

@@ -9,13 +9,19 @@ import { useUpdateCard } from '../../hooks/cards/useUpdateCard';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { getErrorMessage } from '../../i18n/getErrorMessage';
 
-const SWITCH_ICONS = { allowsOnline: 'web', allowsCash: 'cash', allowsAbroad: 'airplane' } as const;
+const SWITCH_ICONS = {
+  allowsOnline: 'web',
+  allowsCash: 'cash',
+  allowsAbroad: 'airplane',
+} as const;
 
 interface CardSwitchesProps {
   card: Card;
 }
 
-export default function CardSwitches({ card }: CardSwitchesProps): ReactElement {
+export default function CardSwitches({
+  card,
+}: CardSwitchesProps): ReactElement {
   const { t } = useTranslation('cards');
   const isOnline = useIsOnline();
   const update = useUpdateCard(card);
@@ -24,14 +30,18 @@ export default function CardSwitches({ card }: CardSwitchesProps): ReactElement 
   return (
     <>
       <SectionHeader title={t('switches.title')} />
-      {update.error && <Notice tone="error" message={getErrorMessage(update.error)} />}
+      {update.error && (
+        <Notice tone="error" message={getErrorMessage(update.error)} />
+      )}
       <ListGroup>
         {CARD_SWITCHES.map(name => (
           <SwitchRow
             key={name}
             icon={SWITCH_ICONS[name]}
             title={t(`switches.${name}.title`)}
-            subtitle={t(`switches.${name}.hint`, { region: t(`programs.${card.program}.domesticRegion`) })}
+            subtitle={t(`switches.${name}.hint`, {
+              region: t(`programs.${card.program}.domesticRegion`),
+            })}
             value={pendingChanges[name] ?? card[name]}
             disabled={!isOnline || update.isPending}
             onValueChange={value => update.mutate({ [name]: value })}

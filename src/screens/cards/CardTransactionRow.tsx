@@ -1,5 +1,8 @@
 import { DECLINE_TEXTS } from '@orilla/contract/cardDeclineTexts';
-import { getMerchantCategory, type MerchantCategory } from '@orilla/contract/cardPayments';
+import {
+  getMerchantCategory,
+  type MerchantCategory,
+} from '@orilla/contract/cardPayments';
 import type { CardTransaction } from '@orilla/contract/cards';
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
@@ -35,7 +38,10 @@ interface CardTransactionRowProps {
   style?: StyleProp<ViewStyle>;
 }
 
-function CardTransactionRow({ transaction, style }: CardTransactionRowProps): ReactElement {
+function CardTransactionRow({
+  transaction,
+  style,
+}: CardTransactionRowProps): ReactElement {
   const { id, status, currency, createdAt, cardPayment } = transaction;
   const { merchant, merchantCurrency, declineReason } = cardPayment;
   const { t } = useTranslation('cards');
@@ -44,7 +50,9 @@ function CardTransactionRow({ transaction, style }: CardTransactionRowProps): Re
   const { formatDay } = useDateFormat();
   const merchantAmount = useMerchantAmount(cardPayment);
   const hideBalances = usePreferencesStore(state => state.hideBalances);
-  const icon = isVoided(transaction) ? STATUS_ICONS[status] : { icon: CATEGORY_ICONS[getMerchantCategory(merchant)] };
+  const icon = isVoided(transaction)
+    ? STATUS_ICONS[status]
+    : { icon: CATEGORY_ICONS[getMerchantCategory(merchant)] };
 
   function renderDetail(): ReactElement {
     if (declineReason) {
@@ -67,7 +75,9 @@ function CardTransactionRow({ transaction, style }: CardTransactionRowProps): Re
       amount={<TransactionAmount transaction={transaction} />}
       detail={renderDetail()}
       amountDetail={
-        merchantCurrency !== currency && !declineReason && !hideBalances && (
+        merchantCurrency !== currency &&
+        !declineReason &&
+        !hideBalances && (
           <Text variant="caption" color="muted">
             {merchantAmount}
           </Text>

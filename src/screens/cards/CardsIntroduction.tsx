@@ -15,7 +15,11 @@ export default function CardsIntroduction(): ReactElement {
         <CardArtwork program="AR_VISA" style={[styles.card, styles.leftCard]} />
         <CardArtwork program="PE_MC" style={[styles.card, styles.rightCard]} />
         <CardArtwork program="EU_VISA" style={[styles.card, styles.frontCard]}>
-          <Text variant="heading" allowFontScaling={false} style={styles.wordmark}>
+          <Text
+            variant="heading"
+            allowFontScaling={false}
+            style={styles.wordmark}
+          >
             orilla
           </Text>
         </CardArtwork>
@@ -36,8 +40,12 @@ export default function CardsIntroduction(): ReactElement {
 const styles = StyleSheet.create({
   illustration: { height: 184, alignItems: 'center', justifyContent: 'center' },
   card: { position: 'absolute', width: 170, borderRadius: radius.control },
-  leftCard: { transform: [{ translateX: -52 }, { translateY: -14 }, { rotate: '-12deg' }] },
-  rightCard: { transform: [{ translateX: 52 }, { translateY: -14 }, { rotate: '12deg' }] },
+  leftCard: {
+    transform: [{ translateX: -52 }, { translateY: -14 }, { rotate: '-12deg' }],
+  },
+  rightCard: {
+    transform: [{ translateX: 52 }, { translateY: -14 }, { rotate: '12deg' }],
+  },
   frontCard: { width: 190, transform: [{ translateY: 30 }] },
   wordmark: { margin: 12, color: brandColors.gold },
   texts: { gap: spacing.xs, paddingBottom: spacing.sm },

@@ -26,14 +26,24 @@ export default function CardsScreen(): ReactElement {
   const queryClient = useQueryClient();
   const query = useCards();
   const cards = query.data ?? [];
-  const selectedCard = cards.find(card => card.id === params?.cardId) ?? cards[0];
-  const canAddCard = selectedCard && cards.length < cardProgramSchema.options.length;
+  const selectedCard =
+    cards.find(card => card.id === params?.cardId) ?? cards[0];
+  const canAddCard =
+    selectedCard && cards.length < cardProgramSchema.options.length;
 
   return (
     <Screen
       variant="large"
       title={t('title')}
-      headerRight={canAddCard && <IconButton icon="plus" label={t('offers.title')} onPress={() => navigate('CardOffers')} />}
+      headerRight={
+        canAddCard && (
+          <IconButton
+            icon="plus"
+            label={t('offers.title')}
+            onPress={() => navigate('CardOffers')}
+          />
+        )
+      }
       onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
       contentStyle={styles.content}
     >
@@ -42,7 +52,11 @@ export default function CardsScreen(): ReactElement {
         {() =>
           selectedCard ? (
             <>
-              <CardCarousel cards={cards} selectedCard={selectedCard} onSelect={cardId => setParams({ cardId })} />
+              <CardCarousel
+                cards={cards}
+                selectedCard={selectedCard}
+                onSelect={cardId => setParams({ cardId })}
+              />
               <CardPanel key={selectedCard.id} card={selectedCard} />
             </>
           ) : (

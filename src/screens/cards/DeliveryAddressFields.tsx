@@ -1,4 +1,7 @@
-import { deliveryAddressSchema, type DeliveryAddress } from '@orilla/contract/cards';
+import {
+  deliveryAddressSchema,
+  type DeliveryAddress,
+} from '@orilla/contract/cards';
 import type { ReactElement } from 'react';
 import { Controller, useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -8,15 +11,25 @@ import { useCountryOptions } from '../../hooks/useCountryOptions';
 
 const TEXT_FIELDS = [
   { name: 'line1', autoComplete: 'street-address', autoCapitalize: 'words' },
-  { name: 'city', autoComplete: 'postal-address-locality', autoCapitalize: 'words' },
-  { name: 'postalCode', autoComplete: 'postal-code', autoCapitalize: 'characters' },
+  {
+    name: 'city',
+    autoComplete: 'postal-address-locality',
+    autoCapitalize: 'words',
+  },
+  {
+    name: 'postalCode',
+    autoComplete: 'postal-code',
+    autoCapitalize: 'characters',
+  },
 ] as const;
 
 interface DeliveryAddressFieldsProps {
   control: Control<DeliveryAddress>;
 }
 
-export default function DeliveryAddressFields({ control }: DeliveryAddressFieldsProps): ReactElement {
+export default function DeliveryAddressFields({
+  control,
+}: DeliveryAddressFieldsProps): ReactElement {
   const { t } = useTranslation('cards');
   const country = useController({ control, name: 'country' });
   const countryOptions = useCountryOptions([country.field.value]);
@@ -36,7 +49,9 @@ export default function DeliveryAddressFields({ control }: DeliveryAddressFields
               error={fieldState.error && t(`address.${name}.error`)}
               value={field.value}
               onChangeText={field.onChange}
-              maxLength={deliveryAddressSchema.shape[name].maxLength ?? undefined}
+              maxLength={
+                deliveryAddressSchema.shape[name].maxLength ?? undefined
+              }
               autoCorrect={false}
             />
           )}

@@ -15,21 +15,41 @@ import { useApiMutation } from '../../hooks/useApiMutation';
 import { getErrorMessage } from '../../i18n/getErrorMessage';
 import type { ScreenProps } from '../../navigation/types';
 
-const REASONS = ['unrecognized', 'wrongAmount', 'duplicate', 'notReceived', 'other'] as const;
+const REASONS = [
+  'unrecognized',
+  'wrongAmount',
+  'duplicate',
+  'notReceived',
+  'other',
+] as const;
 const MAX_DETAILS_LENGTH = 3000;
 
-export default function DisputeScreen({ route, navigation }: ScreenProps<'Dispute'>): ReactElement {
+export default function DisputeScreen({
+  route,
+  navigation,
+}: ScreenProps<'Dispute'>): ReactElement {
   const { transactionId, merchantName } = route.params;
   const { t } = useTranslation('cards');
-  const [selectedReason, setSelectedReason] = useState<(typeof REASONS)[number]>();
+  const [selectedReason, setSelectedReason] =
+    useState<(typeof REASONS)[number]>();
   const [details, setDetails] = useState('');
-  const dispute = useApiMutation(cardRoutes.disputePayment, { invalidates: [transactionRoutes.listTransactions.path] });
+  const dispute = useApiMutation(cardRoutes.disputePayment, {
+    invalidates: [transactionRoutes.listTransactions.path],
+  });
 
   function submitDispute(): void {
-    const summary = t('dispute.summary', { merchantName, reason: t(`dispute.reasons.${selectedReason ?? 'other'}`) });
+    const summary = t('dispute.summary', {
+      merchantName,
+      reason: t(`dispute.reasons.${selectedReason ?? 'other'}`),
+    });
     dispute.mutate(
-      { params: { id: transactionId }, body: { message: `${summary}\n\n${details}` } },
-      { onSuccess: ({ ticketId }) => navigation.replace('Ticket', { ticketId }) },
+      {
+        params: { id: transactionId },
+        body: { message: `${summary}\n\n${details}` },
+      },
+      {
+        onSuccess: ({ ticketId }) => navigation.replace('Ticket', { ticketId }),
+      },
     );
   }
 
@@ -38,8 +58,15 @@ export default function DisputeScreen({ route, navigation }: ScreenProps<'Disput
       title={t('dispute.title')}
       footer={
         <>
-          {dispute.error && <Notice tone="error" message={getErrorMessage(dispute.error)} />}
-          <Button label={t('dispute.submit')} disabled={!selectedReason} loading={dispute.isPending} onPress={submitDispute} />
+          {dispute.error && (
+            <Notice tone="error" message={getErrorMessage(dispute.error)} />
+          )}
+          <Button
+            label={t('dispute.submit')}
+            disabled={!selectedReason}
+            loading={dispute.isPending}
+            onPress={submitDispute}
+          />
         </>
       }
     >
@@ -48,7 +75,12 @@ export default function DisputeScreen({ route, navigation }: ScreenProps<'Disput
       </Text>
       <ListGroup>
         {REASONS.map(reason => (
-          <ListRow key={reason} title={t(`dispute.reasons.${reason}`)} selected={reason === selectedReason} onPress={() => setSelectedReason(reason)} />
+          <ListRow
+            key={reason}
+            title={t(`dispute.reasons.${reason}`)}
+            selected={reason === selectedReason}
+            onPress={() => setSelectedReason(reason)}
+          />
         ))}
       </ListGroup>
       {selectedReason === 'unrecognized' && (

@@ -13,13 +13,19 @@ interface FundingWalletRowProps {
   onSelect(wallet: Wallet): void;
 }
 
-export default function FundingWalletRow({ currency, disabled, onSelect }: FundingWalletRowProps): ReactElement {
+export default function FundingWalletRow({
+  currency,
+  disabled,
+  onSelect,
+}: FundingWalletRowProps): ReactElement {
   const { t } = useTranslation(['cards', 'common']);
   const wallets = useWallets().data?.items;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   function selectCurrency(selectedCurrency: Currency): void {
-    const wallet = wallets?.find(candidate => candidate.currency === selectedCurrency);
+    const wallet = wallets?.find(
+      candidate => candidate.currency === selectedCurrency,
+    );
     if (wallet) {
       onSelect(wallet);
     }
@@ -34,7 +40,13 @@ export default function FundingWalletRow({ currency, disabled, onSelect }: Fundi
         disabled={disabled}
         onPress={() => setIsSheetOpen(true)}
       />
-      <WalletSelectSheet visible={isSheetOpen} title={t('fundingWallet')} value={currency} onSelect={selectCurrency} onClose={() => setIsSheetOpen(false)} />
+      <WalletSelectSheet
+        visible={isSheetOpen}
+        title={t('fundingWallet')}
+        value={currency}
+        onSelect={selectCurrency}
+        onClose={() => setIsSheetOpen(false)}
+      />
     </>
   );
 }

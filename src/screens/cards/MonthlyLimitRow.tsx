@@ -18,13 +18,17 @@ interface MonthlyLimitRowProps {
   card: Card;
 }
 
-export default function MonthlyLimitRow({ card }: MonthlyLimitRowProps): ReactElement {
+export default function MonthlyLimitRow({
+  card,
+}: MonthlyLimitRowProps): ReactElement {
   const { t } = useTranslation('cards');
   const { formatAmount } = useAmountFormat();
   const isOnline = useIsOnline();
   const update = useUpdateCard(card);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const [input, setInput] = useState<{ text: string; error?: string }>({ text: '' });
+  const [input, setInput] = useState<{ text: string; error?: string }>({
+    text: '',
+  });
   const { currency } = CARD_PROGRAMS[card.program];
 
   function showError(error: string): void {
@@ -37,7 +41,10 @@ export default function MonthlyLimitRow({ card }: MonthlyLimitRowProps): ReactEl
     setIsSheetOpen(false);
     update.mutate(
       { monthlyLimit },
-      { onSuccess: savedCard => savedCard && setInput({ text: '' }), onError: error => showError(getErrorMessage(error)) },
+      {
+        onSuccess: savedCard => savedCard && setInput({ text: '' }),
+        onError: error => showError(getErrorMessage(error)),
+      },
     );
   }
 
@@ -60,7 +67,11 @@ export default function MonthlyLimitRow({ card }: MonthlyLimitRowProps): ReactEl
         <ListRow
           icon="speedometer"
           title={t('limits.monthly')}
-          subtitle={card.monthlyLimit ? formatAmount(card.monthlyLimit, currency) : t('limits.none')}
+          subtitle={
+            card.monthlyLimit
+              ? formatAmount(card.monthlyLimit, currency)
+              : t('limits.none')
+          }
           disabled={!isOnline || update.isPending}
           onPress={() => setIsSheetOpen(true)}
         />
@@ -72,7 +83,13 @@ export default function MonthlyLimitRow({ card }: MonthlyLimitRowProps): ReactEl
         footer={
           <>
             <Button label={t('limits.save')} onPress={submitInput} />
-            {card.monthlyLimit !== null && <Button variant="text" label={t('limits.remove')} onPress={() => saveLimit(null)} />}
+            {card.monthlyLimit !== null && (
+              <Button
+                variant="text"
+                label={t('limits.remove')}
+                onPress={() => saveLimit(null)}
+              />
+            )}
           </>
         }
       >

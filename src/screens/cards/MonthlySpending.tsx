@@ -18,7 +18,9 @@ interface MonthlySpendingProps {
   card: PaymentCard;
 }
 
-export default function MonthlySpending({ card: { program, monthlySpent, monthlyLimit } }: MonthlySpendingProps): ReactElement {
+export default function MonthlySpending({
+  card: { program, monthlySpent, monthlyLimit },
+}: MonthlySpendingProps): ReactElement {
   const { t } = useTranslation('cards');
 
   return (
@@ -26,8 +28,17 @@ export default function MonthlySpending({ card: { program, monthlySpent, monthly
       <Text variant="caption" color="muted">
         {t('limits.spent', { name: t(`programs.${program}.name`) })}
       </Text>
-      <Balance amount={monthlySpent} currency={CARD_PROGRAMS[program].currency} variant="display" />
-      {monthlyLimit !== null && <ProgressBar progress={getUsedFraction(monthlySpent, monthlyLimit)} label={t('limits.used')} />}
+      <Balance
+        amount={monthlySpent}
+        currency={CARD_PROGRAMS[program].currency}
+        variant="display"
+      />
+      {monthlyLimit !== null && (
+        <ProgressBar
+          progress={getUsedFraction(monthlySpent, monthlyLimit)}
+          label={t('limits.used')}
+        />
+      )}
       <Text variant="caption" color="muted">
         {t('limits.spentHint')}
       </Text>

@@ -12,7 +12,9 @@ import type { ScreenProps } from '../../navigation/types';
 import CardOrderForm from './CardOrderForm';
 import FundingWalletRow from './FundingWalletRow';
 
-export default function OrderCardScreen({ route }: ScreenProps<'OrderCard'>): ReactElement {
+export default function OrderCardScreen({
+  route,
+}: ScreenProps<'OrderCard'>): ReactElement {
   const { program } = route.params;
   const { t } = useTranslation('cards');
   const api = useApi();
@@ -35,11 +37,17 @@ export default function OrderCardScreen({ route }: ScreenProps<'OrderCard'>): Re
       submitLabel={t('order.submit')}
       initialAddress={{ line1: '', city: '', postalCode: '', country }}
       sendOrder={({ body, idempotencyKey }) =>
-        api.request(cardRoutes.orderCard, { body: { ...body, program, fundingWalletId }, idempotencyKey })
+        api.request(cardRoutes.orderCard, {
+          body: { ...body, program, fundingWalletId },
+          idempotencyKey,
+        })
       }
     >
       <ListGroup>
-        <FundingWalletRow currency={currency} onSelect={wallet => setCurrency(wallet.currency)} />
+        <FundingWalletRow
+          currency={currency}
+          onSelect={wallet => setCurrency(wallet.currency)}
+        />
       </ListGroup>
     </CardOrderForm>
   );

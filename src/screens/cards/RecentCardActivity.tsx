@@ -14,23 +14,38 @@ interface RecentCardActivityProps {
   cardId: string;
 }
 
-export default function RecentCardActivity({ cardId }: RecentCardActivityProps): ReactElement {
+export default function RecentCardActivity({
+  cardId,
+}: RecentCardActivityProps): ReactElement {
   const { t } = useTranslation('cards');
   const { navigate } = useNavigation();
   const query = useCardTransactions(cardId);
-  const seeAll = { label: t('activity.seeAll'), onPress: () => navigate('CardActivity', { cardId }) };
+  const seeAll = {
+    label: t('activity.seeAll'),
+    onPress: () => navigate('CardActivity', { cardId }),
+  };
 
   return (
     <>
-      <SectionHeader title={t('activity.title')} action={query.data?.length ? seeAll : undefined} />
+      <SectionHeader
+        title={t('activity.title')}
+        action={query.data?.length ? seeAll : undefined}
+      />
       <QueryView query={query}>
         {transactions => (
           <ListGroup>
             {transactions.length === 0 && (
-              <ListRow icon="contactless-payment" title={t('activity.emptyTitle')} subtitle={t('activity.emptyMessage')} />
+              <ListRow
+                icon="contactless-payment"
+                title={t('activity.emptyTitle')}
+                subtitle={t('activity.emptyMessage')}
+              />
             )}
             {transactions.slice(0, ROW_COUNT).map(transaction => (
-              <CardTransactionRow key={transaction.id} transaction={transaction} />
+              <CardTransactionRow
+                key={transaction.id}
+                transaction={transaction}
+              />
             ))}
           </ListGroup>
         )}

@@ -6,7 +6,9 @@ import { useApi } from '../../contexts/ApiContext';
 import type { ScreenProps } from '../../navigation/types';
 import CardOrderForm from './CardOrderForm';
 
-export default function ReplaceCardScreen({ route }: ScreenProps<'ReplaceCard'>): ReactElement {
+export default function ReplaceCardScreen({
+  route,
+}: ScreenProps<'ReplaceCard'>): ReactElement {
   const { id, last4, deliveryAddress } = route.params.card;
   const { t } = useTranslation('cards');
   const api = useApi();
@@ -16,9 +18,15 @@ export default function ReplaceCardScreen({ route }: ScreenProps<'ReplaceCard'>)
       title={t('replace.title')}
       submitLabel={t('replace.submit')}
       initialAddress={deliveryAddress}
-      sendOrder={request => api.request(cardRoutes.replaceCard, { ...request, params: { id } })}
+      sendOrder={request =>
+        api.request(cardRoutes.replaceCard, { ...request, params: { id } })
+      }
     >
-      <Notice icon="snowflake" title={t('replace.noticeTitle', { last4 })} message={t('replace.noticeMessage')} />
+      <Notice
+        icon="snowflake"
+        title={t('replace.noticeTitle', { last4 })}
+        message={t('replace.noticeMessage')}
+      />
     </CardOrderForm>
   );
 }

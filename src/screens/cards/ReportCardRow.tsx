@@ -14,13 +14,18 @@ interface ReportCardRowProps {
 }
 
 /** Freezes the card first, so that it is safe even if the holder abandons the replacement. */
-export default function ReportCardRow({ card, disabled }: ReportCardRowProps): ReactElement {
+export default function ReportCardRow({
+  card,
+  disabled,
+}: ReportCardRowProps): ReactElement {
   const { t } = useTranslation('cards');
   const { navigate } = useNavigation();
   const api = useApi();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const report = useCardMutation(async () =>
-    card.status === 'shipped' ? card : api.request(cardRoutes.freezeCard, { params: { id: card.id } }),
+    card.status === 'shipped'
+      ? card
+      : api.request(cardRoutes.freezeCard, { params: { id: card.id } }),
   );
 
   function handleHidden(): void {
@@ -32,7 +37,13 @@ export default function ReportCardRow({ card, disabled }: ReportCardRowProps): R
 
   return (
     <>
-      <ListRow icon="credit-card-refresh-outline" title={t('report.action')} subtitle={t('report.hint')} disabled={disabled} onPress={() => setIsSheetOpen(true)} />
+      <ListRow
+        icon="credit-card-refresh-outline"
+        title={t('report.action')}
+        subtitle={t('report.hint')}
+        disabled={disabled}
+        onPress={() => setIsSheetOpen(true)}
+      />
       <ConfirmSheet
         visible={isSheetOpen}
         title={t('report.title')}
@@ -40,7 +51,9 @@ export default function ReportCardRow({ card, disabled }: ReportCardRowProps): R
         confirmLabel={t('report.confirm')}
         loading={report.isPending}
         error={report.error ? getErrorMessage(report.error) : undefined}
-        onConfirm={() => report.mutate(undefined, { onSuccess: () => setIsSheetOpen(false) })}
+        onConfirm={() =>
+          report.mutate(undefined, { onSuccess: () => setIsSheetOpen(false) })
+        }
         onClose={() => setIsSheetOpen(false)}
         onHidden={handleHidden}
       />

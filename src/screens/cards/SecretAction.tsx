@@ -15,15 +15,28 @@ interface SecretActionProps {
 }
 
 /** A round button that reveals a secret in a sheet. */
-export default function SecretAction({ icon, label, title, cardSecret: { reveal, revealSecret, hideSecret }, children }: SecretActionProps): ReactElement {
+export default function SecretAction({
+  icon,
+  label,
+  title,
+  cardSecret: { reveal, revealSecret, hideSecret },
+  children,
+}: SecretActionProps): ReactElement {
   const isOnline = useIsOnline();
 
   return (
     <>
-      <ActionButton icon={icon} label={label} disabled={!isOnline} onPress={revealSecret} />
+      <ActionButton
+        icon={icon}
+        label={label}
+        disabled={!isOnline}
+        onPress={revealSecret}
+      />
       <Sheet visible={reveal !== null} title={title} onClose={hideSecret}>
         {children}
-        {reveal && <SecretCountdown deadline={reveal.deadline} onExpire={hideSecret} />}
+        {reveal && (
+          <SecretCountdown deadline={reveal.deadline} onExpire={hideSecret} />
+        )}
       </Sheet>
     </>
   );

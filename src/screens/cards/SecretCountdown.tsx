@@ -9,7 +9,10 @@ interface SecretCountdownProps {
   onExpire(): void;
 }
 
-export default function SecretCountdown({ deadline, onExpire }: SecretCountdownProps): ReactElement {
+export default function SecretCountdown({
+  deadline,
+  onExpire,
+}: SecretCountdownProps): ReactElement {
   const { t } = useTranslation('cards');
   const seconds = useRemainingSeconds(deadline);
 

@@ -1,7 +1,11 @@
 import { cardRoutes } from '@orilla/contract/cards';
 import { MutationCache, QueryCache } from '@tanstack/react-query';
 import { fireEventAsync, screen } from '@testing-library/react-native';
-import { advanceTime, emitAppState, pressButton } from '../../../test/app/actions';
+import {
+  advanceTime,
+  emitAppState,
+  pressButton,
+} from '../../../test/app/actions';
 import { createDeferred } from '../../../test/app/createDeferred';
 import { createFakeApiClient } from '../../../test/app/createFakeApiClient';
 import { renderApp } from '../../../test/app/renderApp';
@@ -62,22 +66,27 @@ test('details are absent from the app switcher and stay masked on return', async
 test.each([
   ['inactive', true],
   ['background', false],
-])('details that arrive while the app is %s show on return: %s', async (appState, isShown) => {
-  const response = createDeferred();
-  await openCardsTab(() => response.promise);
-  await pressButton('Details');
+])(
+  'details that arrive while the app is %s show on return: %s',
+  async (appState, isShown) => {
+    const response = createDeferred();
+    await openCardsTab(() => response.promise);
+    await pressButton('Details');
 
-  await emitAppState(appState);
-  response.resolve(DETAILS);
-  await advanceTime(0);
-  await emitAppState('active');
-  await advanceTime(500);
+    await emitAppState(appState);
+    response.resolve(DETAILS);
+    await advanceTime(0);
+    await emitAppState('active');
+    await advanceTime(500);
 
-  expect(queryCardNumber() !== null).toBe(isShown);
-});
+    expect(queryCardNumber() !== null).toBe(isShown);
+  },
+);
 
 test('no secret enters the query cache or the mutation cache', async () => {
-  const spies = [QueryCache, MutationCache].map(cache => jest.spyOn(cache.prototype, 'add'));
+  const spies = [QueryCache, MutationCache].map(cache =>
+    jest.spyOn(cache.prototype, 'add'),
+  );
   await openCardsTab();
   await revealDetails();
   await pressButton('Close');
@@ -85,7 +94,9 @@ test('no secret enters the query cache or the mutation cache', async () => {
   await pressButton('PIN');
   await screen.findByText('9 0 4 6');
 
-  const cachedText = JSON.stringify(spies.flatMap(spy => spy.mock.calls.map(([entry]) => entry.state)));
+  const cachedText = JSON.stringify(
+    spies.flatMap(spy => spy.mock.calls.map(([entry]) => entry.state)),
+  );
 
   expect(cachedText).toContain(CARD.id);
   expect(cachedText).not.toMatch(/4111111190374821|"737"|"9046"/);

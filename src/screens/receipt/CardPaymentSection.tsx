@@ -15,30 +15,71 @@ interface CardPaymentSectionProps {
   walletCurrency: Currency;
 }
 
-export default function CardPaymentSection({ payment, walletCurrency }: CardPaymentSectionProps): ReactElement {
+export default function CardPaymentSection({
+  payment,
+  walletCurrency,
+}: CardPaymentSectionProps): ReactElement {
   const { t } = useTranslation(['cards', 'receipt']);
   const language = useLanguage();
   const { formatAmount, formatRate } = useAmountFormat();
   const { formatAbsoluteDateTime } = useDateFormat();
   const merchantAmount = useMerchantAmount(payment);
-  const { merchantCurrency, billingAmount, billingCurrency, networkRate, rate, holdExpiresAt } = payment;
+  const {
+    merchantCurrency,
+    billingAmount,
+    billingCurrency,
+    networkRate,
+    rate,
+    holdExpiresAt,
+  } = payment;
 
   return (
     <DetailList>
       <DetailRow label={t('receipt.merchantAmount')} value={merchantAmount} />
       {merchantCurrency !== billingCurrency && networkRate !== null && (
         <>
-          <DetailRow label={t('receipt.networkRate')} value={formatRate({ from: billingCurrency, to: merchantCurrency, rate: networkRate })} />
-          <DetailRow label={t('receipt.billingAmount')} value={formatAmount(billingAmount, billingCurrency)} />
+          <DetailRow
+            label={t('receipt.networkRate')}
+            value={formatRate({
+              from: billingCurrency,
+              to: merchantCurrency,
+              rate: networkRate,
+            })}
+          />
+          <DetailRow
+            label={t('receipt.billingAmount')}
+            value={formatAmount(billingAmount, billingCurrency)}
+          />
         </>
       )}
       {walletCurrency !== billingCurrency && (
-        <DetailRow label={t('receipt.rate')} value={formatRate({ from: walletCurrency, to: billingCurrency, rate })} />
+        <DetailRow
+          label={t('receipt.rate')}
+          value={formatRate({
+            from: walletCurrency,
+            to: billingCurrency,
+            rate,
+          })}
+        />
       )}
-      <DetailRow label={t('receipt:rows.fee')} value={formatAmount('0', walletCurrency)} />
-      <DetailRow label={t('receipt.card')} value={`${t(`programs.${payment.program}.name`)} ···· ${payment.last4 ?? ''}`} />
-      <DetailRow label={t('receipt.place')} value={`${t(`receipt.channels.${payment.channel}`)} · ${getCountryName(payment.merchant.country, language)}`} />
-      {holdExpiresAt !== null && <DetailRow label={t('receipt.heldUntil')} value={formatAbsoluteDateTime(holdExpiresAt)} />}
+      <DetailRow
+        label={t('receipt:rows.fee')}
+        value={formatAmount('0', walletCurrency)}
+      />
+      <DetailRow
+        label={t('receipt.card')}
+        value={`${t(`programs.${payment.program}.name`)} ···· ${payment.last4 ?? ''}`}
+      />
+      <DetailRow
+        label={t('receipt.place')}
+        value={`${t(`receipt.channels.${payment.channel}`)} · ${getCountryName(payment.merchant.country, language)}`}
+      />
+      {holdExpiresAt !== null && (
+        <DetailRow
+          label={t('receipt.heldUntil')}
+          value={formatAbsoluteDateTime(holdExpiresAt)}
+        />
+      )}
     </DetailList>
   );
 }

@@ -16,7 +16,11 @@ interface DeclineNoticeProps {
 }
 
 /** Says why a card payment was declined, and leads to the fix. */
-export default function DeclineNotice({ reason, cardId, walletCurrency }: DeclineNoticeProps): ReactElement {
+export default function DeclineNotice({
+  reason,
+  cardId,
+  walletCurrency,
+}: DeclineNoticeProps): ReactElement {
   const { t } = useTranslation('cards');
   const { navigate } = useNavigation();
   const openCard = useOpenCard();
@@ -28,15 +32,30 @@ export default function DeclineNotice({ reason, cardId, walletCurrency }: Declin
       case 'cash_disabled':
       case 'abroad_disabled':
       case 'monthly_limit_exceeded':
-        return { label: t('remedies.limits'), onPress: () => navigate('CardLimits', { cardId }) };
+        return {
+          label: t('remedies.limits'),
+          onPress: () => navigate('CardLimits', { cardId }),
+        };
       case 'insufficient_balance':
-        return { label: t('remedies.deposit'), onPress: () => navigate('Deposit', { currency: walletCurrency }) };
+        return {
+          label: t('remedies.deposit'),
+          onPress: () => navigate('Deposit', { currency: walletCurrency }),
+        };
       case 'account_in_debt':
-        return { label: t('remedies.deposit'), onPress: () => navigate('Deposit') };
+        return {
+          label: t('remedies.deposit'),
+          onPress: () => navigate('Deposit'),
+        };
       case 'identity_unverified':
-        return { label: t('conditions.identity.action'), onPress: () => navigate('Identity') };
+        return {
+          label: t('conditions.identity.action'),
+          onPress: () => navigate('Identity'),
+        };
       case 'card_blocked':
-        return { label: t('remedies.support'), onPress: () => navigate('NewTicket', { topic: 'card' }) };
+        return {
+          label: t('remedies.support'),
+          onPress: () => navigate('NewTicket', { topic: 'card' }),
+        };
       case 'account_locked':
       case 'pin_locked':
         return undefined;
@@ -45,5 +64,12 @@ export default function DeclineNotice({ reason, cardId, walletCurrency }: Declin
     }
   }
 
-  return <Notice tone="error" title={t('declined', { cause })} message={`${t('receipt.notCharged')} ${remedy}`} action={getAction()} />;
+  return (
+    <Notice
+      tone="error"
+      title={t('declined', { cause })}
+      message={`${t('receipt.notCharged')} ${remedy}`}
+      action={getAction()}
+    />
+  );
 }

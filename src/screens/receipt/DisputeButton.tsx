@@ -10,14 +10,22 @@ interface DisputeButtonProps {
 }
 
 /** Renders nothing unless the receipt is a card payment that is or can be disputed. */
-export default function DisputeButton({ receipt }: DisputeButtonProps): ReactElement | null {
+export default function DisputeButton({
+  receipt,
+}: DisputeButtonProps): ReactElement | null {
   const { t } = useTranslation('cards');
   const { navigate } = useNavigation();
   const { id, cardPayment } = receipt;
   const ticketId = cardPayment?.disputeTicketId;
 
   if (ticketId) {
-    return <Button variant="secondary" label={t('dispute.view')} onPress={() => navigate('Ticket', { ticketId })} />;
+    return (
+      <Button
+        variant="secondary"
+        label={t('dispute.view')}
+        onPress={() => navigate('Ticket', { ticketId })}
+      />
+    );
   }
   if (!cardPayment || !isOutgoing(receipt) || isVoided(receipt)) {
     return null;
@@ -26,7 +34,12 @@ export default function DisputeButton({ receipt }: DisputeButtonProps): ReactEle
     <Button
       variant="secondary"
       label={t('dispute.action')}
-      onPress={() => navigate('Dispute', { transactionId: id, merchantName: cardPayment.merchant.name })}
+      onPress={() =>
+        navigate('Dispute', {
+          transactionId: id,
+          merchantName: cardPayment.merchant.name,
+        })
+      }
     />
   );
 }

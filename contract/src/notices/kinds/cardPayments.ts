@@ -11,7 +11,9 @@ export interface CardPaymentNoticeParams {
   merchantName: string;
 }
 
-function getReceiptTarget({ transactionId }: CardPaymentNoticeParams): NoticeTarget {
+function getReceiptTarget({
+  transactionId,
+}: CardPaymentNoticeParams): NoticeTarget {
   return { name: 'Receipt', params: { transactionId } };
 }
 
@@ -31,7 +33,9 @@ export const cardPaymentNotices = {
       }),
     },
   }),
-  card_payment_declined: defineNotice<CardPaymentNoticeParams & { reason: DeclineReason }>({
+  card_payment_declined: defineNotice<
+    CardPaymentNoticeParams & { reason: DeclineReason }
+  >({
     tone: 'error',
     channels: ['toast'],
     getTarget: getReceiptTarget,

@@ -6,11 +6,22 @@ interface AmountInputProps {
   onChange(value: string): void;
 }
 
-export default function AmountInput({ label, value, onChange }: AmountInputProps): ReactElement {
+export default function AmountInput({
+  label,
+  value,
+  onChange,
+}: AmountInputProps): ReactElement {
   return (
     <label className="grow">
       {label}
-      <input type="number" min="0" step="any" required value={value} onChange={event => onChange(event.target.value)} />
+      <input
+        type="number"
+        min="0"
+        step="any"
+        required
+        value={value}
+        onChange={event => onChange(event.target.value)}
+      />
     </label>
   );
 }

@@ -1,7 +1,11 @@
 import type { PurchaseEventKind } from '@orilla/contract/partner/cards';
 import { useState, type FormEvent, type ReactElement } from 'react';
 import { cardCalls } from '../../cards/contract';
-import { MERCHANT_IDS, MERCHANTS, type MerchantId } from '../../cards/merchants';
+import {
+  MERCHANT_IDS,
+  MERCHANTS,
+  type MerchantId,
+} from '../../cards/merchants';
 import { useSandboxMutation, useSandboxQuery } from '../sandboxQueries';
 import AmountInput from './AmountInput';
 import ErrorNotice from './ErrorNotice';
@@ -19,9 +23,12 @@ interface CardTerminalProps {
   cardId: string;
 }
 
-export default function CardTerminal({ cardId }: CardTerminalProps): ReactElement {
+export default function CardTerminal({
+  cardId,
+}: CardTerminalProps): ReactElement {
   const params = { id: cardId };
-  const purchases = useSandboxQuery(cardCalls.listPurchases, { params }).data?.items;
+  const purchases = useSandboxQuery(cardCalls.listPurchases, { params }).data
+    ?.items;
   const payment = useSandboxMutation(cardCalls.sendEvent);
   const [kind, setKind] = useState<PurchaseEventKind>('authorization');
   const [merchantId, setMerchantId] = useState<MerchantId>('supermarket');
@@ -35,7 +42,9 @@ export default function CardTerminal({ cardId }: CardTerminalProps): ReactElemen
 
   function selectDevice(deviceKind: PurchaseEventKind): void {
     setKind(deviceKind);
-    selectMerchant(deviceKind === 'cash_withdrawal' ? 'limaAtm' : 'supermarket');
+    selectMerchant(
+      deviceKind === 'cash_withdrawal' ? 'limaAtm' : 'supermarket',
+    );
   }
 
   function submitPayment(event: FormEvent): void {
@@ -45,11 +54,21 @@ export default function CardTerminal({ cardId }: CardTerminalProps): ReactElemen
 
   return (
     <>
-      <PillSwitch label="Device" options={DEVICE_OPTIONS} value={kind} onChange={selectDevice} />
+      <PillSwitch
+        label="Device"
+        options={DEVICE_OPTIONS}
+        value={kind}
+        onChange={selectDevice}
+      />
       <label>
         Merchant
-        <select value={merchantId} onChange={event => selectMerchant(event.target.value as MerchantId)}>
-          {MERCHANT_IDS.filter(id => (MERCHANTS[id].channel === 'atm') === isCash).map(id => (
+        <select
+          value={merchantId}
+          onChange={event => selectMerchant(event.target.value as MerchantId)}
+        >
+          {MERCHANT_IDS.filter(
+            id => (MERCHANTS[id].channel === 'atm') === isCash,
+          ).map(id => (
             <option key={id} value={id}>
               {MERCHANTS[id].name} · {MERCHANTS[id].country}
               {MERCHANTS[id].channel === 'online' && ' · online'}
@@ -58,14 +77,20 @@ export default function CardTerminal({ cardId }: CardTerminalProps): ReactElemen
         </select>
       </label>
       <form className="inline-form" onSubmit={submitPayment}>
-        <AmountInput label={`Total in ${MERCHANTS[merchantId].currency}`} value={amount} onChange={setAmount} />
+        <AmountInput
+          label={`Total in ${MERCHANTS[merchantId].currency}`}
+          value={amount}
+          onChange={setAmount}
+        />
         <button className="primary" disabled={payment.isPending}>
           {isCash ? 'Withdraw cash' : 'Tap card'}
         </button>
       </form>
       <ErrorNotice error={payment.error} />
       <ul className="rows" aria-label="Latest purchases">
-        {purchases?.map(purchase => <PurchaseRow key={purchase.id} cardId={cardId} purchase={purchase} />)}
+        {purchases?.map(purchase => (
+          <PurchaseRow key={purchase.id} cardId={cardId} purchase={purchase} />
+        ))}
       </ul>
     </>
   );

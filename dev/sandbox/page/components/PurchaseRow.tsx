@@ -22,7 +22,10 @@ interface PurchaseRowProps {
   purchase: Purchase;
 }
 
-export default function PurchaseRow({ cardId, purchase }: PurchaseRowProps): ReactElement {
+export default function PurchaseRow({
+  cardId,
+  purchase,
+}: PurchaseRowProps): ReactElement {
   const { id, merchantId, outcome } = purchase;
   const { name, currency } = MERCHANTS[merchantId];
   const nextEvent = useSandboxMutation(cardCalls.sendEvent);
@@ -36,7 +39,10 @@ export default function PurchaseRow({ cardId, purchase }: PurchaseRowProps): Rea
     if (action === 'repeat') {
       repeat.mutate({ params: { id } });
     } else {
-      nextEvent.mutate({ params: { id: cardId }, body: { kind: action, merchantId, amount, purchaseId: id } });
+      nextEvent.mutate({
+        params: { id: cardId },
+        body: { kind: action, merchantId, amount, purchaseId: id },
+      });
     }
   }
 
@@ -55,7 +61,10 @@ export default function PurchaseRow({ cardId, purchase }: PurchaseRowProps): Rea
       <form className="inline-form" onSubmit={submitAction}>
         <label className="grow">
           Next event
-          <select value={action} onChange={event => setAction(event.target.value as ActionName)}>
+          <select
+            value={action}
+            onChange={event => setAction(event.target.value as ActionName)}
+          >
             {Object.entries(ACTIONS).map(([value, { label }]) => (
               <option key={value} value={value}>
                 {label}
@@ -63,7 +72,9 @@ export default function PurchaseRow({ cardId, purchase }: PurchaseRowProps): Rea
             ))}
           </select>
         </label>
-        {ACTIONS[action].hasAmount && <AmountInput label={currency} value={amount} onChange={setAmount} />}
+        {ACTIONS[action].hasAmount && (
+          <AmountInput label={currency} value={amount} onChange={setAmount} />
+        )}
         <button disabled={nextEvent.isPending}>Apply</button>
       </form>
       <ErrorNotice error={nextEvent.error ?? repeat.error} />

@@ -10,7 +10,9 @@ interface CardsPanelProps {
 }
 
 export default function CardsPanel({ email }: CardsPanelProps): ReactElement {
-  const cards = useSandboxQuery(cardCalls.listCards, { query: { email } }).data?.items ?? [];
+  const cards =
+    useSandboxQuery(cardCalls.listCards, { query: { email } }).data?.items ??
+    [];
   const shipment = useSandboxMutation(cardCalls.shipCard);
   const [selectedId, setSelectedId] = useState('');
   const card = cards.find(({ id }) => id === selectedId) ?? cards[0];
@@ -22,7 +24,10 @@ export default function CardsPanel({ email }: CardsPanelProps): ReactElement {
           <div className="inline-form">
             <label className="grow">
               Card
-              <select value={card.id} onChange={event => setSelectedId(event.target.value)}>
+              <select
+                value={card.id}
+                onChange={event => setSelectedId(event.target.value)}
+              >
                 {cards.map(({ id, program, last4, status }) => (
                   <option key={id} value={id}>
                     {program.replace('_', ' ')} ···· {last4} · {status}
@@ -31,7 +36,11 @@ export default function CardsPanel({ email }: CardsPanelProps): ReactElement {
               </select>
             </label>
             {card.status === 'ordered' && (
-              <button type="button" className="primary" onClick={() => shipment.mutate({ params: { id: card.id } })}>
+              <button
+                type="button"
+                className="primary"
+                onClick={() => shipment.mutate({ params: { id: card.id } })}
+              >
                 Ship now
               </button>
             )}

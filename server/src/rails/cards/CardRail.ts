@@ -1,5 +1,8 @@
 import type { CardDetails, CardPin } from '@orilla/contract/cards';
-import type { CardIssueRequest, IssuedCard } from '@orilla/contract/partner/cards';
+import type {
+  CardIssueRequest,
+  IssuedCard,
+} from '@orilla/contract/partner/cards';
 
 /** The card processor. Every call is safe to repeat. */
 export interface CardRail {
