@@ -10,8 +10,8 @@ import {
 } from '@orilla/contract/partner/cards';
 import { partnerEventRoute } from '@orilla/contract/partner/event';
 import { expect, vi } from 'vitest';
-import { deriveIban, SANDBOX_BIC } from '../../dev/sandbox/accountNumbers';
 import { SAMPLE_ADDRESS } from '../../dev/sandbox/cards/createActiveCard';
+import { insertActiveIban } from '../../dev/sandbox/ibans/insertActiveIban';
 import { signPartnerEvent } from '../../dev/sandbox/partner/signPartnerEvent';
 import { createMoneyTestServer } from './createMoneyTestServer';
 import type { TestHolder, TestHolderOptions } from './createTestHolder';
@@ -99,19 +99,7 @@ export async function createCardTestServer() {
       balances: { EUR: '100' },
       ...options,
     });
-    const { profileId } = holder;
-    await server.context.database
-      .insertInto('ibans')
-      .values({
-        id: randomUUID(),
-        profileId,
-        status: 'active',
-        iban: deriveIban(profileId),
-        bic: SANDBOX_BIC,
-        locationCountry: 'ES',
-        createdAt: server.clock.now(),
-      })
-      .execute();
+    await insertActiveIban(server.context, holder.profileId);
     return holder;
   }
 
