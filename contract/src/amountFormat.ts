@@ -64,7 +64,7 @@ export function formatAmount(
 
 /** Returns a quote's rate as `1 EUR = 1,600.00 ARS`, whichever way the quote runs. */
 export function formatRate(
-  quote: { from: Currency; to: Currency; rate: string },
+  quote: { from: string; to: string; rate: string },
   separators: Separators,
 ): string {
   const { base, counter, rate } = getDisplayRate(quote);

@@ -69,6 +69,11 @@ export const ERROR_STATUS = {
   location_unknown: 422,
   location_outside_eu: 422,
   phone_outside_eu: 422,
+
+  card_ineligible: 422,
+  card_exists: 409,
+  card_order_limit_reached: 422,
+  card_blocked: 409,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUS;

@@ -12,8 +12,8 @@ export interface PricedPair {
 
 /** One `base` unit costs `rate` units of `counter`. */
 export interface DisplayRate {
-  base: Currency;
-  counter: Currency;
+  base: string;
+  counter: string;
   rate: string;
 }
 
@@ -73,8 +73,8 @@ export function getQuoteRate(fromAmount: string, pair: PricedPair): string {
 
 /** Shortens a quote's rate, with the more valuable currency as the base. */
 export function getDisplayRate(quote: {
-  from: Currency;
-  to: Currency;
+  from: string;
+  to: string;
   rate: string;
 }): DisplayRate {
   const rate = new Decimal(quote.rate);

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { decimalSchema } from './amount';
 import { beneficiarySchema } from './beneficiaries';
 import { billDetailsSchema, topupDetailsSchema } from './billReceipts';
+import { cardPaymentSchema } from './cardPayments';
 import {
   createPageSchema,
   idParamsSchema,
@@ -47,6 +48,9 @@ export const failureReasonSchema = z.enum([
   'account_in_debt',
   'recalled',
   'dropped_by_network',
+  'card_declined',
+  'cancelled_by_merchant',
+  'hold_expired',
   'rejected_by_biller',
   'rejected_by_carrier',
   'invoice_not_payable',
@@ -92,6 +96,7 @@ export const receiptSchema = transactionSchema.extend({
   updatedAt: timestampSchema,
   conversion: conversionSchema.optional(),
   beneficiary: beneficiarySchema.optional(),
+  cardPayment: cardPaymentSchema.optional(),
   bill: billDetailsSchema.optional(),
   topup: topupDetailsSchema.optional(),
 });

@@ -1,4 +1,5 @@
 import { BILL_HISTORY } from './billHistory';
+import { CARD_HISTORY } from './cardHistory';
 import { MONEY_HISTORY } from './moneyHistory';
 import type { SampleHistory } from './SampleEvent';
 import { SUPPORT_HISTORY } from './supportHistory';
@@ -10,4 +11,5 @@ export const SAMPLE_HISTORIES: SampleHistory[] = [
   MONEY_HISTORY,
   BILL_HISTORY,
   SUPPORT_HISTORY,
+  CARD_HISTORY,
 ];

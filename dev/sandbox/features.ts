@@ -1,6 +1,7 @@
 import type { Feature } from '../../server/src/Feature';
 import { accountsFeature } from './accounts/feature';
 import { billsFeature } from './bills/feature';
+import { cardsFeature } from './cards/feature';
 import { depositsFeature } from './deposits/feature';
 import { ibansFeature } from './ibans/feature';
 import { partnerEventsFeature } from './partner/partnerEvents';
@@ -19,4 +20,5 @@ export const SANDBOX_FEATURES: Feature[] = [
   payeeNamesFeature,
   billsFeature,
   partnerEventsFeature,
+  cardsFeature,
 ];

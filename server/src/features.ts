@@ -4,6 +4,8 @@ import { authFeature } from './auth/feature';
 import { beneficiariesFeature } from './beneficiaries/feature';
 import { billersFeature } from './billers/feature';
 import { billsFeature } from './bills/feature';
+import { cardPaymentsFeature } from './cardPayments/feature';
+import { cardsFeature } from './cards/feature';
 import { depositsFeature } from './deposits/feature';
 import { exchangeFeature } from './exchange/feature';
 import type { Feature } from './Feature';
@@ -63,4 +65,6 @@ export const FEATURES: Feature[] = [
   identityImagesFeature,
   kycFeature,
   ibanFeature,
+  cardsFeature,
+  cardPaymentsFeature,
 ];

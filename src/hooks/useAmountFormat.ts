@@ -21,7 +21,7 @@ export interface AmountFormat {
   formatAmount: AmountFormatter;
   /** For screen readers: `minus 4,500.00 Argentine pesos`. */
   formatSpokenAmount: AmountFormatter;
-  formatRate(quote: { from: Currency; to: Currency; rate: string }): string;
+  formatRate(quote: { from: string; to: string; rate: string }): string;
 }
 
 /** Formats amounts with the separators of the device's region, in any language. */

@@ -2,10 +2,12 @@ import type { ComponentType } from 'react';
 import type { IconName } from '../components/Icon';
 import AccountScreen from '../screens/account/AccountScreen';
 import ActivityScreen from '../screens/activity/ActivityScreen';
+import CardsScreen from '../screens/cards/CardsScreen';
 import HomeScreen from '../screens/home/HomeScreen';
 
 export type TabParamList = {
   Home: undefined;
+  Cards: { cardId?: string } | undefined;
   Activity: undefined;
   Account: undefined;
 };
@@ -23,6 +25,12 @@ export const TABS: Tab[] = [
     component: HomeScreen,
     icon: 'home-outline',
     focusedIcon: 'home',
+  },
+  {
+    name: 'Cards',
+    component: CardsScreen,
+    icon: 'credit-card-outline',
+    focusedIcon: 'credit-card',
   },
   {
     name: 'Activity',

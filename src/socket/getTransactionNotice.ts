@@ -6,7 +6,9 @@ import type {
 export type TransactionNotice =
   'received' | 'incoming' | 'queued' | 'delivered' | 'failed' | 'reversed';
 
-const INCOMING_TYPES: TransactionType[] = ['deposit', 'transfer_in', 'refund'];
+const INCOMING_TYPES: TransactionType[] = ['deposit', 'transfer_in'];
+/** The server sends a notice for each change of these. */
+const CARD_TYPES: TransactionType[] = ['card_payment', 'atm', 'refund'];
 const OUTGOING_TYPES: TransactionType[] = [
   'withdrawal',
   'transfer_out',
@@ -20,6 +22,9 @@ export function getTransactionNotice({
   status,
   queued,
 }: Transaction): TransactionNotice | null {
+  if (CARD_TYPES.includes(type)) {
+    return null;
+  }
   if (status === 'failed' || status === 'reversed') {
     return status;
   }

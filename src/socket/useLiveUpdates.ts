@@ -1,3 +1,4 @@
+import { cardRoutes } from '@orilla/contract/cards';
 import type { LiveEvent } from '@orilla/contract/liveEvents';
 import { noticeRoutes } from '@orilla/contract/notices/inbox';
 import { transactionRoutes } from '@orilla/contract/transactions';
@@ -15,6 +16,7 @@ const ALL_PATHS = ['/'];
 const MONEY_PATHS = [
   walletRoutes.listWallets.path,
   transactionRoutes.listTransactions.path,
+  cardRoutes.listCards.path,
 ];
 
 /** Keeps the query cache current while the app is online and in the foreground. */

@@ -2,6 +2,7 @@ import { groupAccountRef } from '@orilla/contract/accounts/format';
 import { formatRate } from '@orilla/contract/amountFormat';
 import { formatPhone } from '@orilla/contract/phone';
 import type { Receipt } from '@orilla/contract/transactions';
+import { getCardPaymentDetails } from '../cards/getCardPaymentDetails';
 import { formatDateTime, formatMoney, SEPARATORS } from '../format';
 
 /** Values by label. A null value is not shown. */
@@ -40,6 +41,7 @@ export const RECEIPT_SECTIONS: Record<
     },
   'Top-up': ({ topup }) =>
     topup && { Phone: formatPhone(topup.phone), Carrier: topup.carrier },
+  'Card and merchant': getCardPaymentDetails,
   Beneficiary: ({ beneficiary }) =>
     beneficiary && {
       Name: beneficiary.name,

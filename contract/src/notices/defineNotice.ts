@@ -3,6 +3,11 @@ import type { Currency } from '../currency';
 
 /** A route of the app with its params. */
 export type NoticeTarget =
+  | {
+      name: 'Tabs';
+      params: { screen: 'Cards'; params: { cardId?: string } };
+      pop: true;
+    }
   | { name: 'Receipt'; params: { transactionId: string } }
   | { name: 'WalletDetail'; params: { currency: Currency } }
   | { name: 'Deposit'; params: { currency: Currency } }

@@ -1,10 +1,14 @@
 import type { NoticeDefinition } from './defineNotice';
+import { cardPaymentNotices } from './kinds/cardPayments';
+import { cardNotices } from './kinds/cards';
 import { identityNotices } from './kinds/identity';
 import { moneyNotices } from './kinds/money';
 import { restrictionNotices } from './kinds/restrictions';
 import { supportNotices } from './kinds/support';
 
 const NOTICE_DEFINITIONS = {
+  ...cardNotices,
+  ...cardPaymentNotices,
   ...identityNotices,
   ...moneyNotices,
   ...restrictionNotices,

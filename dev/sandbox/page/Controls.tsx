@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { accountCalls } from '../accounts/contract';
 import BillsPanel from './panels/BillsPanel';
+import CardsPanel from './panels/CardsPanel';
 import DepositPanel from './panels/DepositPanel';
 import PayeesPanel from './panels/PayeesPanel';
 import PayoutsPanel from './panels/PayoutsPanel';
@@ -40,6 +41,7 @@ export default function Controls(): ReactElement {
         <>
           <DepositPanel email={email} />
           <PayoutsPanel email={email} />
+          <CardsPanel email={email} />
         </>
       )}
       <PayeesPanel />

@@ -65,7 +65,10 @@ function assertWalletActive({ currency, restriction }: WalletState): void {
   }
 }
 
-function assertSufficientBalance(wallet: WalletState, amount: string): void {
+export function assertSufficientBalance(
+  wallet: WalletState,
+  amount: string,
+): void {
   const { currency } = wallet;
   const availableBalance = getAvailableBalance(wallet);
   if (availableBalance.lt(amount)) {

@@ -6,6 +6,7 @@ import { v7 as uuidv7 } from 'uuid';
 import type { PublishingTransaction } from '../database/withTransaction';
 import { enqueueJob } from '../jobs/job';
 import { mailNoticeJob } from './mailNotice';
+import type { NoticeRow } from './tables';
 import { toNotice } from './toNotice';
 
 interface NoticeOptions {
@@ -15,23 +16,34 @@ interface NoticeOptions {
   deduplicationKey?: string;
 }
 
+export function buildNoticeRow(
+  profileId: string,
+  { kind, ...params }: NoticeContent,
+  createdAt: Date,
+): NoticeRow {
+  return {
+    profileId,
+    id: uuidv7(),
+    kind,
+    params,
+    isRead: false,
+    deduplicationKey: null,
+    createdAt,
+  };
+}
+
 /** Pass the transaction of the notice's cause: nothing is stored, pushed or mailed unless it commits. */
 export async function sendNotice(
   { database, clock, live }: PublishingTransaction,
   profileId: string,
-  { kind, ...params }: NoticeContent,
+  content: NoticeContent,
   { mailTo, deduplicationKey }: NoticeOptions = {},
 ): Promise<void> {
   const row = await database
     .insertInto('notices')
     .values({
-      profileId,
-      id: uuidv7(),
-      kind,
-      params,
-      isRead: false,
+      ...buildNoticeRow(profileId, content, clock.now()),
       deduplicationKey,
-      createdAt: clock.now(),
     })
     .onConflict(conflict => conflict.doNothing())
     .returningAll()
@@ -46,7 +58,7 @@ export async function sendNotice(
     for (const to of mailTo) {
       await enqueueJob(database, mailNoticeJob, { ...payload, to });
     }
-  } else if (getNoticeDefinition(kind).channels.includes('mail')) {
+  } else if (getNoticeDefinition(content.kind).channels.includes('mail')) {
     await enqueueJob(database, mailNoticeJob, payload);
   }
 }

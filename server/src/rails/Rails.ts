@@ -1,5 +1,6 @@
 import type { Network } from '@orilla/contract/currency';
 import type { BillRail } from './bills/BillRail';
+import type { CardRail } from './cards/CardRail';
 import type { DepositAddressRail } from './chains/DepositAddressRail';
 import type { IbanRail } from './ibans/IbanRail';
 import type { LocalDepositRail } from './localDeposits/LocalDepositRail';
@@ -20,6 +21,7 @@ export interface Rails {
   bankServer?: BankServer;
   bills?: BillRail;
   ibans?: IbanRail;
+  cards?: CardRail;
   localDeposits?: LocalDepositRail;
   depositAddresses?: Partial<Record<Network, DepositAddressRail>>;
 }

@@ -1,6 +1,7 @@
 import { ApiError } from '@orilla/contract/errors';
 import type { Receipt } from '@orilla/contract/transactions';
 import { getBillSection } from '../bills/getBillSection';
+import { getCardPaymentSection } from '../cardPayments/readPayments';
 import type { Database } from '../database/tables';
 import { getConversionSection } from '../exchange/getConversionSection';
 import type { TransactionRow } from '../ledger/tables';
@@ -21,6 +22,7 @@ const SECTION_LOADERS: SectionLoader[] = [
   getBeneficiarySection,
   getBillSection,
   getTopupSection,
+  getCardPaymentSection,
 ];
 
 export async function getReceipt(

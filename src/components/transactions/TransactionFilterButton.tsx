@@ -18,6 +18,9 @@ const FILTER_TYPES: TransactionType[] = [
   'topup',
   'exchange_out',
   'exchange_in',
+  'card_payment',
+  'atm',
+  'refund',
 ];
 
 interface TransactionFilterButtonProps {

@@ -5,23 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { spacing } from '../../theme';
-import { isOutgoing, isVoided } from '../../utils/transactions';
-import Balance from '../Balance';
+import { isVoided } from '../../utils/transactions';
 import MoneyRow from '../MoneyRow';
 import RoundIcon from '../RoundIcon';
-import Text, { type TextProps } from '../Text';
+import Text from '../Text';
 import { getTransactionTitle } from './getTransactionTitle';
+import TransactionAmount from './TransactionAmount';
 import { STATUS_ICONS, TYPE_ICONS } from './transactionIcons';
 import TransactionStatusBadge from './TransactionStatusBadge';
-
-function getAmountColor(transaction: Transaction): TextProps['color'] {
-  if (isVoided(transaction)) {
-    return 'muted';
-  }
-  const isCredited =
-    transaction.status === 'completed' && !isOutgoing(transaction);
-  return isCredited ? 'success' : 'text';
-}
 
 interface TransactionRowProps {
   transaction: Transaction;
@@ -36,23 +27,14 @@ function TransactionRow({
   const { t } = useTranslation('activity');
   const { navigate } = useNavigation();
   const { formatDateTime, formatTime } = useDateFormat();
-  const { id, type, status, amount, currency, createdAt } = transaction;
+  const { id, type, status, createdAt } = transaction;
   const icon = isVoided(transaction) ? STATUS_ICONS[status] : TYPE_ICONS[type];
 
   return (
     <MoneyRow
       icon={<RoundIcon {...icon} />}
       title={getTransactionTitle(transaction, t)}
-      amount={
-        <Balance
-          amount={amount}
-          currency={currency}
-          showSign
-          variant="bodyStrong"
-          color={getAmountColor(transaction)}
-          style={isVoided(transaction) && styles.voided}
-        />
-      }
+      amount={<TransactionAmount transaction={transaction} />}
       detail={
         <Text variant="caption" color="muted">
           {showDay
@@ -75,5 +57,4 @@ export default memo(TransactionRow);
 
 const styles = StyleSheet.create({
   row: { marginHorizontal: -spacing.md },
-  voided: { textDecorationLine: 'line-through' },
 });

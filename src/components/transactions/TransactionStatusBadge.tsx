@@ -9,13 +9,14 @@ interface TransactionStatusBadgeProps {
 }
 
 export default function TransactionStatusBadge({
-  transaction: { status, queued },
+  transaction: { status, queued, failureReason },
 }: TransactionStatusBadgeProps): ReactElement {
   const { t } = useTranslation('activity');
+  const statusKey = failureReason === 'card_declined' ? 'declined' : status;
 
   return (
     <Badge
-      label={t(`status.${queued ? 'queued' : status}`)}
+      label={t(`status.${queued ? 'queued' : statusKey}`)}
       tone={STATUS_ICONS[status].tone}
     />
   );

@@ -1,5 +1,6 @@
 import { beneficiaryScreens, type BeneficiaryParams } from './beneficiaries';
 import { billScreens, type BillParams } from './bills';
+import { cardScreens, type CardParams } from './cards';
 import { identityScreens, type IdentityParams } from './identity';
 import { inboxScreens, type InboxParams } from './inbox';
 import { moneyScreens, type MoneyParams } from './money';
@@ -9,6 +10,7 @@ import { walletScreens, type WalletParams } from './wallets';
 /** The routes that open over the tabs in an active session. */
 export type HolderParams = BeneficiaryParams &
   BillParams &
+  CardParams &
   InboxParams &
   IdentityParams &
   MoneyParams &
@@ -18,6 +20,7 @@ export type HolderParams = BeneficiaryParams &
 export const holderScreens = {
   ...beneficiaryScreens,
   ...billScreens,
+  ...cardScreens,
   ...inboxScreens,
   ...identityScreens,
   ...moneyScreens,

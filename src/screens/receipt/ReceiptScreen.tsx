@@ -12,6 +12,7 @@ import { useReceiptSharing } from '../../hooks/activity/useReceiptSharing';
 import type { ScreenProps } from '../../navigation/types';
 import { spacing, useTheme } from '../../theme';
 import GetHelpRow from '../support/GetHelpRow';
+import DisputeButton from './DisputeButton';
 import ReceiptSections from './ReceiptSections';
 import ReceiptSummary from './ReceiptSummary';
 
@@ -54,6 +55,7 @@ export default function ReceiptScreen({
           {receipt => <ReceiptSections receipt={receipt} />}
         </QueryView>
       </View>
+      {query.data && <DisputeButton receipt={query.data} />}
       {transaction && <GetHelpRow transaction={transaction} />}
     </Screen>
   );

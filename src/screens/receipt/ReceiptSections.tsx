@@ -6,7 +6,9 @@ import { isVoided } from '../../utils/transactions';
 import BillDetailList from '../bills/BillDetailList';
 import TopupDetailList from '../topup/TopupDetailList';
 import BeneficiarySection from './BeneficiarySection';
+import CardPaymentSection from './CardPaymentSection';
 import ConversionSection from './ConversionSection';
+import DeclineNotice from './DeclineNotice';
 import FailureNotice from './FailureNotice';
 import ReceiptTimeline from './ReceiptTimeline';
 import TransactionSection from './TransactionSection';
@@ -19,11 +21,19 @@ interface ReceiptSectionsProps {
 export default function ReceiptSections({
   receipt,
 }: ReceiptSectionsProps): ReactElement {
-  const { conversion, beneficiary, bill, topup } = receipt;
+  const { conversion, beneficiary, bill, topup, cardPayment } = receipt;
 
   return (
     <>
-      {isVoided(receipt) && <FailureNotice transaction={receipt} />}
+      {cardPayment?.declineReason ? (
+        <DeclineNotice
+          reason={cardPayment.declineReason}
+          cardId={cardPayment.cardId}
+          walletCurrency={receipt.currency}
+        />
+      ) : (
+        isVoided(receipt) && <FailureNotice transaction={receipt} />
+      )}
       <ReceiptTimeline receipt={receipt} />
       {conversion && <ConversionSection conversion={conversion} />}
       {beneficiary && <BeneficiarySection beneficiary={beneficiary} />}
@@ -31,6 +41,12 @@ export default function ReceiptSections({
         <BillDetailList bill={bill} invoiceNumber={bill.invoiceNumber} />
       )}
       {topup && <TopupDetailList topup={topup} />}
+      {cardPayment && (
+        <CardPaymentSection
+          payment={cardPayment}
+          walletCurrency={receipt.currency}
+        />
+      )}
       <TransactionSection transaction={receipt} />
       <View style={styles.logo}>
         <Logo size={24} showWordmark />

@@ -10,7 +10,11 @@ import Text from '../../components/Text';
 import { STATUS_ICONS } from '../../components/transactions/transactionIcons';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { spacing } from '../../theme';
-import { isExchange, isOutgoing } from '../../utils/transactions';
+import {
+  isCardSpending,
+  isExchange,
+  isOutgoing,
+} from '../../utils/transactions';
 
 function getStatusLine(
   transaction: Transaction,
@@ -23,6 +27,9 @@ function getStatusLine(
   }
   if (counterparty === null) {
     return t(`activity:status.${status}`);
+  }
+  if (isCardSpending(transaction)) {
+    return t(`summary.card.${status}`, { name: counterparty });
   }
   return isExchange(transaction)
     ? t(`summary.${direction}.exchange`, { currency: counterparty })

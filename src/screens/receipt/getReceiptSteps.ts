@@ -51,6 +51,16 @@ function getMilestones(receipt: Receipt): Milestone[] {
           occurredAt: completedAt,
         },
       ];
+    case 'card_payment':
+      return receipt.status === 'failed'
+        ? []
+        : [
+            { name: 'cardUsed', occurredAt: createdAt },
+            {
+              name: completedAt ? 'collected' : 'awaitingMerchant',
+              occurredAt: completedAt,
+            },
+          ];
     default:
       return [];
   }

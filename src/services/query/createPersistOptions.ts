@@ -1,3 +1,4 @@
+import { cardRoutes } from '@orilla/contract/cards';
 import { profileRoutes } from '@orilla/contract/profile';
 import { transactionRoutes } from '@orilla/contract/transactions';
 import { walletRoutes } from '@orilla/contract/wallets';
@@ -11,6 +12,7 @@ import { keepFirstPage } from './trimPages';
 
 /** The storage is unencrypted: list only small responses that hold no secret. */
 const PERSISTED_PATHS: readonly unknown[] = [
+  cardRoutes.listCards.path,
   profileRoutes.getProfile.path,
   transactionRoutes.listTransactions.path,
   walletRoutes.listWallets.path,

@@ -5,6 +5,7 @@ import {
 } from '@orilla/contract/currency';
 import { useState, type FormEvent, type ReactElement } from 'react';
 import { depositCalls } from '../../deposits/contract';
+import AmountInput from '../components/AmountInput';
 import ErrorNotice from '../components/ErrorNotice';
 import Panel from '../components/Panel';
 import PillSwitch from '../components/PillSwitch';
@@ -50,17 +51,7 @@ export default function DepositPanel({
         onChange={selectCurrency}
       />
       <form className="inline-form" onSubmit={submitDeposit}>
-        <label className="grow">
-          Amount
-          <input
-            type="number"
-            min="0"
-            step="any"
-            required
-            value={amount}
-            onChange={event => setAmount(event.target.value)}
-          />
-        </label>
+        <AmountInput label="Amount" value={amount} onChange={setAmount} />
         <button className="primary" disabled={deposit.isPending}>
           Send {currency}
         </button>

@@ -5,6 +5,7 @@ import type { Logger } from 'pino';
 import type { Settings } from '../../settings';
 import type { Rails } from '../Rails';
 import { createPartnerBillRail } from './createPartnerBillRail';
+import { createPartnerCardRail } from './createPartnerCardRail';
 import { createPartnerClient } from './createPartnerClient';
 import { createPartnerPayoutRail } from './createPartnerPayoutRail';
 
@@ -42,6 +43,7 @@ export function createPartnerRails(
       PE: createPartnerPayoutRail(partner, 'PEN'),
     },
     bills: createPartnerBillRail(partner),
+    cards: createPartnerCardRail(partner),
     payeeNames: {
       checkPayeeName: body =>
         partner.request(partnerPayeeNameRoutes.checkPayeeName, { body }),

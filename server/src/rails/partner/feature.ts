@@ -2,6 +2,7 @@ import { ApiError } from '@orilla/contract/errors';
 import { partnerEventRoute } from '@orilla/contract/partner/event';
 import type { FastifyRequest } from 'fastify';
 import { Webhook } from 'standardwebhooks';
+import { createOptimisticApprover } from '../../cardPayments/createOptimisticApprover';
 import type { Feature } from '../../Feature';
 import { registerRoute } from '../../http/registerRoute';
 import { requireRail } from '../requireRail';
@@ -35,11 +36,16 @@ export const partnerFeature: Feature = {
       async (request: FastifyRequest, body: Buffer) =>
         parseSignedBody(context.settings.PARTNER_WEBHOOK_SECRET, request, body),
     );
-    registerRoute(api, partnerEventRoute, ({ body, request }) =>
-      receivePartnerEvent(context, {
-        ...body,
-        id: String(request.headers['webhook-id']),
-      }),
+    const approveOptimistically = createOptimisticApprover(context);
+    registerRoute(
+      api,
+      partnerEventRoute,
+      async ({ body, request }) =>
+        (await approveOptimistically(body)) ??
+        receivePartnerEvent(context, {
+          ...body,
+          id: String(request.headers['webhook-id']),
+        }),
     );
   },
 };

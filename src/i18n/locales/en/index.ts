@@ -4,6 +4,7 @@ import amountEntry from './amountEntry.json';
 import auth from './auth.json';
 import beneficiaries from './beneficiaries.json';
 import bills from './bills.json';
+import cards from './cards.json';
 import common from './common.json';
 import deposit from './deposit.json';
 import device from './device.json';
@@ -32,6 +33,7 @@ export const en = {
   auth,
   beneficiaries,
   bills,
+  cards,
   common,
   deposit,
   device,
