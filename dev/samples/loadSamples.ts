@@ -18,6 +18,7 @@ import { HISTORY_DAYS, SAMPLE_HISTORIES } from './histories';
 import { SAMPLE_ACCOUNTS, type SampleName } from './sampleAccounts';
 import type { SampleAction } from './SampleEvent';
 import { SAMPLE_STAFF } from './sampleStaff';
+import { submitSampleChecks } from './submitSampleChecks';
 
 /** Returns a time between 09:00 and 21:00 that varies with the day. */
 function getEventTime(today: Date, daysAgo: number): Date {
@@ -60,6 +61,8 @@ async function replayHistories(
       }
     }
   }
+
+  await submitSampleChecks(sandbox);
 
   for (const holder of holders.values()) {
     await holder.request(authRoutes.signOut);

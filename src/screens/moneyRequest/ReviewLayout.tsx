@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
+import RefusalNotice from '../../components/identity/RefusalNotice';
 import Notice from '../../components/Notice';
 import QuoteCountdownPill from '../../components/quote/QuoteCountdownPill';
 import Screen from '../../components/Screen';
@@ -40,7 +41,7 @@ export default function ReviewLayout({
       );
     }
     if (review.error) {
-      return <Notice tone="error" message={getErrorMessage(review.error)} />;
+      return <RefusalNotice error={review.error} />;
     }
     return review.isRequoted ? (
       <Notice
