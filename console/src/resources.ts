@@ -1,10 +1,12 @@
 import { approvalsResource } from './approvals/resource';
 import { auditResource } from './audit/resource';
+import { bankFilesResource } from './bankFiles/resource';
 import type { ConsoleResource } from './ConsoleResource';
 import { holdersResource } from './holders/resource';
 import { identityResource } from './identity/resource';
 import { maintenanceResource } from './restrictions/resource';
 import { staffResource } from './staff/resource';
+import { suspenseResource } from './suspense/resource';
 import { ticketsResource } from './tickets/resource';
 import { transactionsResource } from './transactions/resource';
 import { treasuryResource } from './treasury/resource';
@@ -16,6 +18,8 @@ export const RESOURCES: ConsoleResource[] = [
   holdersResource,
   transactionsResource,
   approvalsResource,
+  suspenseResource,
+  bankFilesResource,
   treasuryResource,
   maintenanceResource,
   auditResource,

@@ -1,3 +1,4 @@
+import { BANK_HISTORY } from './bankHistory';
 import { BILL_HISTORY } from './billHistory';
 import { CARD_HISTORY } from './cardHistory';
 import { MONEY_HISTORY } from './moneyHistory';
@@ -12,4 +13,5 @@ export const SAMPLE_HISTORIES: SampleHistory[] = [
   BILL_HISTORY,
   SUPPORT_HISTORY,
   CARD_HISTORY,
+  BANK_HISTORY,
 ];

@@ -27,6 +27,7 @@ function toApiError(error: { body?: unknown }): ApiError {
 export async function sendRequest<R extends Route>(
   route: R,
   input: RouteInput<R>,
+  overrides?: Pick<RequestInit, 'body' | 'headers'>,
 ): Promise<RouteOutput<R>> {
   const { params, query, body } = input as RequestParts;
   const search = query ? `?${fetchUtils.queryParameters(query)}` : '';
@@ -34,6 +35,7 @@ export async function sendRequest<R extends Route>(
     .fetchJson(buildPath(route, params) + search, {
       method: route.method,
       body: JSON.stringify(body),
+      ...overrides,
     })
     .catch(error => Promise.reject(toApiError(error)));
   return response.json;

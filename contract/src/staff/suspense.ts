@@ -49,6 +49,7 @@ const suspenseItemSchema = z.object({
   description: z.string().nullable(),
   externalRef: z.string().nullable(),
   isAwaitingApproval: z.boolean(),
+  hasFailedReturn: z.boolean(),
   profileId: idSchema.nullable(),
   holderName: z.string().nullable(),
   createdAt: timestampSchema,

@@ -35,6 +35,7 @@ function toItem(
     ...row,
     reference: toReference(row.id),
     amount: toAmountString(row.amount, row.currency),
+    hasFailedReturn: row.status === 'held' && row.returnPayoutId !== null,
     createdAt: row.createdAt.toISOString(),
     resolvedAt: row.resolvedAt?.toISOString() ?? null,
   };

@@ -16,7 +16,7 @@ type ResolutionPayload = Resolution & {
 const ACTION_SUMMARIES: Record<Resolution['action'], string> = {
   assign: 'assign it to the holder',
   return: 'return it to its sender',
-  write_off: 'book it as Orilla’s own',
+  write_off: 'write it off as Orilla’s own',
   dismiss: 'dismiss it without moving money',
 };
 

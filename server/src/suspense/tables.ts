@@ -2,7 +2,12 @@ import type { SuspenseItem } from '@orilla/contract/staff/suspense';
 
 export interface SuspenseItemRow extends Omit<
   SuspenseItem,
-  'reference' | 'isAwaitingApproval' | 'holderName' | 'createdAt' | 'resolvedAt'
+  | 'reference'
+  | 'isAwaitingApproval'
+  | 'hasFailedReturn'
+  | 'holderName'
+  | 'createdAt'
+  | 'resolvedAt'
 > {
   key: string;
   approvalId: string | null;

@@ -1,5 +1,6 @@
 import { posix } from 'node:path';
 import type { Logger } from 'pino';
+import type { ServerHostKeyAlgorithm } from 'ssh2';
 import SftpClient from 'ssh2-sftp-client';
 import type { BankServer, BankSession } from './BankServer';
 
@@ -15,6 +16,13 @@ export interface SftpOptions {
   hostKey: string;
   uploadDirectory: string;
   downloadDirectory: string;
+}
+
+/** A server has keys of several types, and must be asked for the pinned one. */
+function getHostKeyAlgorithms(keyType: string): ServerHostKeyAlgorithm[] {
+  return keyType === 'ssh-rsa'
+    ? ['rsa-sha2-512', 'rsa-sha2-256']
+    : [keyType as ServerHostKeyAlgorithm];
 }
 
 function createSession(
@@ -42,7 +50,7 @@ export function createSftpBankServer(
   logger: Logger,
 ): BankServer {
   const { hostname, port, username } = new URL(options.url);
-  const [, expectedKey] = options.hostKey.split(' ');
+  const [keyType = '', expectedKey] = options.hostKey.split(' ');
   return {
     async withSession(operation) {
       const client = new SftpClient('bank', {
@@ -56,6 +64,7 @@ export function createSftpBankServer(
           privateKey: options.privateKey,
           // Without a verifier, ssh2 accepts any host.
           hostVerifier: (key: Buffer) => key.toString('base64') === expectedKey,
+          algorithms: { serverHostKey: getHostKeyAlgorithms(keyType) },
           keepaliveInterval: KEEPALIVE_INTERVAL_MS,
         });
         await operation(createSession(client, options));

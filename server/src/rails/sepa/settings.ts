@@ -20,7 +20,10 @@ export const sepaSettingsSchema = z.object({
   SEPA_SFTP_HOST_KEY: z
     .string()
     .trim()
-    .regex(/^\S+ AAAA\S+/, 'Expected a public key such as "ssh-ed25519 AAAA…"'),
+    .regex(
+      /^(ssh-ed25519|ssh-rsa|ecdsa-sha2-nistp(256|384|521)) AAAA\S+/,
+      'Expected a public key such as "ssh-ed25519 AAAA…"',
+    ),
   SEPA_UPLOAD_DIRECTORY: z.string().min(1),
   SEPA_DOWNLOAD_DIRECTORY: z.string().min(1),
 });
