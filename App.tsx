@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
+import AppLock from './src/components/auth/AppLock';
+import ErrorBoundary from './src/components/ErrorBoundary';
 import ToastHost from './src/components/ToastHost';
 import AppProviders from './src/contexts/AppProviders';
 import RootNavigator from './src/navigation/RootNavigator';
@@ -21,9 +23,13 @@ export default function App({
 
   return (
     <AppProviders api={api} sessionStore={sessionStore} device={device}>
-      <RootNavigator />
-      {stage === 'active' && <HolderSync connectLive={connectLive} />}
-      <ToastHost />
+      <ErrorBoundary onError={device.crashReporter.reportError}>
+        <AppLock>
+          <RootNavigator />
+          {stage === 'active' && <HolderSync connectLive={connectLive} />}
+          <ToastHost />
+        </AppLock>
+      </ErrorBoundary>
     </AppProviders>
   );
 }

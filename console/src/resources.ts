@@ -4,6 +4,7 @@ import { bankFilesResource } from './bankFiles/resource';
 import type { ConsoleResource } from './ConsoleResource';
 import { holdersResource } from './holders/resource';
 import { identityResource } from './identity/resource';
+import { recoveriesResource } from './recoveries/resource';
 import { maintenanceResource } from './restrictions/resource';
 import { staffResource } from './staff/resource';
 import { suspenseResource } from './suspense/resource';
@@ -15,6 +16,7 @@ import { treasuryResource } from './treasury/resource';
 export const RESOURCES: ConsoleResource[] = [
   identityResource,
   ticketsResource,
+  recoveriesResource,
   holdersResource,
   transactionsResource,
   approvalsResource,

@@ -46,6 +46,13 @@ export type SessionTokens = z.infer<typeof sessionTokensSchema>;
 export const codeDeliverySchema = z.object({ resendAfterSeconds: z.int() });
 export type CodeDelivery = z.infer<typeof codeDeliverySchema>;
 
+export const codeChannelSchema = z.enum(['mail', 'sms']);
+export type CodeChannel = z.infer<typeof codeChannelSchema>;
+
+/** Shows in a later request that a code was verified. */
+export const contactProofSchema = z.object({ proof: z.string() });
+export type ContactProof = z.infer<typeof contactProofSchema>;
+
 export const authRoutes = {
   requestCode: defineRoute({
     method: 'POST',

@@ -25,6 +25,8 @@ export const ERROR_STATUS = {
   phone_unverified: 422,
   underage: 422,
   profile_exists: 409,
+  email_taken: 409,
+  proof_expired: 422,
 
   idempotency_key_reused: 409,
   idempotency_key_cancelled: 409,

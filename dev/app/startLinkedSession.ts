@@ -1,4 +1,6 @@
+import { createOfflinePin } from '../../src/services/offlinePin';
 import type { SessionStore } from '../../src/stores/sessionStore';
+import { SANDBOX_PIN } from '../sandbox/accounts/contract';
 
 /** Signs in with the tokens in `#token=…&refreshToken=…`, as sample logins and tests do. */
 export async function startLinkedSession(
@@ -9,8 +11,8 @@ export async function startLinkedSession(
   const refreshToken = parameters.get('refreshToken');
   if (token && refreshToken) {
     window.history.replaceState(null, '', '/');
-    await sessionStore
-      .getState()
-      .startSession({ token, refreshToken, stage: 'active' });
+    const { startSession, updateSession } = sessionStore.getState();
+    await startSession({ token, refreshToken, stage: 'active' });
+    await updateSession({ offlinePin: createOfflinePin(SANDBOX_PIN) });
   }
 }

@@ -8,11 +8,13 @@ import { partnerEventsFeature } from './partner/partnerEvents';
 import { payeeNamesFeature } from './payeeNames/feature';
 import { payoutsFeature } from './payouts/feature';
 import { ratesFeature } from './rates/feature';
+import { securityFeature } from './security/feature';
 import { staffFeature } from './staff/feature';
 
 export const SANDBOX_FEATURES: Feature[] = [
   accountsFeature,
   staffFeature,
+  securityFeature,
   ratesFeature,
   depositsFeature,
   ibansFeature,

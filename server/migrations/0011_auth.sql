@@ -25,6 +25,7 @@ create table sessions (
   verified_phone text,
   created_at timestamptz not null,
   refreshed_at timestamptz not null,
+  last_used_at timestamptz not null default now(),
   check ((profile_id is null) = (stage = 'onboarding'))
 );
 create index on sessions (profile_id);

@@ -22,9 +22,12 @@ import { outgoingFeature } from './outgoing/feature';
 import { overviewFeature } from './overview/feature';
 import { payoutsFeature } from './payouts/feature';
 import { profilesFeature } from './profiles/feature';
+import { publicPagesFeature } from './publicPages/feature';
 import { partnerFeature } from './rails/partner/feature';
 import { sepaFeature } from './rails/sepa/feature';
+import { recoveryFeature } from './recovery/feature';
 import { restrictionsFeature } from './restrictions/feature';
+import { securityFeature } from './security/feature';
 import { staffFeature } from './staff/feature';
 import { suspenseFeature } from './suspense/feature';
 import { ticketsFeature } from './tickets/feature';
@@ -37,6 +40,9 @@ export const FEATURES: Feature[] = [
   httpFeature,
   authFeature,
   profilesFeature,
+  securityFeature,
+  recoveryFeature,
+  publicPagesFeature,
   beneficiariesFeature,
   liveFeature,
   walletsFeature,

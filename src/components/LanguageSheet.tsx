@@ -1,11 +1,8 @@
-import { LOCALES } from '@orilla/contract/common';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LANGUAGE_NAMES } from '../i18n/languageNames';
+import { LANGUAGE_OPTIONS } from '../i18n/languageNames';
 import { usePreferencesStore } from '../stores/preferencesStore';
 import SelectSheet from './SelectSheet';
-
-const OPTIONS = LOCALES.map(value => ({ value, label: LANGUAGE_NAMES[value] }));
 
 interface LanguageSheetProps {
   visible: boolean;
@@ -20,7 +17,7 @@ export default function LanguageSheet(props: LanguageSheetProps): ReactElement {
     <SelectSheet
       {...props}
       title={t('language')}
-      options={OPTIONS}
+      options={LANGUAGE_OPTIONS}
       value={language}
       onSelect={setLanguage}
     />

@@ -11,7 +11,7 @@ import Text from './Text';
 import TextField, { type TextFieldProps } from './TextField';
 import Touchable from './Touchable';
 
-interface PhoneFieldProps extends TextFieldProps {
+export interface PhoneFieldProps extends TextFieldProps {
   /** The country whose calling code applies to a number typed without one. */
   country: string;
   suggestedCountries?: readonly string[];

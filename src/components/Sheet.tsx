@@ -3,6 +3,7 @@ import { Keyboard, StyleSheet } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { IsCoveredContext } from '../contexts/IsCoveredContext';
 import { useModalQueue } from '../hooks/useModalQueue';
 import { duration } from '../theme';
 import SheetPanel, { type SheetPanelProps } from './SheetPanel';
@@ -25,9 +26,12 @@ export default function Sheet({
 }: SheetProps): ReactElement {
   const frame = useSafeAreaFrame();
   const timing = useReducedMotion() ? REDUCED_MOTION_DURATION : duration.fast;
+  // A modal draws above the app lock, so it is withdrawn until the app is unlocked.
+  const isCovered = useContext(IsCoveredContext);
+  const isRequested = visible && !isCovered;
   // A nested sheet is presented by its parent sheet, so it needs no queue.
   const isNested = useContext(IsInsideSheetContext);
-  const { canPresent, markHidden } = useModalQueue(visible && !isNested);
+  const { canPresent, markHidden } = useModalQueue(isRequested && !isNested);
 
   function handleHide(): void {
     markHidden();
@@ -38,7 +42,7 @@ export default function Sheet({
 
   return (
     <Modal
-      isVisible={isNested ? visible : canPresent}
+      isVisible={isNested ? isRequested : canPresent}
       onBackdropPress={panelProps.onClose}
       onBackButtonPress={panelProps.onClose}
       onModalWillHide={Keyboard.dismiss}
@@ -54,7 +58,7 @@ export default function Sheet({
       style={styles.modal}
     >
       <IsInsideSheetContext value>
-        <SheetPanel {...panelProps} />
+        {!isCovered && <SheetPanel {...panelProps} />}
       </IsInsideSheetContext>
     </Modal>
   );

@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import { useContext, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { IsCoveredContext } from '../contexts/IsCoveredContext';
 import { contentColumn, spacing } from '../theme';
 import ToastCard from './ToastCard';
 
@@ -14,8 +15,14 @@ const TOAST_CONFIG: ToastConfig = {
   ),
 };
 
-export default function ToastHost(): ReactElement {
+/** Toasts are dropped while the app is locked. */
+export default function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
+  const isCovered = useContext(IsCoveredContext);
 
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + spacing.sm} />;
+  return (
+    !isCovered && (
+      <Toast config={TOAST_CONFIG} topOffset={insets.top + spacing.sm} />
+    )
+  );
 }

@@ -1,9 +1,10 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import NavigationProvider from '../navigation/NavigationProvider';
 import type { ApiClient } from '../services/ApiClient';
 import type { DeviceServices } from '../services/DeviceServices';
+import { trackSystemDialogs } from '../services/systemDialogs';
 import type { SessionStore } from '../stores/sessionStore';
 import ApiProvider from './ApiProvider';
 import { DeviceContext } from './DeviceContext';
@@ -25,10 +26,12 @@ export default function AppProviders({
   device,
   children,
 }: AppProvidersProps): ReactElement {
+  const trackedDevice = useMemo(() => trackSystemDialogs(device), [device]);
+
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
-        <DeviceContext value={device}>
+        <DeviceContext value={trackedDevice}>
           <PreferencesProvider>
             <ApiProvider api={api}>
               <SessionProvider store={sessionStore}>

@@ -11,6 +11,7 @@ import Sheet from '../components/Sheet';
 import Text from '../components/Text';
 import { hasErrorCode } from '../services/hasErrorCode';
 import { PinPromptContext, type PromptPin } from './PinPromptContext';
+import { useSession } from './SessionContext';
 
 interface PinPrompt {
   id: string;
@@ -27,39 +28,46 @@ export default function PinPromptProvider({
   children,
 }: PinPromptProviderProps): ReactElement {
   const { t } = useTranslation('auth');
+  const updateSession = useSession(state => state.updateSession);
   // The prompt outlives `open`, so the sheet keeps its content while it closes.
   const [prompt, setPrompt] = useState<PinPrompt | null>(null);
   const [status, setStatus] = useState<'closed' | 'open' | 'submitting'>(
     'closed',
   );
 
-  const promptPin = useCallback<PromptPin>(async (action, description) => {
-    setStatus('open');
-    try {
-      return await new Promise((resolve, reject) => {
-        async function submitPin(pin: string): Promise<void> {
-          setStatus('submitting');
-          try {
-            resolve(await action(pin));
-          } catch (error) {
-            if (hasErrorCode(error, 'pin_invalid', 'pin_locked')) {
-              setStatus('open');
-              throw error;
+  const promptPin = useCallback<PromptPin>(
+    async (action, description) => {
+      setStatus('open');
+      try {
+        return await new Promise((resolve, reject) => {
+          async function submitPin(pin: string): Promise<void> {
+            setStatus('submitting');
+            try {
+              resolve(await action(pin));
+            } catch (error) {
+              if (hasErrorCode(error, 'pin_locked')) {
+                void updateSession({ offlinePin: null });
+              }
+              if (hasErrorCode(error, 'pin_invalid', 'pin_locked')) {
+                setStatus('open');
+                throw error;
+              }
+              reject(error);
             }
-            reject(error);
           }
-        }
-        setPrompt({
-          id: createUuid(),
-          description,
-          submitPin,
-          dismissPrompt: () => resolve(null),
+          setPrompt({
+            id: createUuid(),
+            description,
+            submitPin,
+            dismissPrompt: () => resolve(null),
+          });
         });
-      });
-    } finally {
-      setStatus('closed');
-    }
-  }, []);
+      } finally {
+        setStatus('closed');
+      }
+    },
+    [updateSession],
+  );
 
   function handleClose(): void {
     // A submitted action can't be recalled, so its outcome must be awaited.

@@ -23,6 +23,7 @@ export default function SessionProvider({
 
     return store.subscribe((state, previousState) => {
       if (previousState.session && !state.session) {
+        crashReporter.setProfileId(null);
         biometrics.removeSecret().catch(crashReporter.reportError);
       }
     });

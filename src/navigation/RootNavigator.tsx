@@ -1,38 +1,25 @@
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ComponentType, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useSession } from '../contexts/SessionContext';
 import { holderScreens } from './flows';
+import { accessScreens } from './flows/access';
 import { pinProofScreens, signInScreens } from './flows/auth';
 import { onboardingScreens } from './flows/onboarding';
+import { supportScreens } from './flows/support';
+import StackNavigator from './StackNavigator';
 import TabNavigator from './TabNavigator';
-import type { RootStackParamList } from './types';
 
-const Stack = createNativeStackNavigator<RootStackParamList>();
-
-/** Only the current stage's screens are registered; the first is its initial route. */
+/** Only the current stage's screens are registered. */
 const SCREENS_BY_STAGE = {
-  signed_out: signInScreens,
+  signed_out: { ...signInScreens, Recovery: accessScreens.Recovery },
   onboarding: onboardingScreens,
-  pin_required: pinProofScreens,
-  active: { Tabs: TabNavigator, ...holderScreens },
+  pin_required: { ...pinProofScreens, ...accessScreens, ...supportScreens },
+  active: { Tabs: TabNavigator, ...holderScreens, ...accessScreens },
 };
 
 export default function RootNavigator(): ReactElement {
   const stage = useSession(state => state.session?.stage) ?? 'signed_out';
 
   return (
-    <Stack.Navigator
-      screenOptions={{ headerShown: false, animation: 'slide_from_right' }}
-    >
-      <Stack.Group navigationKey={stage}>
-        {Object.entries(SCREENS_BY_STAGE[stage]).map(([name, component]) => (
-          <Stack.Screen
-            key={name}
-            name={name as keyof RootStackParamList}
-            component={component as ComponentType}
-          />
-        ))}
-      </Stack.Group>
-    </Stack.Navigator>
+    <StackNavigator screens={SCREENS_BY_STAGE[stage]} navigationKey={stage} />
   );
 }

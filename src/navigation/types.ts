@@ -5,13 +5,16 @@ import type {
 } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 import type { HolderParams } from './flows';
-import type { PinProofParams, SignInParams } from './flows/auth';
+import type { AccessParams } from './flows/access';
+import type { PinProofParams, SignInParams, UnlockParams } from './flows/auth';
 import type { OnboardingParams } from './flows/onboarding';
 import type { TabParamList } from './tabs';
 
 /** Every route of the app, with its params. */
 export type RootStackParamList = SignInParams &
   PinProofParams &
+  UnlockParams &
+  AccessParams &
   OnboardingParams &
   HolderParams & {
     Tabs: NavigatorScreenParams<TabParamList> | undefined;

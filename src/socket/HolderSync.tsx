@@ -1,3 +1,4 @@
+import { useCrashReportProfile } from '../hooks/account/useCrashReportProfile';
 import { useProfileLocaleSync } from '../hooks/account/useProfileLocaleSync';
 import type { LiveConnector } from './LiveConnector';
 import { useLiveUpdates } from './useLiveUpdates';
@@ -10,5 +11,6 @@ interface HolderSyncProps {
 export default function HolderSync({ connectLive }: HolderSyncProps): null {
   useLiveUpdates(connectLive);
   useProfileLocaleSync();
+  useCrashReportProfile();
   return null;
 }

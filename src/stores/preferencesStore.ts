@@ -4,7 +4,8 @@ import { findBestLanguageTag } from 'react-native-localize';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
-export type Appearance = 'system' | 'light' | 'dark';
+export const APPEARANCES = ['system', 'light', 'dark'] as const;
+export type Appearance = (typeof APPEARANCES)[number];
 
 interface PreferencesState {
   language: Locale;

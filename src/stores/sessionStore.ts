@@ -8,16 +8,28 @@ import { holderStorage } from '../services/holderStorage';
 const SESSION_KEY = 'session';
 const SESSION_ID_KEY = 'sessionId';
 
+const offlinePinSchema = z.object({
+  salt: z.string(),
+  hash: z.string(),
+  failureCount: z.int(),
+});
+export type OfflinePin = z.infer<typeof offlinePinSchema>;
+
 const sessionSchema = sessionTokensSchema.extend({
   /** Generated on the device at sign-in; constant while the tokens rotate. */
   id: z.string(),
   isBiometricsEnabled: z.boolean(),
+  /** While null, only the server can unlock the app. */
+  offlinePin: offlinePinSchema.nullable(),
 });
 export type Session = z.infer<typeof sessionSchema>;
 
 export interface SessionState {
   isRestored: boolean;
   session: Session | null;
+  /** True from launch until the holder signs in or unlocks the app. */
+  isLocked: boolean;
+  setLocked(isLocked: boolean): void;
   /** Sets `isRestored` even when it rejects. */
   restoreSession(): Promise<void>;
   startSession(tokens: SessionTokens): Promise<void>;
@@ -50,6 +62,8 @@ export function createSessionStore(secureStorage: SecureStorage): SessionStore {
   return createStore<SessionState>((set, get) => ({
     isRestored: false,
     session: null,
+    isLocked: true,
+    setLocked: isLocked => set({ isLocked }),
 
     async restoreSession() {
       try {
@@ -64,11 +78,12 @@ export function createSessionStore(secureStorage: SecureStorage): SessionStore {
         ...tokens,
         id: createUuid(),
         isBiometricsEnabled: false,
+        offlinePin: null,
       };
       await holderStorage.clear();
       await holderStorage.setItem(SESSION_ID_KEY, session.id);
       await secureStorage.setItem(SESSION_KEY, JSON.stringify(session));
-      set({ session });
+      set({ session, isLocked: false });
     },
 
     async updateSession(changes) {

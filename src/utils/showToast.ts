@@ -10,8 +10,12 @@ export interface ToastContent {
 }
 
 export function showToast(content: ToastContent): void {
-  Toast.show({ type: 'card', props: content });
-  AccessibilityInfo.announceForAccessibility(
-    [content.title, content.message].filter(Boolean).join('. '),
-  );
+  Toast.show({
+    type: 'card',
+    props: content,
+    onShow: () =>
+      AccessibilityInfo.announceForAccessibility(
+        [content.title, content.message].filter(Boolean).join('. '),
+      ),
+  });
 }

@@ -1,10 +1,12 @@
 import type { SessionStage } from '@orilla/contract/auth';
+import { createOfflinePin } from '../../src/services/offlinePin';
 import { createSessionStore } from '../../src/stores/sessionStore';
 import { createFakeApiClient, type FakeApiClient } from './createFakeApiClient';
 import { createFakeDevice, type FakeDevice } from './createFakeDevice';
 import { buildTokens } from './fixtures';
 
 export const DEVICE_SECRET = 'device-secret';
+export const PIN = '482913';
 
 export interface AppFixtureOptions {
   api?: FakeApiClient;
@@ -20,15 +22,18 @@ export async function createAppFixture({
   stage = 'active',
   isBiometricsEnabled = false,
 }: AppFixtureOptions = {}) {
+  const sessionStore = createSessionStore(device.secureStorage);
   if (stage) {
-    const previousLaunch = createSessionStore(device.secureStorage).getState();
-    await previousLaunch.startSession(buildTokens(stage));
-    await previousLaunch.updateSession({ isBiometricsEnabled });
+    const { startSession, updateSession } = sessionStore.getState();
+    await startSession(buildTokens(stage));
+    await updateSession({
+      isBiometricsEnabled,
+      offlinePin: createOfflinePin(PIN),
+    });
   }
   if (isBiometricsEnabled) {
     device.biometrics.getBiometryKind.mockResolvedValue('face');
     await device.biometrics.storeSecret(DEVICE_SECRET);
   }
-  const sessionStore = createSessionStore(device.secureStorage);
   return { api, device, sessionStore };
 }

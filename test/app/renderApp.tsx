@@ -6,7 +6,7 @@ import { createFakeLiveSocket } from './createFakeLiveSocket';
 
 /**
  * Launches the whole app, signed in by default. To restart it, unmount and
- * call `renderApp({ device, stage: null })`.
+ * call `renderApp({ device, stage: null })`, which opens on the app lock.
  */
 export async function renderApp(options?: AppFixtureOptions) {
   const fixture = await createAppFixture(options);

@@ -17,7 +17,7 @@ test('acceptance check 11: in airplane mode the app opens with cached balances, 
 
   await app.setPhone({ isOffline: true });
   await expect(page.getByText('You’re offline').first()).toBeVisible();
-  await page.reload();
+  await app.restart();
 
   await expect(euroWallet).toContainText('€100.00');
   await expect(page.getByText(/as of .+\d:\d\d/)).toBeVisible();

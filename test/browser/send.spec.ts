@@ -210,7 +210,7 @@ test('a reply dropped after the commit gives one receipt after a restart', async
     getVisibleText(page, 'Checking your last request'),
   ).toBeVisible();
 
-  await page.reload();
+  await app.restart();
   await page.unrouteAll();
 
   await expect(page.getByRole('heading', { name: 'Receipt' })).toBeVisible();

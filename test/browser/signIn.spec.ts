@@ -108,7 +108,7 @@ test('a session lasts across launches until the holder signs out', async ({
   const startButton = page.getByRole('button', { name: 'Continue with email' });
   await app.openAsNewHolder();
   await expect(accountTab).toBeVisible();
-  await page.reload();
+  await app.restart();
 
   await accountTab.click();
   await pressButton(page, 'Sign out');

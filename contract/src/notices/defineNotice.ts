@@ -13,6 +13,8 @@ export type NoticeTarget =
   | { name: 'Deposit'; params: { currency: Currency } }
   | { name: 'Identity'; params: undefined }
   | { name: 'Iban'; params: undefined }
+  | { name: 'Security'; params: undefined }
+  | { name: 'Devices'; params: undefined }
   | { name: 'Ticket'; params: { ticketId: string } };
 
 /** Writes values for the reader: by the phone's settings in the app, by the profile in e-mail. */

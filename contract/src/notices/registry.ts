@@ -4,6 +4,7 @@ import { cardNotices } from './kinds/cards';
 import { identityNotices } from './kinds/identity';
 import { moneyNotices } from './kinds/money';
 import { restrictionNotices } from './kinds/restrictions';
+import { securityNotices } from './kinds/security';
 import { supportNotices } from './kinds/support';
 
 const NOTICE_DEFINITIONS = {
@@ -13,6 +14,7 @@ const NOTICE_DEFINITIONS = {
   ...moneyNotices,
   ...restrictionNotices,
   ...supportNotices,
+  ...securityNotices,
 };
 
 type Definitions = typeof NOTICE_DEFINITIONS;

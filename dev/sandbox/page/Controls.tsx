@@ -7,6 +7,7 @@ import PayeesPanel from './panels/PayeesPanel';
 import PayoutsPanel from './panels/PayoutsPanel';
 import PhonePanel from './panels/PhonePanel';
 import RatesPanel from './panels/RatesPanel';
+import SecurityPanel from './panels/SecurityPanel';
 import { useSandboxQuery } from './sandboxQueries';
 
 export default function Controls(): ReactElement {
@@ -48,6 +49,7 @@ export default function Controls(): ReactElement {
       <BillsPanel />
       <PhonePanel />
       <RatesPanel />
+      <SecurityPanel />
     </aside>
   );
 }

@@ -6,6 +6,7 @@ export interface Session {
   /** Null until onboarding has finished. */
   profileId: string | null;
   stage: SessionStage;
+  deviceName?: string | null;
 }
 
 /** A session that may call `holder` routes. */

@@ -13,6 +13,18 @@ const TITLES = {
     es: 'Tu código para la consola de Orilla',
   },
   verify_phone: { en: 'Your Orilla phone code', es: 'Tu código de Orilla' },
+  change_contact: {
+    en: 'Your Orilla confirmation code',
+    es: 'Tu código de Orilla',
+  },
+  reset_pin: {
+    en: 'Your code to reset your Orilla PIN',
+    es: 'Código para cambiar tu PIN Orilla',
+  },
+  recover_account: {
+    en: 'Your Orilla recovery code',
+    es: 'Código de recuperación de Orilla',
+  },
 } satisfies Record<string, Record<Locale, string>>;
 
 const VALIDITY_NOTES: Record<Locale, string> = {

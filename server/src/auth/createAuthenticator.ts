@@ -9,6 +9,7 @@ export type Authenticator = (token: string) => Promise<Session>;
 interface SessionRow extends Session {
   tokenIndex: number;
   hasPendingRotation: boolean;
+  isLastUseOutdated: boolean;
 }
 
 // `limit 1` keeps the cached plan an index lookup, however small the table was when it was planned.
@@ -16,8 +17,9 @@ const FIND_SESSIONS = `
   select token.position::int - 1 as "tokenIndex", session.*
   from unnest($1::bytea[]) with ordinality as token (hash, position),
   lateral (
-    select id, email, profile_id as "profileId", stage,
-      previous_refresh_token_hash is not null as "hasPendingRotation"
+    select id, email, profile_id as "profileId", stage, device_name as "deviceName",
+      previous_refresh_token_hash is not null as "hasPendingRotation",
+      last_used_at < $2::timestamptz - interval '5 minutes' as "isLastUseOutdated"
     from sessions
     where token_hash = token.hash and token_expires_at > $2
     limit 1
@@ -36,14 +38,14 @@ async function findSessions(
   return tokenHashes.map((_hash, index) => rowsByIndex.get(index));
 }
 
-/** The client has received the new tokens, so the previous refresh token is now spent. */
-async function completeRotation(
-  { database }: ServerContext,
+/** A token in use has reached the client, so the previous refresh token is now spent. */
+async function recordTokenUse(
+  { database, clock }: ServerContext,
   tokenHash: Buffer,
 ): Promise<void> {
   await database
     .updateTable('sessions')
-    .set({ previousRefreshTokenHash: null })
+    .set({ previousRefreshTokenHash: null, lastUsedAt: clock.now() })
     .where('tokenHash', '=', tokenHash)
     .execute();
 }
@@ -63,14 +65,15 @@ export function createAuthenticator(context: ServerContext): Authenticator {
         'The token is invalid or has expired',
       );
     }
-    if (row.hasPendingRotation) {
-      await completeRotation(context, tokenHash);
+    if (row.hasPendingRotation || row.isLastUseOutdated) {
+      await recordTokenUse(context, tokenHash);
     }
     return {
       id: row.id,
       email: row.email,
       profileId: row.profileId,
       stage: row.stage,
+      deviceName: row.deviceName,
     };
   };
 }

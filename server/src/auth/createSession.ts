@@ -14,7 +14,7 @@ export interface NewSession {
 export async function createSession(
   { database, clock, settings }: ServerContext,
   { email, deviceName, isPinProved = false }: NewSession,
-): Promise<SessionTokens & { sessionId: string }> {
+): Promise<SessionTokens & { sessionId: string; profileId?: string }> {
   const profile = await database
     .selectFrom('profiles')
     .select('id')
@@ -43,7 +43,8 @@ export async function createSession(
       deviceName,
       createdAt: now,
       refreshedAt: now,
+      lastUsedAt: now,
     })
     .execute();
-  return { sessionId, token, refreshToken, stage };
+  return { sessionId, profileId: profile?.id, token, refreshToken, stage };
 }

@@ -25,6 +25,25 @@ function deriveSuccessor(
   );
 }
 
+async function endRefusedSession(
+  context: ServerContext,
+  refreshFamilyHash: Buffer,
+): Promise<void> {
+  const session = await context.database
+    .selectFrom('sessions')
+    .select(['id', 'refreshedAt'])
+    .where('refreshFamilyHash', '=', refreshFamilyHash)
+    .executeTakeFirst();
+  if (session) {
+    const isIdle = session.refreshedAt <= getIdleCutoff(context.clock.now());
+    await endSessions(
+      context,
+      { id: session.id },
+      isIdle ? 'signed_out' : 'refresh_token_reused',
+    );
+  }
+}
+
 /**
  * Rotates both tokens. The call may be repeated until one of the new tokens is used, which
  * covers a lost reply. After that, `refreshToken` is spent, and presenting it ends the session.
@@ -63,7 +82,7 @@ export async function refreshSession(
     .returning('stage')
     .executeTakeFirst();
   if (!session) {
-    await endSessions(context, { refreshFamilyHash });
+    await endRefusedSession(context, refreshFamilyHash);
     throw new ApiError(
       'unauthenticated',
       'The refresh token is invalid, spent or expired',

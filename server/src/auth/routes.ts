@@ -4,16 +4,15 @@ import type { ServerContext } from '../context';
 import { getCallerAddress } from '../http/getCallerAddress';
 import { registerRoute } from '../http/registerRoute';
 import { getProfile } from '../profiles/getProfile';
-import { createSession } from './createSession';
+import { recordSecurityEvent } from '../security/securityLog';
 import { issueDeviceSecret } from './deviceSecrets';
 import { endSessions } from './endSessions';
-import { verifyCode } from './oneTimeCodes';
 import { sendPhoneCode, verifyPhoneCode } from './phoneVerification';
 import { refreshSession } from './refreshSession';
 import { sendCode } from './sendCode';
 import { requireProfileId } from './sessionGuards';
+import { confirmSession, startSignIn } from './signIn';
 import { updateSession } from './updateSession';
-import { verifyConfirmation } from './verifyConfirmation';
 import { verifyPin } from './verifyPin';
 
 export function registerSignInRoutes(
@@ -30,11 +29,9 @@ export function registerSignInRoutes(
     }),
   );
 
-  registerRoute(api, authRoutes.verifyCode, async ({ body }) => {
-    const { email, code, deviceName } = body;
-    await verifyCode(context, { purpose: 'sign_in', recipient: email }, code);
-    return createSession(context, { email, deviceName });
-  });
+  registerRoute(api, authRoutes.verifyCode, ({ body }) =>
+    startSignIn(context, body),
+  );
 
   registerRoute(api, authRoutes.refreshSession, ({ body }) =>
     refreshSession(context, body.refreshToken),
@@ -53,11 +50,7 @@ export function registerConfirmationRoutes(
   const { database } = context;
 
   registerRoute(api, authRoutes.confirmSession, async ({ body, session }) => {
-    await verifyConfirmation(context, session, body.confirmation);
-    await updateSession(database, session.id, {
-      stage: 'active',
-      verifiedPhone: null,
-    });
+    await confirmSession(context, session, body.confirmation);
     return { stage: 'active' as const };
   });
 
@@ -93,12 +86,15 @@ export function registerConfirmationRoutes(
     authRoutes.createDeviceSecret,
     async ({ body, session }) => {
       await verifyPin(context, session, body.pin);
-      return { deviceSecret: await issueDeviceSecret(database, session.id) };
+      const deviceSecret = await issueDeviceSecret(database, session.id);
+      await recordSecurityEvent(context, session, 'biometrics_enabled');
+      return { deviceSecret };
     },
   );
 
   registerRoute(api, authRoutes.revokeDeviceSecret, async ({ session }) => {
     await updateSession(database, session.id, { deviceSecretHash: null });
+    await recordSecurityEvent(context, session, 'biometrics_disabled');
     return {};
   });
 }

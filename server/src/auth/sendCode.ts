@@ -1,4 +1,4 @@
-import type { CodeDelivery } from '@orilla/contract/auth';
+import type { CodeChannel, CodeDelivery } from '@orilla/contract/auth';
 import type { Locale } from '@orilla/contract/common';
 import { ApiError } from '@orilla/contract/errors';
 import { secondsInHour } from 'date-fns/constants';
@@ -13,7 +13,7 @@ import { consumeRateLimit } from './consumeRateLimit';
 import { issueCode, type CodeTarget } from './oneTimeCodes';
 
 export interface CodeRequest extends CodeTarget {
-  channel: 'mail' | 'sms';
+  channel: CodeChannel;
   locale: Locale;
   /** From `getCallerAddress`. */
   callerAddress: string;
@@ -23,7 +23,7 @@ const RESEND_AFTER_SECONDS = 30;
 
 function getSender(
   { mail, sms }: Rails,
-  channel: CodeRequest['channel'],
+  channel: CodeChannel,
 ): (message: CodeMessage) => Promise<void> {
   if (channel === 'mail') {
     return message => mail.sendMail(renderCodeMail(message));

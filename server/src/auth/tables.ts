@@ -24,6 +24,7 @@ export interface SessionsTable {
   verifiedPhone: string | null;
   createdAt: Date;
   refreshedAt: Date;
+  lastUsedAt: Generated<Date>;
 }
 
 export interface OneTimeCodesTable {

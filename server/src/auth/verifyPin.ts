@@ -2,6 +2,9 @@ import { MAX_PIN_ATTEMPTS } from '@orilla/contract/auth';
 import { ApiError } from '@orilla/contract/errors';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/tables';
+import { withLedger } from '../ledger/withLedger';
+import { sendSecurityAlert } from '../security/securityAlerts';
+import { assertAccountUnlocked } from './assertAccountUnlocked';
 import { endSessions } from './endSessions';
 import { getVerifiedPhone } from './phoneVerification';
 import {
@@ -75,6 +78,7 @@ export async function verifyPin(
 ): Promise<void> {
   const { database, clock, settings } = context;
   const profileId = requireProfileId(session);
+  await assertAccountUnlocked(database, profileId);
   const stored = await selectPin(database, profileId).executeTakeFirstOrThrow();
   assertPinUnlocked(stored.pinLockedUntil, clock.now());
   const isSignIn = session.stage !== 'active';
@@ -103,6 +107,13 @@ export async function verifyPin(
       attemptsRemaining: MAX_PIN_ATTEMPTS - attempt.failureCount,
     });
   }
+  await withLedger(context, [profileId], ledger =>
+    sendSecurityAlert(
+      ledger,
+      { ...session, profileId },
+      { kind: 'pin_locked' },
+    ),
+  );
   if (attempt.lockCount >= MAX_CONSECUTIVE_LOCKS) {
     await endSessions(context, { id: session.id });
   }

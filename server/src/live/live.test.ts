@@ -80,7 +80,7 @@ test("ending the holder's other sessions leaves this one connected", async () =>
     isPinProved: true,
   });
   const otherSocket = await openLiveSocket(api, token);
-  await endSessions(server.context, { profileId }, session.id);
+  await endSessions(server.context, { profileId, exceptId: session.id });
   live.publish(profileId, CHANGED);
 
   expect(await otherSocket.closeCode).toBe(UNAUTHENTICATED_CLOSE_CODE);

@@ -2,6 +2,7 @@ import { countPendingApprovals } from '../approvals/listApprovals';
 import type { ServerContext } from '../context';
 import { countPendingChecks } from '../kyc/countPendingChecks';
 import { countFilesToReview } from '../rails/sepa/files/listFiles';
+import { countPendingRecoveries } from '../recovery/listRecoveries';
 import { countOverdueMaintenance } from '../restrictions/listRestrictions';
 import { countHeldItems } from '../suspense/listItems';
 import { countOpenTickets } from '../tickets/countOpenTickets';
@@ -16,6 +17,7 @@ type AttentionCounter = (context: ServerContext) => Promise<number>;
 export const ATTENTION_COUNTERS: Record<string, AttentionCounter> = {
   identityChecks: countPendingChecks,
   openTickets: countOpenTickets,
+  pendingRecoveries: countPendingRecoveries,
   pendingApprovals: countPendingApprovals,
   outdatedPrices: countOutdatedPrices,
   exposuresOverLimit: countExposuresOverLimit,

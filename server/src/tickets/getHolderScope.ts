@@ -9,7 +9,7 @@ export interface HolderScope extends TicketScope {
 }
 
 /**
- * A sign-in that a PIN lock has stopped may still contact support, and sees only its own tickets.
+ * A sign-in that a lock has stopped may still contact support, and sees only its own tickets.
  * `pinLockedUntil` stays set until a correct PIN, so the conversation outlasts the lock.
  */
 export async function getHolderScope(
@@ -24,7 +24,9 @@ export async function getHolderScope(
     .selectFrom('profiles')
     .select('id')
     .where('id', '=', profileId)
-    .where('pinLockedUntil', 'is not', null)
+    .where(builder =>
+      builder('pinLockedUntil', 'is not', null).or('lockedAt', 'is not', null),
+    )
     .executeTakeFirstOrThrow(
       () =>
         new ApiError(

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   ActivityIndicator,
@@ -33,6 +33,7 @@ interface DigitEntryProps {
   variant: keyof typeof INPUT_PROPS;
   /** Shown until a digit is entered. */
   initialErrorMessage?: string;
+  extraKey?: ComponentProps<typeof Keypad>['extraKey'];
   /** Called on the sixth digit. A rejection is shown and clears the digits. */
   onSubmit(digits: string): unknown;
 }
@@ -40,6 +41,7 @@ interface DigitEntryProps {
 export default function DigitEntry({
   variant,
   initialErrorMessage,
+  extraKey,
   onSubmit,
 }: DigitEntryProps): ReactElement {
   const { t } = useTranslation(['auth', 'common']);
@@ -100,6 +102,7 @@ export default function DigitEntry({
       {(variant === 'pin' || !isKeyboardVisible) && (
         <Keypad
           disabled={isSubmitted}
+          extraKey={extraKey}
           onDigit={appendDigit}
           onDelete={deleteDigit}
           onClear={() => setText('')}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useSession } from '../../contexts/SessionContext';
 import { useBiometrics } from '../../hooks/auth/useBiometrics';
 import { useBiometricSensor } from '../../hooks/auth/useBiometricSensor';
+import { createOfflinePin } from '../../services/offlinePin';
 import ConfirmSheet from '../ConfirmSheet';
 
 interface SignInCompletionProps {
@@ -20,15 +21,20 @@ export default function SignInCompletion({
   const { enableBiometrics } = useBiometrics();
   const enrollment = useMutation({ mutationFn: enableBiometrics });
   const updateSession = useSession(state => state.updateSession);
+  const setLocked = useSession(state => state.setLocked);
   const [isDeclined, setIsDeclined] = useState(false);
   const isComplete =
     acceptedPin !== null && (!sensor || isDeclined || enrollment.isSuccess);
 
   useEffect(() => {
     if (isComplete) {
-      void updateSession({ stage: 'active' });
+      setLocked(false);
+      void updateSession({
+        stage: 'active',
+        offlinePin: createOfflinePin(acceptedPin),
+      });
     }
-  }, [isComplete, updateSession]);
+  }, [isComplete, acceptedPin, setLocked, updateSession]);
 
   if (!acceptedPin || !sensor) {
     return null;

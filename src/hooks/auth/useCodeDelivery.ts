@@ -23,23 +23,28 @@ export interface CodeDelivery<Recipient> {
   /** Opens the sheet, first sending a code unless `recipient` has a recent one. */
   sendCode(recipient: Recipient): void;
   closeSheet(): void;
+  /** Call once the code has been used. */
+  clearSentCode(): void;
 }
 
-/** The state of a `CodeSheet`. */
+/** The state of a `CodeSheet`. `requestCode` resolves to null if it sent nothing. */
 export function useCodeDelivery<Recipient = void>(
   requestCode: (
     recipient: Recipient,
-  ) => Promise<{ resendAfterSeconds: number }>,
+  ) => Promise<{ resendAfterSeconds: number } | null>,
 ): CodeDelivery<Recipient> {
   const [sentCode, setSentCode] = useState<SentCode<Recipient> | null>(null);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { mutate, reset, isPending, error } = useMutation({
     mutationFn: requestCode,
-    onSuccess({ resendAfterSeconds }, recipient) {
+    onSuccess(response, recipient) {
+      if (!response) {
+        return;
+      }
       setSentCode({
         id: createUuid(),
         recipient,
-        resendAt: createDeadline(resendAfterSeconds * 1000),
+        resendAt: createDeadline(response.resendAfterSeconds * 1000),
       });
       setIsSheetOpen(true);
     },
@@ -69,5 +74,6 @@ export function useCodeDelivery<Recipient = void>(
     error,
     sendCode,
     closeSheet: () => setIsSheetOpen(false),
+    clearSentCode: () => setSentCode(null),
   };
 }

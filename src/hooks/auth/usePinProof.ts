@@ -8,6 +8,8 @@ interface PinProof {
   /** Set once the server has accepted it. */
   acceptedPin: string | null;
   submitPin(pin: string): Promise<void>;
+  /** The lock code was used, so only a recovery gives access. */
+  isAccountLocked: boolean;
   /** After repeated lockouts, the server requires an SMS code before the PIN. */
   smsDelivery: CodeDelivery<void>;
   smsVerificationCount: number;
@@ -17,6 +19,7 @@ interface PinProof {
 export function usePinProof(): PinProof {
   const api = useApi();
   const [acceptedPin, setAcceptedPin] = useState<string | null>(null);
+  const [isAccountLocked, setIsAccountLocked] = useState(false);
   const [smsVerificationCount, setSmsVerificationCount] = useState(0);
   const smsDelivery = useCodeDelivery(() =>
     api.request(authRoutes.requestSmsCode, {}),
@@ -29,6 +32,7 @@ export function usePinProof(): PinProof {
       });
       setAcceptedPin(pin);
     } catch (error) {
+      setIsAccountLocked(hasErrorCode(error, 'account_locked'));
       if (hasErrorCode(error, 'sms_code_required')) {
         smsDelivery.sendCode();
       }
@@ -44,6 +48,7 @@ export function usePinProof(): PinProof {
   return {
     acceptedPin,
     submitPin,
+    isAccountLocked,
     smsDelivery,
     smsVerificationCount,
     verifySmsCode,

@@ -1,5 +1,6 @@
 import EnterPinScreen from '../../screens/auth/EnterPinScreen';
 import SignInScreen from '../../screens/auth/SignInScreen';
+import UnlockScreen from '../../screens/auth/UnlockScreen';
 import WelcomeScreen from '../../screens/auth/WelcomeScreen';
 import type { FlowScreens } from '../types';
 
@@ -19,4 +20,12 @@ export type PinProofParams = {
 
 export const pinProofScreens: FlowScreens<PinProofParams> = {
   EnterPin: EnterPinScreen,
+};
+
+export type UnlockParams = {
+  Unlock: undefined;
+};
+
+export const unlockScreens: FlowScreens<UnlockParams> = {
+  Unlock: UnlockScreen,
 };

@@ -1,3 +1,4 @@
+import { accountScreens, type AccountParams } from './account';
 import { beneficiaryScreens, type BeneficiaryParams } from './beneficiaries';
 import { billScreens, type BillParams } from './bills';
 import { cardScreens, type CardParams } from './cards';
@@ -8,7 +9,8 @@ import { supportScreens, type SupportParams } from './support';
 import { walletScreens, type WalletParams } from './wallets';
 
 /** The routes that open over the tabs in an active session. */
-export type HolderParams = BeneficiaryParams &
+export type HolderParams = AccountParams &
+  BeneficiaryParams &
   BillParams &
   CardParams &
   InboxParams &
@@ -18,6 +20,7 @@ export type HolderParams = BeneficiaryParams &
   WalletParams;
 
 export const holderScreens = {
+  ...accountScreens,
   ...beneficiaryScreens,
   ...billScreens,
   ...cardScreens,

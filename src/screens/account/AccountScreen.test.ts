@@ -18,6 +18,7 @@ async function openAccount(options?: AppFixtureOptions) {
 }
 
 async function setBiometricsSwitch(value: boolean) {
+  await pressButton(/^Security/);
   await fireEventAsync(
     await screen.findByLabelText('Use Face ID'),
     'valueChange',

@@ -3,7 +3,6 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import SignOutSheet from '../../components/auth/SignOutSheet';
 import IdentityRow from '../../components/identity/IdentityRow';
-import LanguageSheet from '../../components/LanguageSheet';
 import ListGroup from '../../components/ListGroup';
 import ListRow from '../../components/ListRow';
 import QueryView from '../../components/QueryView';
@@ -12,27 +11,27 @@ import SectionHeader from '../../components/SectionHeader';
 import Skeleton from '../../components/Skeleton';
 import Text from '../../components/Text';
 import { useDevice } from '../../contexts/DeviceContext';
-import { useLanguage } from '../../hooks/useLanguage';
 import { useProfile } from '../../hooks/useProfile';
-import { LANGUAGE_NAMES } from '../../i18n/languageNames';
 import IbanRow from '../iban/IbanRow';
-import BiometricsRow from './BiometricsRow';
 import ProfileSummary from './ProfileSummary';
+import SettingsGroup from './SettingsGroup';
 
 export default function AccountScreen(): ReactElement {
-  const { t } = useTranslation(['account', 'auth', 'beneficiaries', 'help']);
+  const { t } = useTranslation([
+    'account',
+    'auth',
+    'beneficiaries',
+    'help',
+    'security',
+  ]);
   const navigation = useNavigation();
   const { deviceInfo } = useDevice();
-  const language = useLanguage();
   const profileQuery = useProfile();
-  const [openSheet, setOpenSheet] = useState<'language' | 'signOut' | null>(
-    null,
-  );
-  const closeSheet = (): void => setOpenSheet(null);
+  const [isSignOutOpen, setIsSignOutOpen] = useState(false);
 
   return (
     <Screen variant="large" title={t('title')}>
-      <QueryView query={profileQuery} skeleton={<Skeleton height={264} />}>
+      <QueryView query={profileQuery} skeleton={<Skeleton height={156} />}>
         {profile => <ProfileSummary profile={profile} />}
       </QueryView>
       <ListGroup>
@@ -55,26 +54,41 @@ export default function AccountScreen(): ReactElement {
       <SectionHeader title={t('settings')} />
       <ListGroup>
         <ListRow
-          icon="translate"
-          title={t('language')}
-          value={LANGUAGE_NAMES[language]}
-          onPress={() => setOpenSheet('language')}
+          icon="account-outline"
+          title={t('profile')}
+          subtitle={t('profileSummary')}
+          onPress={() => navigation.navigate('Profile')}
         />
-        <BiometricsRow />
+        <ListRow
+          icon="shield-lock-outline"
+          title={t('security:title')}
+          subtitle={t('security:summary')}
+          onPress={() => navigation.navigate('Security')}
+        />
+        <ListRow
+          icon="hand-back-right-outline"
+          title={t('privacy.title')}
+          subtitle={t('privacy.summary')}
+          onPress={() => navigation.navigate('Privacy')}
+        />
       </ListGroup>
+      <SectionHeader title={t('preferences')} />
+      <SettingsGroup />
       <ListGroup>
         <ListRow
           variant="danger"
           icon="logout"
           title={t('auth:signOut.action')}
-          onPress={() => setOpenSheet('signOut')}
+          onPress={() => setIsSignOutOpen(true)}
         />
       </ListGroup>
       <Text variant="caption" color="muted" align="center">
         {t('version', { version: deviceInfo.getAppVersion() })}
       </Text>
-      <LanguageSheet visible={openSheet === 'language'} onClose={closeSheet} />
-      <SignOutSheet visible={openSheet === 'signOut'} onClose={closeSheet} />
+      <SignOutSheet
+        visible={isSignOutOpen}
+        onClose={() => setIsSignOutOpen(false)}
+      />
     </Screen>
   );
 }

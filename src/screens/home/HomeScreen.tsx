@@ -5,6 +5,7 @@ import IconButton from '../../components/IconButton';
 import ListGroup from '../../components/ListGroup';
 import QueryView from '../../components/QueryView';
 import Screen from '../../components/Screen';
+import PendingChangeNotices from '../../components/security/PendingChangeNotices';
 import StaleDataNotice from '../../components/StaleDataNotice';
 import MoneyActions from '../../components/wallets/MoneyActions';
 import { useRecentTransactions } from '../../hooks/activity/useRecentTransactions';
@@ -47,6 +48,7 @@ export default function HomeScreen(): ReactElement {
       contentStyle={styles.content}
     >
       <StaleDataNotice query={walletsQuery} />
+      <PendingChangeNotices />
       <QueryView query={walletsQuery} skeleton={<HomeSkeleton />}>
         {walletList => (
           <>

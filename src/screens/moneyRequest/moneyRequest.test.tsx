@@ -2,7 +2,8 @@ import { ApiError } from '@orilla/contract/errors';
 import { exchangeRoutes, type Exchange } from '@orilla/contract/exchange';
 import { transactionRoutes } from '@orilla/contract/transactions';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { advanceTime, pressButton } from '../../../test/app/actions';
+import { advanceTime, fillField, pressButton } from '../../../test/app/actions';
+import { PIN } from '../../../test/app/createAppFixture';
 import { createDeferred } from '../../../test/app/createDeferred';
 import { createFakeApiClient } from '../../../test/app/createFakeApiClient';
 import {
@@ -175,6 +176,9 @@ describe('after the app is closed during a request', () => {
     await screen.unmountAsync();
     const api = createFakeApiClient();
     await renderApp({ api, device, ...options });
+    if (options.stage === null) {
+      await fillField('PIN', PIN);
+    }
     return {
       api,
       key: previousApi.getRequests(createExchange)[0]?.idempotencyKey,

@@ -16,6 +16,8 @@ export interface AppDriver {
   /** Creates a holder and opens the app signed in. */
   openAsNewHolder(account?: AccountRequest): Promise<Holder>;
   openAs(holder: { email: string }): Promise<void>;
+  /** Closes the app, opens it again and unlocks it. */
+  restart(pin?: string): Promise<void>;
   /** Waits for the confirmation sheet and presses the PIN on its keypad. */
   enterPin(pin?: string): Promise<void>;
   /** Presses the keys of an amount such as `12.50`, or of a PIN, on a screen's own keypad. */
@@ -50,6 +52,15 @@ export function createAppDriver(
       const holder = await sandbox.createHolder(account);
       await openAs(holder);
       return holder;
+    },
+    async restart(pin = SANDBOX_PIN) {
+      const lockHeading = page.getByRole('heading', {
+        name: /^(Unlock|Desbloquea) Orilla$/,
+      });
+      await page.reload();
+      await lockHeading.waitFor();
+      await pressKeys(page, pin);
+      await lockHeading.waitFor({ state: 'detached' });
     },
     enterPin: (pin = SANDBOX_PIN) => pressKeys(page.getByRole('dialog'), pin),
     pressKeys: keys => pressKeys(page, keys),

@@ -20,6 +20,8 @@ import moneyRequest from './moneyRequest.json';
 import onboarding from './onboarding.json';
 import quote from './quote.json';
 import receipt from './receipt.json';
+import recovery from './recovery.json';
+import security from './security.json';
 import send from './send.json';
 import support from './support.json';
 import tabs from './tabs.json';
@@ -49,6 +51,8 @@ export const en = {
   onboarding,
   quote,
   receipt,
+  recovery,
+  security,
   send,
   support,
   tabs,

@@ -24,7 +24,7 @@ export default function BiometricsRow(): ReactElement {
     onError: error =>
       showToast({
         tone: 'error',
-        title: t('biometrics.unchanged'),
+        title: t('unchanged'),
         message: getErrorMessage(error),
       }),
   });

@@ -1,0 +1,24 @@
+import { PIN_RESET_DELAY_HOURS } from '@orilla/contract/pinReset';
+import { RECOVERY_DELAY_HOURS } from '@orilla/contract/recovery';
+import type { ReactElement } from 'react';
+import { securityCalls } from '../../security/contract';
+import ErrorNotice from '../components/ErrorNotice';
+import Panel from '../components/Panel';
+import { useSandboxMutation } from '../sandboxQueries';
+
+export default function SecurityPanel(): ReactElement {
+  const skip = useSandboxMutation(securityCalls.skipDelays);
+
+  return (
+    <Panel title="Security delays" icon="clock-fast">
+      <p className="muted">
+        A PIN reset waits {PIN_RESET_DELAY_HOURS} hours, and an approved
+        recovery {RECOVERY_DELAY_HOURS}.
+      </p>
+      <button type="button" onClick={() => skip.mutate({})}>
+        Skip the wait
+      </button>
+      <ErrorNotice error={skip.error} />
+    </Panel>
+  );
+}

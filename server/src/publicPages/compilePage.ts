@@ -1,0 +1,77 @@
+import { createHash } from 'node:crypto';
+import type { Locale } from '@orilla/contract/common';
+import { Eta } from 'eta';
+import type { FastifyReply } from 'fastify';
+import { getPageLocale } from './getPageLocale';
+import { STYLE_SHEET } from './styleSheet';
+
+/** Sends the page. `data` is the template's `it`, in the language of `getPageLocale`. */
+export type PageSender = <Data extends { title: string }>(
+  reply: FastifyReply,
+  data: Data,
+) => FastifyReply;
+
+const STYLE_HASH = createHash('sha256').update(STYLE_SHEET).digest('base64');
+
+/** The policy allows no script and no request to another origin. */
+const PAGE_HEADERS = {
+  'cache-control': 'no-store',
+  'content-security-policy': [
+    "default-src 'none'",
+    `style-src 'sha256-${STYLE_HASH}'`,
+    "font-src 'self'",
+    'img-src data:',
+    "form-action 'self'",
+    "base-uri 'none'",
+    "frame-ancestors 'none'",
+  ].join('; '),
+  'content-type': 'text/html; charset=utf-8',
+  'x-robots-tag': 'noindex',
+};
+
+const OTHER_LANGUAGES: Record<Locale, { locale: Locale; name: string }> = {
+  en: { locale: 'es', name: 'Español' },
+  es: { locale: 'en', name: 'English' },
+};
+
+const eta = new Eta();
+
+const layoutTemplate = eta.compile(`<!doctype html>
+<html lang="<%= it.locale %>">
+<head>
+  <meta charset="utf-8">
+  <meta name="viewport" content="width=device-width, initial-scale=1">
+  <title><%= it.title %> · Orilla</title>
+  <link rel="icon" href="data:,">
+  <style><%~ it.styleSheet %></style>
+</head>
+<body>
+  <header>
+    <svg width="36" height="36" viewBox="0 3 48 48" aria-hidden="true">
+      <path d="M9 27a15 15 0 0 1 30 0z" fill="#F0B90B"/>
+      <path d="M3 33q5.25-3.5 10.5 0t10.5 0 10.5 0 10.5 0M13.5 40q5.25 3.5 10.5 0t10.5 0"
+        fill="none" stroke="currentColor" stroke-width="3" stroke-linecap="round"/>
+    </svg>
+    <strong>orilla</strong>
+    <a href="?lang=<%= it.otherLanguage.locale %>" lang="<%= it.otherLanguage.locale %>"><%= it.otherLanguage.name %></a>
+  </header>
+  <main><%~ it.content %></main>
+</body>
+</html>`);
+
+/** Compiles an Eta template for a page's content. `<%= %>` escapes its value. */
+export function compilePage(source: string): PageSender {
+  const contentTemplate = eta.compile(source);
+  return (reply, data) => {
+    const locale = getPageLocale(reply.request);
+    return reply.headers(PAGE_HEADERS).send(
+      eta.render(layoutTemplate, {
+        locale,
+        otherLanguage: OTHER_LANGUAGES[locale],
+        title: data.title,
+        styleSheet: STYLE_SHEET,
+        content: eta.render(contentTemplate, data),
+      }),
+    );
+  };
+}

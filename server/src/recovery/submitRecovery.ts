@@ -1,0 +1,66 @@
+import type { RecoveryRequest } from '@orilla/contract/recovery';
+import { secondsInDay } from 'date-fns/constants';
+import { v7 as uuidv7 } from 'uuid';
+import { consumeRateLimit } from '../auth/consumeRateLimit';
+import { assertContactProof } from '../auth/contactProofs';
+import { hashPin } from '../auth/pinHash';
+import type { ServerContext } from '../context';
+import { withTransaction } from '../database/withTransaction';
+import { storeImage } from '../identityImages/imageStorage';
+import {
+  normalizePhotos,
+  type IdentityPhotos,
+} from '../identityImages/normalizePhotos';
+import { requireMobilePhone } from '../profiles/requireMobilePhone';
+import { getEmailTarget, getPhoneTarget } from './codeTargets';
+
+export const MAX_RECOVERIES_PER_DAY = 5;
+
+/** A request for an unknown account is stored and reviewed too, so that nothing tells them apart. */
+export async function submitRecovery(
+  context: ServerContext,
+  request: RecoveryRequest,
+  uploads: IdentityPhotos,
+): Promise<void> {
+  const { accountEmail, email, locale } = request;
+  const phone = requireMobilePhone(request.phone);
+  assertContactProof(context, getEmailTarget(email), request.emailProof);
+  assertContactProof(context, getPhoneTarget(email, phone), request.phoneProof);
+  // A limit by `accountEmail` would let a stranger exhaust the holder's requests.
+  for (const subject of [email, phone]) {
+    await consumeRateLimit(context, {
+      name: 'recoveries per contact',
+      subject,
+      maxCount: MAX_RECOVERIES_PER_DAY,
+      windowSeconds: secondsInDay,
+    });
+  }
+  const { passport, selfie } = await normalizePhotos(uploads);
+  const pinHash = await hashPin(context.settings, request.newPin);
+
+  await withTransaction(context, async transaction => {
+    const { database, clock } = transaction;
+    const profile = await database
+      .selectFrom('profiles')
+      .select('id')
+      .where('email', '=', accountEmail)
+      .executeTakeFirst();
+    const profileId = profile?.id ?? null;
+    await database
+      .insertInto('recoveries')
+      .values({
+        id: uuidv7(),
+        profileId,
+        accountEmail,
+        email,
+        phone,
+        pinHash,
+        locale,
+        passportImageId: await storeImage(transaction, profileId, passport),
+        selfieImageId: await storeImage(transaction, profileId, selfie),
+        status: 'pending',
+        createdAt: clock.now(),
+      })
+      .execute();
+  });
+}

@@ -1,0 +1,52 @@
+import type { Page, PageQuery } from '@orilla/contract/common';
+import type {
+  SecurityEvent,
+  SecurityEventType,
+} from '@orilla/contract/security';
+import { v7 as uuidv7 } from 'uuid';
+import { selectPageById } from '../database/pagination';
+import type { Database } from '../database/tables';
+import type { Ledger } from '../ledger/withLedger';
+
+/** The holder, and the device that an event concerns. A `HolderSession` is one. */
+export interface EventSubject {
+  profileId: string;
+  deviceName?: string | null;
+}
+
+export async function recordSecurityEvent(
+  { database, clock, live }: Pick<Ledger, 'database' | 'clock' | 'live'>,
+  { profileId, deviceName }: EventSubject,
+  type: SecurityEventType,
+): Promise<void> {
+  await database
+    .insertInto('securityEvents')
+    .values({
+      profileId,
+      id: uuidv7(),
+      type,
+      deviceName,
+      createdAt: clock.now(),
+    })
+    .execute();
+  live.publish(profileId, { type: 'changed', paths: ['/security'] });
+}
+
+export async function listSecurityEvents(
+  database: Database,
+  profileId: string,
+  pageQuery: PageQuery,
+): Promise<Page<SecurityEvent>> {
+  const query = database
+    .selectFrom('securityEvents')
+    .select(['id', 'type', 'deviceName', 'createdAt'])
+    .where('profileId', '=', profileId);
+  const page = await selectPageById(query, 'id', pageQuery);
+  return {
+    ...page,
+    items: page.items.map(row => ({
+      ...row,
+      createdAt: row.createdAt.toISOString(),
+    })),
+  };
+}

@@ -1,0 +1,37 @@
+import { profileRoutes } from '@orilla/contract/profile';
+import type { RouteInput } from '@orilla/contract/route';
+import { walletRoutes } from '@orilla/contract/wallets';
+import { useQueryClient } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { getErrorMessage } from '../../i18n/getErrorMessage';
+import { getQueryKey } from '../../services/query/queryKeys';
+import { showToast } from '../../utils/showToast';
+import { useApiMutation } from '../useApiMutation';
+
+interface ProfileUpdate {
+  updateProfile(
+    changes: RouteInput<typeof profileRoutes.updateProfile>['body'],
+  ): void;
+  isSaving: boolean;
+}
+
+export function useUpdateProfile(): ProfileUpdate {
+  const { t } = useTranslation('account');
+  const queryClient = useQueryClient();
+  const { mutate, isPending } = useApiMutation(profileRoutes.updateProfile, {
+    invalidates: [walletRoutes.listWallets.path],
+    onSuccess: profile =>
+      queryClient.setQueryData(
+        getQueryKey(profileRoutes.getProfile, {}),
+        profile,
+      ),
+    onError: error =>
+      showToast({
+        tone: 'error',
+        title: t('unchanged'),
+        message: getErrorMessage(error),
+      }),
+  });
+
+  return { updateProfile: body => mutate({ body }), isSaving: isPending };
+}

@@ -1,0 +1,38 @@
+import { securityRoutes } from '@orilla/contract/security';
+import { useTranslation } from 'react-i18next';
+import { getErrorMessage } from '../../i18n/getErrorMessage';
+import { showToast } from '../../utils/showToast';
+import { useApiMutation } from '../useApiMutation';
+import { useConfirmation } from '../useConfirmation';
+
+interface LockCodeCreation {
+  /** The code that was just created. It is kept nowhere else. */
+  lockCode: string | undefined;
+  isCreating: boolean;
+  createLockCode(): Promise<void>;
+}
+
+export function useCreateLockCode(): LockCodeCreation {
+  const { t } = useTranslation('security');
+  const confirm = useConfirmation();
+  const { mutateAsync, data, isPending } = useApiMutation(
+    securityRoutes.createLockCode,
+    {
+      invalidates: [securityRoutes.getLockCodeStatus.path],
+    },
+  );
+
+  async function createLockCode(): Promise<void> {
+    try {
+      await confirm(confirmation => mutateAsync({ body: { confirmation } }));
+    } catch (error) {
+      showToast({
+        tone: 'error',
+        title: t('lockCode.failed'),
+        message: getErrorMessage(error),
+      });
+    }
+  }
+
+  return { lockCode: data?.lockCode, isCreating: isPending, createLockCode };
+}

@@ -1,0 +1,33 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ComponentType, ReactElement } from 'react';
+import type { FlowScreens, RootStackParamList } from './types';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+interface StackNavigatorProps {
+  /** The first is the initial route. */
+  screens: Partial<FlowScreens<RootStackParamList>>;
+  /** A change closes every open screen. */
+  navigationKey?: string;
+}
+
+export default function StackNavigator({
+  screens,
+  navigationKey,
+}: StackNavigatorProps): ReactElement {
+  return (
+    <Stack.Navigator
+      screenOptions={{ headerShown: false, animation: 'slide_from_right' }}
+    >
+      <Stack.Group navigationKey={navigationKey}>
+        {Object.entries(screens).map(([name, component]) => (
+          <Stack.Screen
+            key={name}
+            name={name as keyof RootStackParamList}
+            component={component as ComponentType}
+          />
+        ))}
+      </Stack.Group>
+    </Stack.Navigator>
+  );
+}

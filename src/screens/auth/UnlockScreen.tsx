@@ -1,0 +1,65 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Platform } from 'react-native';
+import DigitEntry from '../../components/auth/DigitEntry';
+import { useBiometrics } from '../../hooks/auth/useBiometrics';
+import { useBiometricSensor } from '../../hooks/auth/useBiometricSensor';
+import { useUnlock } from '../../hooks/auth/useUnlock';
+import { useAppState } from '../../hooks/useAppState';
+import { getErrorMessage } from '../../i18n/getErrorMessage';
+import PinScreenLayout from './PinScreenLayout';
+
+/** Android's back button would otherwise close a screen behind the lock. */
+function interceptBackButton(): (() => void) | undefined {
+  if (Platform.OS !== 'android') {
+    return undefined;
+  }
+  const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+    BackHandler.exitApp();
+    return true;
+  });
+  return () => subscription.remove();
+}
+
+export default function UnlockScreen(): ReactElement {
+  const { t } = useTranslation('auth');
+  const { unlockWithPin, unlockWithBiometrics } = useUnlock();
+  const {
+    mutate: promptBiometrics,
+    isIdle,
+    isPending,
+    error,
+  } = useMutation({ mutationFn: unlockWithBiometrics });
+  const { isEnabled } = useBiometrics();
+  const sensor = useBiometricSensor();
+  const isAppActive = useAppState() === 'active';
+  useFocusEffect(interceptBackButton);
+
+  useEffect(() => {
+    if (isAppActive && isIdle) {
+      promptBiometrics();
+    }
+  }, [isAppActive, isIdle, promptBiometrics]);
+
+  const biometricsKey =
+    isEnabled && sensor && !isPending
+      ? {
+          icon: sensor.icon,
+          label: t('biometrics.enable', { name: sensor.name }),
+          onPress: () => promptBiometrics(),
+        }
+      : undefined;
+
+  return (
+    <PinScreenLayout title={t('unlock.title')} message={t('unlock.message')}>
+      <DigitEntry
+        variant="pin"
+        initialErrorMessage={error ? getErrorMessage(error) : undefined}
+        extraKey={biometricsKey}
+        onSubmit={unlockWithPin}
+      />
+    </PinScreenLayout>
+  );
+}

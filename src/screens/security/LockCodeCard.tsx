@@ -1,0 +1,70 @@
+import { useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import Logo from '../../components/Logo';
+import Text from '../../components/Text';
+import { useDevice } from '../../contexts/DeviceContext';
+import { useCopyToClipboard } from '../../hooks/useCopyToClipboard';
+import { getErrorMessage } from '../../i18n/getErrorMessage';
+import { spacing } from '../../theme';
+import { showToast } from '../../utils/showToast';
+
+interface LockCodeCardProps {
+  lockCode: string;
+  lockPageUrl: string;
+}
+
+export default function LockCodeCard({
+  lockCode,
+  lockPageUrl,
+}: LockCodeCardProps): ReactElement {
+  const { t } = useTranslation('security');
+  const { sharing } = useDevice();
+  const copyToClipboard = useCopyToClipboard();
+  const cardRef = useRef<View>(null);
+
+  function shareCard(): void {
+    sharing
+      .shareViewAsImage(cardRef, 'orilla-lock-code')
+      .catch(error =>
+        showToast({ tone: 'error', title: getErrorMessage(error) }),
+      );
+  }
+
+  return (
+    <>
+      <View ref={cardRef} collapsable={false}>
+        <Card style={styles.card}>
+          <Logo size={28} showWordmark />
+          <Text variant="subheading" align="center" selectable>
+            {lockCode}
+          </Text>
+          <Text variant="caption" color="muted" align="center">
+            {t('lockCode.instruction', { url: lockPageUrl })}
+          </Text>
+        </Card>
+      </View>
+      <View style={styles.actions}>
+        <Button
+          variant="secondary"
+          icon="printer-outline"
+          label={t('lockCode.share')}
+          onPress={shareCard}
+        />
+        <Button
+          variant="secondary"
+          icon="content-copy"
+          label={t('lockCode.copy')}
+          onPress={() => copyToClipboard(lockCode)}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { alignItems: 'center', gap: spacing.md, paddingVertical: spacing.lg },
+  actions: { gap: spacing.sm },
+});
