@@ -8,7 +8,7 @@ import { readAppSettings } from './src/services/native/readAppSettings';
 
 const settings = readAppSettings();
 const device = createNativeDevice(settings);
-const backend = createBackend(settings.apiUrl, device.secureStorage);
+const backend = createBackend(settings.apiUrl, device);
 
 function Root() {
   return <App {...backend} device={device} />;

@@ -8,7 +8,7 @@ import { startLinkedSession } from './startLinkedSession';
 import './page.css';
 
 const apiUrl = `${window.location.origin}/api`;
-const backend = createBackend(apiUrl, browserDevice.secureStorage);
+const backend = createBackend(apiUrl, browserDevice);
 
 listenForPhoneSettings();
 installAirplaneMode();

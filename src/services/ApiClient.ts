@@ -1,3 +1,4 @@
+import type { DownloadRoute } from '@orilla/contract/download';
 import type {
   IdempotencyInput,
   Route,
@@ -5,7 +6,7 @@ import type {
   RouteOutput,
 } from '@orilla/contract/route';
 import type { FilesInput } from '@orilla/contract/upload';
-import type { FormFile } from './DeviceServices';
+import type { DownloadRequest, FormFile, LocalFile } from './DeviceServices';
 
 export type RequestOptions<R extends Route> = RouteInput<R> &
   IdempotencyInput<R> &
@@ -15,6 +16,8 @@ export type RequestOptions<R extends Route> = RouteInput<R> &
     onUploadProgress?(progress: number): void;
   };
 
+export type DownloadOptions = Omit<DownloadRequest, 'url' | 'headers'>;
+
 /** The app's only way to the server. */
 export interface ApiClient {
   /** Rejects with `ApiError` if the server refuses, or `NetworkError` if no reply arrives. */
@@ -22,6 +25,11 @@ export interface ApiClient {
     route: R,
     options: RequestOptions<R>,
   ): Promise<RouteOutput<R>>;
+  /** Saves the response to a temporary file. Rejects as `request` does. */
+  download<R extends DownloadRoute>(
+    route: R,
+    options: RouteInput<R> & DownloadOptions,
+  ): Promise<LocalFile>;
 }
 
 /** No reply arrived, so the outcome of the request is unknown. */

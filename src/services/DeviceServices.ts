@@ -72,9 +72,29 @@ export interface Images {
   deleteImage(image: LocalFile): void;
 }
 
+export interface DownloadRequest {
+  url: string;
+  headers: Record<string, string>;
+  fileName: string;
+  signal?: AbortSignal;
+  onProgress?(byteCount: number): void;
+}
+
+/** Saves responses to temporary files, so that their size costs no memory. */
+export interface Downloads {
+  /** Saves the body whatever the HTTP status. Rejects if it does not arrive whole. */
+  downloadFile(
+    request: DownloadRequest,
+  ): Promise<{ status: number; uri: string }>;
+  readText(uri: string): Promise<string>;
+  /** Deletes every downloaded file. */
+  deleteFiles(): Promise<void>;
+}
+
 /** Dismissing the share sheet is not an error. */
 export interface Sharing {
   shareText(text: string): Promise<void>;
+  shareFile(file: LocalFile): Promise<void>;
   /** Shares a PNG; `fileName` has no extension. */
   shareViewAsImage(
     view: RefObject<View | null>,
@@ -143,6 +163,7 @@ export interface DeviceServices {
   permissions: Permissions;
   geolocation: Geolocation;
   images: Images;
+  downloads: Downloads;
   sharing: Sharing;
   deviceInfo: DeviceInfo;
   crashReporter: CrashReporter;

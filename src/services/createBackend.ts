@@ -2,7 +2,8 @@ import { createLiveConnector } from '../socket/createLiveConnector';
 import type { LiveConnector } from '../socket/LiveConnector';
 import { createSessionStore, type SessionStore } from '../stores/sessionStore';
 import type { ApiClient } from './ApiClient';
-import type { SecureStorage } from './DeviceServices';
+import type { DeviceServices } from './DeviceServices';
+import { createDownloadTransport } from './http/createDownloadTransport';
 import { createHttpApiClient } from './http/createHttpApiClient';
 import { createTokenRefresher } from './http/createTokenRefresher';
 import { createTransport } from './http/createTransport';
@@ -17,13 +18,20 @@ export interface Backend {
 /** `apiUrl` must be absolute, because the socket's URL is derived from it. */
 export function createBackend(
   apiUrl: string,
-  secureStorage: SecureStorage,
+  { secureStorage, downloads }: DeviceServices,
 ): Backend {
   const sessionStore = createSessionStore(secureStorage);
   const transport = createTransport(apiUrl);
   const refreshToken = createTokenRefresher(transport, sessionStore);
   return {
-    api: createHttpApiClient(transport, sessionStore, refreshToken),
+    api: createHttpApiClient(
+      {
+        request: transport,
+        download: createDownloadTransport(apiUrl, downloads),
+      },
+      sessionStore,
+      refreshToken,
+    ),
     connectLive: createLiveConnector(apiUrl, sessionStore, refreshToken),
     sessionStore,
   };

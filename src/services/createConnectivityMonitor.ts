@@ -54,20 +54,28 @@ export function createConnectivityMonitor(api: ApiClient): ConnectivityMonitor {
     }
   }
 
+  async function trackOutcome<Result>(
+    pendingResult: Promise<Result>,
+    signal?: AbortSignal,
+  ): Promise<Result> {
+    try {
+      const result = await pendingResult;
+      setOnline(true);
+      return result;
+    } catch (error) {
+      if (error instanceof NetworkError && !signal?.aborted) {
+        void checkHealth();
+      }
+      throw error;
+    }
+  }
+
   return {
     api: {
-      async request(route, options) {
-        try {
-          const response = await api.request(route, options);
-          setOnline(true);
-          return response;
-        } catch (error) {
-          if (error instanceof NetworkError && !options.signal?.aborted) {
-            void checkHealth();
-          }
-          throw error;
-        }
-      },
+      request: (route, options) =>
+        trackOutcome(api.request(route, options), options.signal),
+      download: (route, options) =>
+        trackOutcome(api.download(route, options), options.signal),
     },
 
     startMonitoring() {

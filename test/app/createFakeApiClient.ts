@@ -97,6 +97,10 @@ export function createFakeApiClient(): FakeApiClient {
       }
       return typeof response === 'function' ? response(options) : response;
     },
+    async download(route, options) {
+      await api.request(route, options);
+      return { uri: `file:///${options.fileName}`, mimeType: route.mediaType };
+    },
     setResponse(route, response) {
       responses.set(route, response);
     },

@@ -72,7 +72,16 @@ export function createFakeDevice() {
       })),
       deleteImage: jest.fn(),
     },
+    downloads: {
+      downloadFile: jest.fn(async ({ fileName }) => ({
+        status: 200,
+        uri: `file:///${fileName}`,
+      })),
+      readText: jest.fn(async () => ''),
+      deleteFiles: jest.fn(async () => {}),
+    },
     sharing: {
+      shareFile: jest.fn(async () => {}),
       shareText: jest.fn(async () => {}),
       shareViewAsImage: jest.fn(async () => {}),
     },

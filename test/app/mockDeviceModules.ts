@@ -10,6 +10,10 @@ Object.assign(NativeModules, {
     updateUser: jest.fn(),
   },
   BugsnagReactNativeEmitter: { addListener() {}, removeListeners() {} },
+  FileAccess: {
+    getConstants: () => ({ CacheDir: '/cache' }),
+    exists: async () => false,
+  },
   RNCConfigModule: {
     getConfig: () => ({ config: { API_URL: 'https://api.example' } }),
   },

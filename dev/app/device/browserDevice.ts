@@ -4,6 +4,7 @@ import { biometrics } from './biometrics';
 import Camera from './Camera';
 import CheckoutView from './CheckoutView';
 import DatePicker from './DatePicker';
+import { downloads } from './downloads';
 import { geolocation } from './geolocation';
 import Gradient from './Gradient';
 import { images } from './images';
@@ -18,6 +19,7 @@ export const browserDevice: DeviceServices = {
   permissions,
   geolocation,
   images,
+  downloads,
   sharing,
   deviceInfo: {
     getModel: () => 'Browser preview',

@@ -1,5 +1,6 @@
 import { captureRef } from 'react-native-view-shot';
 import type { Sharing } from '../../../src/services/DeviceServices';
+import { downloadedFiles } from './downloads';
 
 function downloadFile(url: string, fileName: string): void {
   const link = document.createElement('a');
@@ -14,6 +15,10 @@ export const sharing: Sharing = {
       `data:text/plain;charset=utf-8,${encodeURIComponent(text)}`,
       'orilla.txt',
     );
+  },
+
+  async shareFile({ uri }) {
+    downloadFile(uri, downloadedFiles.get(uri)!.name);
   },
 
   async shareViewAsImage(view, fileName) {

@@ -30,7 +30,7 @@ async function createClientWithExpiredToken() {
       ? handleRefresh()
       : handleRead(token)) as Transport;
   const api = createHttpApiClient(
-    transport,
+    { request: transport },
     sessionStore,
     createTokenRefresher(transport, sessionStore),
   );

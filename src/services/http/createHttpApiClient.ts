@@ -1,30 +1,43 @@
+import type { Route } from '@orilla/contract/route';
 import type { SessionStore } from '../../stores/sessionStore';
-import type { ApiClient } from '../ApiClient';
+import type { ApiClient, DownloadOptions } from '../ApiClient';
 import { hasErrorCode } from '../hasErrorCode';
+import type { DownloadTransport } from './createDownloadTransport';
 import type { TokenRefresher } from './createTokenRefresher';
 import type { Transport, TransportRequest } from './createTransport';
 
 export function createHttpApiClient(
-  transport: Transport,
+  transports: { request: Transport; download: DownloadTransport },
   sessionStore: SessionStore,
   refreshToken: TokenRefresher,
 ): ApiClient {
+  /** If the session's token has expired, calls `send` again with a new one. */
+  async function sendWithToken<Result>(
+    route: Route,
+    send: (token?: string) => Promise<Result>,
+  ): Promise<Result> {
+    const { session } = sessionStore.getState();
+    if (route.access === 'public' || !session) {
+      return send();
+    }
+    try {
+      return await send(session.token);
+    } catch (error) {
+      if (!hasErrorCode(error, 'unauthenticated')) {
+        throw error;
+      }
+      return send(await refreshToken(session));
+    }
+  }
+
   return {
-    async request(route, options) {
-      const request = options as TransportRequest;
-      const { session } = sessionStore.getState();
-      if (route.access === 'public' || !session) {
-        return transport(route, request);
-      }
-      try {
-        return await transport(route, { ...request, token: session.token });
-      } catch (error) {
-        if (!hasErrorCode(error, 'unauthenticated')) {
-          throw error;
-        }
-        const token = await refreshToken(session);
-        return transport(route, { ...request, token });
-      }
-    },
+    request: (route, options) =>
+      sendWithToken(route, token =>
+        transports.request(route, { ...(options as TransportRequest), token }),
+      ),
+    download: (route, options) =>
+      sendWithToken(route, token =>
+        transports.download(route, { ...(options as DownloadOptions), token }),
+      ),
   };
 }

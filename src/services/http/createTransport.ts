@@ -39,20 +39,24 @@ export type Transport = <R extends Route>(
   request: TransportRequest,
 ) => Promise<RouteOutput<R>>;
 
-function parseResponse<Output>({ status, data }: AxiosResponse): Output {
-  if (status < 300 && typeof data === 'object' && data !== null) {
-    return data;
-  }
-  const refusal = refusalSchema.safeParse(data).data;
+export function toResponseError(status: number, body: unknown): Error {
+  const refusal = refusalSchema.safeParse(body).data;
   if (status < 500 && refusal) {
-    throw new ApiError(
+    return new ApiError(
       refusal.code as ErrorCode,
       refusal.message,
       refusal.details,
     );
   }
   // After a 5xx or a proxy's HTML page, the request may still have committed.
-  throw new NetworkError(`Unusable response with HTTP status ${status}`);
+  return new NetworkError(`Unusable response with HTTP status ${status}`);
+}
+
+function parseResponse<Output>({ status, data }: AxiosResponse): Output {
+  if (status < 300 && typeof data === 'object' && data !== null) {
+    return data;
+  }
+  throw toResponseError(status, data);
 }
 
 function getUploadConfig({

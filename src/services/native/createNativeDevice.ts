@@ -6,6 +6,7 @@ import Camera from './Camera';
 import CheckoutView from './CheckoutView';
 import DatePickerDialog from './DatePickerDialog';
 import DatePickerSheet from './DatePickerSheet';
+import { downloads } from './downloads';
 import { geolocation } from './geolocation';
 import Gradient from './Gradient';
 import { images } from './images';
@@ -23,6 +24,7 @@ export function createNativeDevice(settings: AppSettings): DeviceServices {
     permissions,
     geolocation,
     images,
+    downloads,
     sharing,
     deviceInfo: { getModel, getAppVersion: getVersion },
     crashReporter: startCrashReporter(settings.isCrashReportingEnabled),

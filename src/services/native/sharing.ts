@@ -7,6 +7,10 @@ export const sharing: Sharing = {
     await Share.open({ message: text, failOnCancel: false });
   },
 
+  async shareFile({ uri, mimeType }) {
+    await Share.open({ url: uri, type: mimeType, failOnCancel: false });
+  },
+
   async shareViewAsImage(view, fileName) {
     // A data URI would need the storage permission on older Android versions.
     const url = await captureRef(view, {
