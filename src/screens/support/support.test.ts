@@ -1,7 +1,10 @@
 import { MAX_MESSAGE_LENGTH, ticketRoutes } from '@orilla/contract/tickets';
+import { walletRoutes } from '@orilla/contract/wallets';
 import { screen } from '@testing-library/react-native';
 import { advanceTime, fillField, pressButton } from '../../../test/app/actions';
 import { createDeferred } from '../../../test/app/createDeferred';
+import { createFakeApiClient } from '../../../test/app/createFakeApiClient';
+import { buildWalletList } from '../../../test/app/fixtures';
 import { renderApp } from '../../../test/app/renderApp';
 import { buildNotice, TICKET } from '../../../test/app/supportFixtures';
 import { NetworkError } from '../../services/ApiClient';
@@ -60,6 +63,25 @@ test('an empty new ticket shows both errors and is not sent', async () => {
   expect(screen.getByText('Choose a topic.')).toBeOnTheScreen();
   expect(screen.getByText('Tell us how we can help.')).toBeOnTheScreen();
   expect(api.getRequests(ticketRoutes.createTicket)).toEqual([]);
+});
+
+test('the wallet status sheet opens a ticket with the wallet linked', async () => {
+  const api = createFakeApiClient();
+  const walletList = buildWalletList({ ARS: { status: 'maintenance' } });
+  api.setResponse(walletRoutes.listWallets, walletList);
+  await renderApp({ api });
+  await pressButton('More information');
+  await pressButton('Contact support');
+  await advanceTime(1000);
+  await fillField('Message', 'When does it end?');
+  await pressButton('Send message');
+
+  const pesoWallet = walletList.items.find(
+    ({ currency }) => currency === 'ARS',
+  );
+  expect(api.getRequests(ticketRoutes.createTicket)).toMatchObject([
+    { body: { topic: 'wallet', linkedWalletId: pesoWallet.id } },
+  ]);
 });
 
 describe('after a failed send', () => {
