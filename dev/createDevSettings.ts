@@ -1,6 +1,7 @@
 import { parseSettings, type Settings } from '../server/src/settings';
 import { getUrls, LOOPBACK_HOST, type Ports } from './ports';
 import { PARTNER_PATH_PREFIX } from './sandbox/partner/registerPartnerRoute';
+import { listMarketFeeds } from './sandbox/rates/marketFeeds';
 
 export type Environment = Record<string, string | undefined>;
 
@@ -26,6 +27,7 @@ export function createDevSettings(
     HOST: LOOPBACK_HOST,
     PORT: String(ports.api),
     PUBLIC_URL: urls.api,
+    MARKET_PRICE_FEEDS: JSON.stringify(listMarketFeeds(urls.sandbox)),
     PARTNER_URL: urls.sandbox + PARTNER_PATH_PREFIX,
     PARTNER_API_KEY: 'sandbox-partner-api-key',
     PARTNER_WEBHOOK_SECRET: `whsec_${btoa('sandbox-partner-webhook-secret')}`,

@@ -22,6 +22,7 @@ export const ERROR_STATUS = {
   pin_locked: 423,
   device_secret_invalid: 422,
   phone_invalid: 422,
+  phone_country_unsupported: 422,
   phone_unverified: 422,
   underage: 422,
   profile_exists: 409,

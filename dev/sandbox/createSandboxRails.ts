@@ -2,6 +2,7 @@ import type { Network } from '@orilla/contract/currency';
 import type { RailDependencies } from '../../server/src/createContext';
 import type { DepositAddressRail } from '../../server/src/rails/chains/DepositAddressRail';
 import { createPartnerRails } from '../../server/src/rails/partner/createPartnerRails';
+import { createJsonPriceFeed } from '../../server/src/rails/priceFeeds/createJsonPriceFeed';
 import type { Rails } from '../../server/src/rails/Rails';
 import { deriveChainAddress, deriveIban, SANDBOX_BIC } from './accountNumbers';
 import { createPayoutStandIn } from './payouts/createPayoutStandIn';
@@ -12,7 +13,7 @@ function createAddressStandIn(network: Network): DepositAddressRail {
   };
 }
 
-/** The partner's rails are the production adapters; the others are stand-ins. */
+/** The partner's rails and the price feeds are the production adapters; the others are stand-ins. */
 export function createSandboxRails({
   database,
   settings,
@@ -21,6 +22,7 @@ export function createSandboxRails({
   const partnerRails = createPartnerRails(settings, logger);
   return {
     ...partnerRails,
+    priceFeeds: settings.MARKET_PRICE_FEEDS?.map(createJsonPriceFeed),
     payouts: {
       ...partnerRails.payouts,
       SEPA: createPayoutStandIn(database, 'SEPA'),

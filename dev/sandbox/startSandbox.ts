@@ -46,13 +46,13 @@ export async function startSandbox(
 
   await migrateDatabase(context);
   await createSandboxSchema(context.pool);
-  await refreshRates(context);
   const api = await buildApi(context, [
     ...SANDBOX_FEATURES,
     createMessagesFeature(inbox),
     createPageFeature(getUrls(ports), pageDirectory),
   ]);
   await api.listen({ host: LOOPBACK_HOST, port: ports.sandbox });
+  await refreshRates(context);
 
   return {
     rails: context.rails,

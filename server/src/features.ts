@@ -24,6 +24,7 @@ import { payoutsFeature } from './payouts/feature';
 import { profilesFeature } from './profiles/feature';
 import { publicPagesFeature } from './publicPages/feature';
 import { partnerFeature } from './rails/partner/feature';
+import { priceFeedsFeature } from './rails/priceFeeds/feature';
 import { sepaFeature } from './rails/sepa/feature';
 import { recoveryFeature } from './recovery/feature';
 import { restrictionsFeature } from './restrictions/feature';
@@ -73,4 +74,5 @@ export const FEATURES: Feature[] = [
   ibanFeature,
   cardsFeature,
   cardPaymentsFeature,
+  priceFeedsFeature,
 ];

@@ -1,7 +1,9 @@
 import { amountSchema } from '@orilla/contract/amount';
 import { z } from 'zod';
 import { resolveServerPath } from './paths';
+import { priceFeedsSchema } from './rails/priceFeeds/settings';
 import { sepaSettingsSchema } from './rails/sepa/settings';
+import { smsSettingsSchema } from './rails/sms/settings';
 
 const countSchema = z.coerce.number().int().positive();
 
@@ -31,6 +33,8 @@ const settingsSchema = z.object({
     .regex(/^whsec_[A-Za-z\d+/]{32,}={0,2}$/)
     .optional(),
   ...sepaSettingsSchema.partial().shape,
+  ...smsSettingsSchema.partial().shape,
+  MARKET_PRICE_FEEDS: priceFeedsSchema.optional(),
 
   TOKEN_LIFETIME_SECONDS: countSchema.default(1800),
   STAFF_SESSION_HOURS: countSchema.default(12),

@@ -1,5 +1,6 @@
 import { amountSchema } from '@orilla/contract/amount';
-import { currencySchema } from '@orilla/contract/currency';
+import { timestampSchema } from '@orilla/contract/common';
+import { currencySchema, STABLECOINS } from '@orilla/contract/currency';
 import { defineRoute } from '@orilla/contract/route';
 import { z } from 'zod';
 
@@ -17,6 +18,18 @@ const rateListSchema = z.object({
 export type Rate = z.infer<typeof rateListSchema>['items'][number];
 
 export const rateCalls = {
+  getFeedPrice: defineRoute({
+    method: 'GET',
+    path: '/feeds/:feed/:currency',
+    summary:
+      "Read a stablecoin's price in units per euro from one of three market feeds",
+    access: 'public',
+    params: z.object({
+      feed: z.enum(['low', 'middle', 'high']),
+      currency: z.enum(STABLECOINS),
+    }),
+    response: z.object({ price: z.string(), time: timestampSchema }),
+  }),
   listRates: defineRoute({
     method: 'GET',
     path: '/rates',

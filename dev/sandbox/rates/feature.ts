@@ -3,10 +3,16 @@ import type { Feature } from '../../../server/src/Feature';
 import { registerRoute } from '../../../server/src/http/registerRoute';
 import { createJobHandler } from '../../../server/src/jobs/job';
 import { rateCalls } from './contract';
-import { listRates, pinRates, refreshRates, unpinRates } from './updateRates';
+import { getFeedPrice } from './marketFeeds';
+import {
+  listRates,
+  pinRates,
+  renewTreasuryPrices,
+  unpinRates,
+} from './updateRates';
 
-const refreshRatesJob = {
-  name: 'sandbox_refresh_rates',
+const renewTreasuryPricesJob = {
+  name: 'sandbox_renew_treasury_prices',
   payloadSchema: emptySchema,
   schedule: '* * * * *',
 };
@@ -16,6 +22,9 @@ export const ratesFeature: Feature = {
     const getRateList = async () => ({
       items: await listRates(context.database),
     });
+    registerRoute(api, rateCalls.getFeedPrice, input =>
+      getFeedPrice(context, input),
+    );
     registerRoute(api, rateCalls.listRates, getRateList);
     registerRoute(api, rateCalls.pinRates, async ({ body }) => {
       await pinRates(context, body);
@@ -26,5 +35,5 @@ export const ratesFeature: Feature = {
       return getRateList();
     });
   },
-  jobHandlers: [createJobHandler(refreshRatesJob, refreshRates)],
+  jobHandlers: [createJobHandler(renewTreasuryPricesJob, renewTreasuryPrices)],
 };

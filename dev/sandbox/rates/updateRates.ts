@@ -1,8 +1,9 @@
 import { Decimal } from '@orilla/contract/amount';
-import { isStablecoin } from '@orilla/contract/currency';
 import { sql } from 'kysely';
 import type { ServerContext } from '../../../server/src/context';
 import type { Database } from '../../../server/src/database/tables';
+import { refreshMarketPrices } from '../../../server/src/rails/priceFeeds/refreshMarketPrices';
+import { getLastKnownPrices } from '../../../server/src/rates/getPrices';
 import { setPrices } from '../../../server/src/rates/setPrices';
 import type { PricedCurrency } from '../../../server/src/rates/tables';
 import type { Rate } from './contract';
@@ -24,19 +25,24 @@ export async function listRates(database: Database): Promise<Rate[]> {
   }));
 }
 
-/** Moves the unpinned market prices, and repeats every other price so that none goes stale. */
-export async function refreshRates(context: ServerContext): Promise<void> {
+/** Repeats the ARS and PEN prices, as staff would, so that neither goes stale. */
+export async function renewTreasuryPrices(
+  context: ServerContext,
+): Promise<void> {
   await context.database.transaction().execute(async database => {
     // Without the lock, a price set meanwhile would be overwritten with the one read here.
     await sql`lock table prices in exclusive mode`.execute(database);
-    const prices = simulatePrices(context.clock.now());
-    for (const rate of await listRates(database)) {
-      if (rate.pinned || !isStablecoin(rate.currency)) {
-        prices[rate.currency] = rate.unitsPerEuro;
-      }
-    }
-    await setPrices({ ...context, database }, prices);
+    const { ARS, PEN } = {
+      ...simulatePrices(context.clock.now()),
+      ...(await getLastKnownPrices(database)),
+    };
+    await setPrices({ ...context, database }, { ARS, PEN });
   });
+}
+
+export async function refreshRates(context: ServerContext): Promise<void> {
+  await renewTreasuryPrices(context);
+  await refreshMarketPrices(context);
 }
 
 export async function pinRates(

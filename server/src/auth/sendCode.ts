@@ -79,6 +79,9 @@ export async function sendCode(
   try {
     await sendMessage({ ...request, code });
   } catch (error) {
+    if (error instanceof ApiError) {
+      throw error;
+    }
     // A gateway's error message can quote the recipient and the text.
     const { code: errorCode } = error as NodeJS.ErrnoException;
     context.logger.error(

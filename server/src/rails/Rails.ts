@@ -7,6 +7,7 @@ import type { LocalDepositRail } from './localDeposits/LocalDepositRail';
 import type { MailRail } from './mail/MailRail';
 import type { PayeeNameRail } from './payeeNames/PayeeNameRail';
 import type { PayoutRail, PayoutRailName } from './payout/PayoutRail';
+import type { PriceFeed } from './priceFeeds/PriceFeed';
 import type { BankServer } from './sepa/BankServer';
 import type { CollectionAccount } from './sepa/CollectionAccount';
 import type { SmsRail } from './sms/SmsRail';
@@ -15,6 +16,7 @@ import type { SmsRail } from './sms/SmsRail';
 export interface Rails {
   mail: MailRail;
   sms?: SmsRail;
+  priceFeeds?: PriceFeed[];
   payeeNames?: PayeeNameRail;
   payouts?: Partial<Record<PayoutRailName, PayoutRail>>;
   collectionAccount?: CollectionAccount;

@@ -1,8 +1,10 @@
 import type { RailDependencies } from '../createContext';
 import { createSmtpMailRail } from './mail/createSmtpMailRail';
 import { createPartnerRails } from './partner/createPartnerRails';
+import { createJsonPriceFeed } from './priceFeeds/createJsonPriceFeed';
 import type { Rails } from './Rails';
 import { createSepaRails } from './sepa/createSepaRails';
+import { createKannelSmsRail } from './sms/createKannelSmsRail';
 
 /** Builds the real adapter of each rail that has settings. Mail is required: sign-in needs it. */
 export function createRails(dependencies: RailDependencies): Rails {
@@ -17,6 +19,8 @@ export function createRails(dependencies: RailDependencies): Rails {
       url: settings.SMTP_URL,
       from: settings.MAIL_FROM,
     }),
+    sms: createKannelSmsRail(settings),
+    priceFeeds: settings.MARKET_PRICE_FEEDS?.map(createJsonPriceFeed),
     ...partnerRails,
     ...sepaRails,
     payouts: { ...partnerRails.payouts, ...sepaRails.payouts },

@@ -1,5 +1,5 @@
-import { z } from 'zod';
 import type { RailDependencies } from '../../createContext';
+import { parseRailSettings } from '../parseRailSettings';
 import type { Rails } from '../Rails';
 import { createSftpBankServer } from './createSftpBankServer';
 import { createSepaPayoutRail } from './payouts/createSepaPayoutRail';
@@ -9,15 +9,9 @@ import { sepaSettingsSchema } from './settings';
 export function createSepaRails(
   dependencies: RailDependencies,
 ): Partial<Rails> {
-  const names = sepaSettingsSchema.keyof().options;
-  if (names.every(name => dependencies.settings[name] === undefined)) {
+  const settings = parseRailSettings(sepaSettingsSchema, dependencies.settings);
+  if (!settings) {
     return {};
-  }
-  const { data: settings, error } = sepaSettingsSchema.safeParse(
-    dependencies.settings,
-  );
-  if (error) {
-    throw new Error(`Invalid settings:\n${z.prettifyError(error)}`);
   }
   return {
     collectionAccount: {

@@ -3,7 +3,6 @@ import { createLineSchema } from '@orilla/contract/common';
 import { z } from 'zod';
 import { normalizeAccount } from './iso20022/values';
 
-/** The rail needs all of these, or none. */
 export const sepaSettingsSchema = z.object({
   SEPA_ACCOUNT_NAME: createLineSchema(70),
   SEPA_IBAN: z
