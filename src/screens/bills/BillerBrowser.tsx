@@ -97,5 +97,5 @@ export default function BillerBrowser({
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.sm },
+  header: { gap: spacing.md },
 });

@@ -3,8 +3,10 @@ import type { SavedBill } from '@orilla/contract/bills';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import ListRow from '../../components/ListRow';
-import { useAmountFormat } from '../../hooks/useAmountFormat';
+import Amount from '../../components/Amount';
+import MoneyRow from '../../components/MoneyRow';
+import RoundIcon from '../../components/RoundIcon';
+import Text from '../../components/Text';
 import { CATEGORY_ICONS } from './categoryIcons';
 
 interface EnteredBillRowProps {
@@ -17,19 +19,25 @@ export default function EnteredBillRow({
 }: EnteredBillRowProps): ReactElement {
   const { t } = useTranslation('bills');
   const { navigate } = useNavigation();
-  const { formatAmount } = useAmountFormat();
   const { biller, nickname, lastAmount } = bill;
 
   return (
-    <ListRow
-      icon={CATEGORY_ICONS[biller.category]}
+    <MoneyRow
+      icon={<RoundIcon icon={CATEGORY_ICONS[biller.category]} />}
       title={nickname ?? biller.name}
-      subtitle={
-        lastAmount === null
-          ? t('saved.anyAmount')
-          : t('saved.lastPaid', {
-              amount: formatAmount(lastAmount, BILL_CURRENCIES[biller.country]),
-            })
+      amount={
+        lastAmount !== null && (
+          <Amount
+            color="muted"
+            amount={lastAmount}
+            currency={BILL_CURRENCIES[biller.country]}
+          />
+        )
+      }
+      detail={
+        <Text variant="caption" color="muted">
+          {t(lastAmount === null ? 'saved.anyAmount' : 'saved.lastPaid')}
+        </Text>
       }
       onPress={() =>
         lastAmount === null

@@ -1,7 +1,7 @@
 import type { BillEnquiry, Invoice } from '@orilla/contract/bills';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Badge from '../../components/Badge';
 import ListGroup from '../../components/ListGroup';
 import ListRow from '../../components/ListRow';
@@ -12,6 +12,7 @@ import {
   useDueDateFormat,
 } from '../../hooks/bills/useDueDateFormat';
 import { useAmountFormat } from '../../hooks/useAmountFormat';
+import { spacing } from '../../theme';
 import type { Bill } from '../../types/Bill';
 import BillDetailList from './BillDetailList';
 import ServiceReview from './ServiceReview';
@@ -54,7 +55,11 @@ export default function InvoiceReview({
       }
     >
       {invoices.length > 1 && (
-        <View role="radiogroup" aria-label={t('review.chooseInvoice')}>
+        <View
+          style={styles.invoices}
+          role="radiogroup"
+          aria-label={t('review.chooseInvoice')}
+        >
           <SectionHeader title={t('review.chooseInvoice')} />
           <ListGroup>
             {invoices.map(option => (
@@ -77,3 +82,7 @@ export default function InvoiceReview({
     </ServiceReview>
   );
 }
+
+const styles = StyleSheet.create({
+  invoices: { gap: spacing.md },
+});

@@ -2,7 +2,6 @@ import type { BillCountry } from '@orilla/contract/billers';
 import { billRoutes, type SavedBill } from '@orilla/contract/bills';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import ListGroup from '../../components/ListGroup';
 import ListRow from '../../components/ListRow';
 import Notice from '../../components/Notice';
@@ -58,7 +57,7 @@ export default function SavedBillList({
         />
       )}
       {bills.length > 0 && (
-        <View>
+        <>
           <SectionHeader
             title={t('saved.title')}
             action={{
@@ -67,7 +66,7 @@ export default function SavedBillList({
             }}
           />
           <ListGroup>{bills.map(renderRow)}</ListGroup>
-        </View>
+        </>
       )}
       {editedBill && (
         <SavedBillSheet

@@ -7,6 +7,7 @@ import {
   useServicePayment,
   type ServicePayment,
 } from '../../hooks/bills/useServicePayment';
+import { useAmountFormat } from '../../hooks/useAmountFormat';
 import { spacing } from '../../theme';
 import ReviewLayout from '../moneyRequest/ReviewLayout';
 import FundingDetails from './FundingDetails';
@@ -32,16 +33,20 @@ export default function ServiceReview({
   children,
 }: ServiceReviewProps): ReactElement {
   const { t } = useTranslation('bills');
+  const { formatAmount } = useAmountFormat();
   const review = useServicePayment(payment);
+  const { quote } = review.conversion.liveQuote;
+  // The button names the cost of the exchange, which a small screen may have scrolled out of view.
+  const confirmLabel = quote
+    ? t('review.exchangeAndPay', {
+        amount: formatAmount(quote.fromAmount, quote.from),
+      })
+    : t('review.pay');
 
   return (
     <ReviewLayout
       review={review}
-      confirmLabel={t(
-        review.conversion.from === payment.currency
-          ? 'review.pay'
-          : 'review.exchangeAndPay',
-      )}
+      confirmLabel={confirmLabel}
       onConfirm={review.confirmPayment}
     >
       <View style={styles.headline}>

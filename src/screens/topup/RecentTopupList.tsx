@@ -3,7 +3,6 @@ import { formatPhone } from '@orilla/contract/phone';
 import { topupRoutes, type Carrier, type Topup } from '@orilla/contract/topups';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import ListGroup from '../../components/ListGroup';
 import ListRow from '../../components/ListRow';
 import SectionHeader from '../../components/SectionHeader';
@@ -34,7 +33,7 @@ export default function RecentTopupList({
     return null;
   }
   return (
-    <View>
+    <>
       <SectionHeader title={t('recent')} />
       <ListGroup>
         {topups.map(topup => (
@@ -47,6 +46,6 @@ export default function RecentTopupList({
           />
         ))}
       </ListGroup>
-    </View>
+    </>
   );
 }
