@@ -26,6 +26,7 @@ export const ERROR_STATUS = {
   phone_unverified: 422,
   underage: 422,
   profile_exists: 409,
+  deletion_blocked: 409,
   email_taken: 409,
   proof_expired: 422,
 

@@ -39,6 +39,9 @@ const securityEventTypeSchema = z.enum([
   'recovery_approved',
   'recovery_cancelled',
   'recovery_completed',
+  'data_exported',
+  'deletion_scheduled',
+  'deletion_withdrawn',
 ]);
 export type SecurityEventType = z.infer<typeof securityEventTypeSchema>;
 

@@ -16,5 +16,8 @@ create table profiles (
   -- While set, no money leaves any of the holder's wallets.
   locked_at timestamptz,
   deletion_requested_at timestamptz,
+  -- Set from the confirmation of a deletion request to the end of its grace period.
+  erasure_due_at timestamptz,
+  erased_at timestamptz,
   created_at timestamptz not null
 );

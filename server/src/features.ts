@@ -6,6 +6,7 @@ import { billersFeature } from './billers/feature';
 import { billsFeature } from './bills/feature';
 import { cardPaymentsFeature } from './cardPayments/feature';
 import { cardsFeature } from './cards/feature';
+import { deletionFeature } from './deletion/feature';
 import { depositsFeature } from './deposits/feature';
 import { exchangeFeature } from './exchange/feature';
 import type { Feature } from './Feature';
@@ -21,6 +22,7 @@ import { noticesFeature } from './notices/feature';
 import { outgoingFeature } from './outgoing/feature';
 import { overviewFeature } from './overview/feature';
 import { payoutsFeature } from './payouts/feature';
+import { privacyFeature } from './privacy/feature';
 import { profilesFeature } from './profiles/feature';
 import { publicPagesFeature } from './publicPages/feature';
 import { partnerFeature } from './rails/partner/feature';
@@ -75,4 +77,6 @@ export const FEATURES: Feature[] = [
   cardsFeature,
   cardPaymentsFeature,
   priceFeedsFeature,
+  privacyFeature,
+  deletionFeature,
 ];

@@ -53,6 +53,8 @@ const settingsSchema = z.object({
   UNVERIFIED_LIMIT_EUR: amountSchema.default('1000'),
   STABLECOIN_MINIMUM_PAYOUT: amountSchema.default('10'),
   STABLECOIN_PAYOUTS_PER_DAY: countSchema.default(20),
+  /** From the confirmation of a deletion to the erasure. */
+  DELETION_GRACE_DAYS: countSchema.default(14),
   /** How long the law requires records of money movements to be kept. */
   RETENTION_YEARS: countSchema.default(5),
 });

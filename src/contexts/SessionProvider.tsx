@@ -14,20 +14,23 @@ export default function SessionProvider({
   store,
   children,
 }: SessionProviderProps): ReactElement {
-  const { biometrics, crashReporter } = useDevice();
+  const { biometrics, downloads, crashReporter } = useDevice();
   const isRestored = useStore(store, state => state.isRestored);
   const sessionId = useStore(store, state => state.session?.id);
 
   useEffect(() => {
     store.getState().restoreSession().catch(crashReporter.reportError);
+    // Another app may read a shared file after the share sheet closes, so it stays until now.
+    downloads.deleteFiles().catch(crashReporter.reportError);
 
     return store.subscribe((state, previousState) => {
       if (previousState.session && !state.session) {
         crashReporter.setProfileId(null);
         biometrics.removeSecret().catch(crashReporter.reportError);
+        downloads.deleteFiles().catch(crashReporter.reportError);
       }
     });
-  }, [store, biometrics, crashReporter]);
+  }, [store, biometrics, downloads, crashReporter]);
 
   return (
     <SessionContext key={sessionId} value={store}>

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import RecordLink from './RecordLink';
 
+export const ERASED_HOLDER_NAME = 'Deleted holder';
+
 interface HolderLinkProps {
   profileId: string;
   name: string | null;
@@ -14,7 +16,7 @@ export default function HolderLink({
     <RecordLink
       resource="holders"
       id={profileId}
-      label={name || 'Deleted holder'}
+      label={name || ERASED_HOLDER_NAME}
     />
   );
 }

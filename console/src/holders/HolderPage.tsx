@@ -7,6 +7,8 @@ import Section from '../components/Section';
 import { formatDateTime } from '../format';
 import FreezeButton from '../restrictions/FreezeButton';
 import UnfreezeButton from '../restrictions/UnfreezeButton';
+import DeletionAlert from './DeletionAlert';
+import ErasedHolderPage from './ErasedHolderPage';
 import HolderTabPanel from './HolderTabPanel';
 import KycBadge from './KycBadge';
 import ProfileDetails from './ProfileDetails';
@@ -18,40 +20,39 @@ export default function HolderPage(): ReactElement {
 
   return (
     <QueryView query={useHolder(id)}>
-      {holder => (
-        <Page
-          title={holder.fullName}
-          backLink={{ to: '/holders', label: 'Holders' }}
-          actions={
-            holder.wallets.every(wallet => wallet.status === 'frozen') ? (
-              <UnfreezeButton profileId={holder.id} />
-            ) : (
-              <FreezeButton profileId={holder.id} />
-            )
-          }
-        >
-          {holder.lockedAt && (
-            <Alert severity="error">
-              Locked since {formatDateTime(holder.lockedAt)}. No money can leave
-              this account.
-            </Alert>
-          )}
-          {holder.deletionRequestedAt && (
-            <Alert severity="warning">
-              Asked for deletion on {formatDateTime(holder.deletionRequestedAt)}
-              .
-            </Alert>
-          )}
-          <Section
-            title="Profile"
-            actions={<KycBadge status={holder.kycStatus} />}
+      {holder =>
+        holder.erasedAt ? (
+          <ErasedHolderPage holder={holder} erasedAt={holder.erasedAt} />
+        ) : (
+          <Page
+            title={holder.fullName}
+            backLink={{ to: '/holders', label: 'Holders' }}
+            actions={
+              holder.wallets.every(wallet => wallet.status === 'frozen') ? (
+                <UnfreezeButton profileId={holder.id} />
+              ) : (
+                <FreezeButton profileId={holder.id} />
+              )
+            }
           >
-            <ProfileDetails profile={holder} />
-          </Section>
-          <WalletTable wallets={holder.wallets} showActions />
-          <HolderTabPanel profileId={holder.id} />
-        </Page>
-      )}
+            {holder.lockedAt && (
+              <Alert severity="error">
+                Locked since {formatDateTime(holder.lockedAt)}. No money can
+                leave this account.
+              </Alert>
+            )}
+            <DeletionAlert holder={holder} />
+            <Section
+              title="Profile"
+              actions={<KycBadge status={holder.kycStatus} />}
+            >
+              <ProfileDetails profile={holder} />
+            </Section>
+            <WalletTable wallets={holder.wallets} showActions />
+            <HolderTabPanel profileId={holder.id} />
+          </Page>
+        )
+      }
     </QueryView>
   );
 }

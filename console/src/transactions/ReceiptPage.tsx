@@ -9,6 +9,7 @@ import { useRouteQuery } from '../api/useRouteQuery';
 import Amount from '../components/Amount';
 import ColumnGrid from '../components/ColumnGrid';
 import Detail from '../components/Detail';
+import { ERASED_HOLDER_NAME } from '../components/HolderLink';
 import Page from '../components/Page';
 import QueryView from '../components/QueryView';
 import Section from '../components/Section';
@@ -47,7 +48,7 @@ export default function ReceiptPage(): ReactElement {
           title={`Transaction ${receipt.reference}`}
           backLink={{
             to: `/holders/${receipt.profileId}/show`,
-            label: receipt.holderName,
+            label: receipt.holderName || ERASED_HOLDER_NAME,
           }}
         >
           <Section

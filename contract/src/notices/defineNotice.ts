@@ -12,6 +12,7 @@ export type NoticeTarget =
   | { name: 'WalletDetail'; params: { currency: Currency } }
   | { name: 'Deposit'; params: { currency: Currency } }
   | { name: 'Identity'; params: undefined }
+  | { name: 'DeleteAccount'; params: undefined }
   | { name: 'Iban'; params: undefined }
   | { name: 'Security'; params: undefined }
   | { name: 'Devices'; params: undefined }

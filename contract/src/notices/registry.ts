@@ -3,6 +3,7 @@ import { cardPaymentNotices } from './kinds/cardPayments';
 import { cardNotices } from './kinds/cards';
 import { identityNotices } from './kinds/identity';
 import { moneyNotices } from './kinds/money';
+import { privacyNotices } from './kinds/privacy';
 import { restrictionNotices } from './kinds/restrictions';
 import { securityNotices } from './kinds/security';
 import { supportNotices } from './kinds/support';
@@ -12,6 +13,7 @@ const NOTICE_DEFINITIONS = {
   ...cardPaymentNotices,
   ...identityNotices,
   ...moneyNotices,
+  ...privacyNotices,
   ...restrictionNotices,
   ...supportNotices,
   ...securityNotices,

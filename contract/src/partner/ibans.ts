@@ -1,6 +1,6 @@
 import { isValidBIC, isValidIBAN } from 'ibantools';
 import { z } from 'zod';
-import { emptySchema, idSchema } from '../common';
+import { emptySchema, idParamsSchema, idSchema } from '../common';
 import { countrySchema } from '../countries';
 import { defineEndpoint } from '../route';
 import { accountRefSchema, partyNameSchema } from './common';
@@ -32,6 +32,14 @@ export const partnerIbanRoutes = {
     summary:
       "Request an IBAN in the holder's name. Repeating an id has no effect",
     body: ibanRequestSchema,
+    response: emptySchema,
+  }),
+  closeIban: defineEndpoint({
+    method: 'DELETE',
+    path: '/ibans/:id',
+    summary:
+      'Close an IBAN permanently. An id that is closed first is never issued',
+    params: idParamsSchema,
     response: emptySchema,
   }),
 };

@@ -7,6 +7,7 @@ import {
   pageQuerySchema,
   timestampSchema,
 } from '../common';
+import { fileContentSchema } from '../download';
 import { profileSchema } from '../profile';
 import { defineRoute } from '../route';
 import { normalizePastedText } from '../text';
@@ -15,6 +16,10 @@ import { walletSchema } from '../wallets';
 
 const holderSchema = profileSchema.extend({
   lockedAt: timestampSchema.nullable(),
+  erasureDueAt: timestampSchema.nullable(),
+  /** Once set, the personal fields of the profile are blank. */
+  erasedAt: timestampSchema.nullable(),
+  sealedUntil: timestampSchema.nullable(),
   wallets: z.array(walletSchema),
 });
 export type Holder = z.infer<typeof holderSchema>;
@@ -50,6 +55,15 @@ export const holderRoutes = {
     access: 'staff',
     params: idParamsSchema,
     response: holderSchema,
+  }),
+  downloadSealedRecord: defineRoute({
+    method: 'GET',
+    path: '/staff/holders/:id/sealed-record',
+    summary: "Download an erased holder's identity record as a ZIP",
+    access: 'admin',
+    params: idParamsSchema,
+    mediaType: 'application/zip',
+    response: fileContentSchema,
   }),
   listTransactions: defineRoute({
     method: 'GET',

@@ -34,5 +34,11 @@ export const ibansFeature: Feature = {
         return {};
       },
     );
+    registerPartnerRoute(
+      api,
+      context,
+      partnerIbanRoutes.closeIban,
+      async () => ({}),
+    );
   },
 };

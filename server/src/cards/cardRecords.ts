@@ -5,7 +5,8 @@ import { ApiError } from '@orilla/contract/errors';
 import { sql } from 'kysely';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/tables';
-import { assertHolderLocked, type Ledger } from '../ledger/withLedger';
+import { assertHolderLocked } from '../ledger/assertHolderLocked';
+import type { Ledger } from '../ledger/withLedger';
 import type { CardRow } from './tables';
 
 export function getCardRow(

@@ -3,15 +3,17 @@ import type { Holder, HolderReceipt } from '@orilla/contract/staff/holders';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/tables';
 import { getAccount } from '../ledger/account';
+import { findPurgeDate } from '../privacy/sealedRecords';
 import { toProfile } from '../profiles/getProfile';
 import { getLastKnownPrices } from '../rates/getPrices';
 import { getReceipt } from '../transactions/getReceipt';
 import { toWalletList } from '../wallets/toWalletList';
 
 export async function getHolder(
-  { database, clock }: ServerContext,
+  context: ServerContext,
   id: string,
 ): Promise<Holder> {
+  const { database, clock } = context;
   const row = await database
     .selectFrom('profiles')
     .selectAll()
@@ -24,9 +26,13 @@ export async function getHolder(
     { ...account, locale: 'en', displayCurrency: 'EUR' },
     await getLastKnownPrices(database),
   );
+  const sealedUntil = await findPurgeDate(context, id);
   return {
     ...toProfile(row),
     lockedAt: row.lockedAt?.toISOString() ?? null,
+    erasureDueAt: row.erasureDueAt?.toISOString() ?? null,
+    erasedAt: row.erasedAt?.toISOString() ?? null,
+    sealedUntil: sealedUntil?.toISOString() ?? null,
     wallets,
   };
 }

@@ -73,7 +73,7 @@ export async function searchHolders(
 ): Promise<Page<HolderMatch>> {
   if (!text) {
     const page = await selectPageById(
-      database.selectFrom('profiles').selectAll(),
+      database.selectFrom('profiles').selectAll().where('erasedAt', 'is', null),
       'id',
       pageQuery,
     );

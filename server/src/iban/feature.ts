@@ -3,6 +3,7 @@ import { staffKycRoutes } from '@orilla/contract/staff/kyc';
 import type { Feature } from '../Feature';
 import { registerRoute } from '../http/registerRoute';
 import { createJobHandler } from '../jobs/job';
+import { submitIbanClosure, submitIbanClosureJob } from './closeIban';
 import { getLatestIban } from './getLatestIban';
 import { requestIban } from './requestIban';
 import { submitIban, submitIbanJob } from './submitIban';
@@ -19,5 +20,8 @@ export const ibanFeature: Feature = {
       iban: await getLatestIban(context.database, params.id),
     }));
   },
-  jobHandlers: [createJobHandler(submitIbanJob, submitIban)],
+  jobHandlers: [
+    createJobHandler(submitIbanJob, submitIban),
+    createJobHandler(submitIbanClosureJob, submitIbanClosure),
+  ],
 };

@@ -33,23 +33,32 @@ export async function storeImage(
   return id;
 }
 
-/** Records the view in the audit log, then returns the JPEG. */
-export async function viewImage(
-  context: TransactionContext,
-  actor: Actor,
+export async function readImage(
+  { database, settings }: TransactionContext,
   id: string,
-): Promise<Buffer> {
-  const { profileId, encryptedJpeg } = await context.database
+): Promise<{ profileId: string | null; jpeg: Buffer }> {
+  const { profileId, encryptedJpeg } = await database
     .selectFrom('identityImages')
     .select(['profileId', 'encryptedJpeg'])
     .where('id', '=', id)
     .executeTakeFirstOrThrow(
       () => new ApiError('not_found', `Image "${id}" does not exist`),
     );
+  const jpeg = decryptBytes(settings, getEncryptionScope(id), encryptedJpeg);
+  return { profileId, jpeg };
+}
+
+/** Records the view in the audit log, then returns the JPEG. */
+export async function viewImage(
+  context: TransactionContext,
+  actor: Actor,
+  id: string,
+): Promise<Buffer> {
+  const { profileId, jpeg } = await readImage(context, id);
   await recordAudit(context, actor, {
     action: 'identity_image_viewed',
     profileId,
     targetId: id,
   });
-  return decryptBytes(context.settings, getEncryptionScope(id), encryptedJpeg);
+  return jpeg;
 }

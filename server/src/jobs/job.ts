@@ -22,6 +22,8 @@ export interface EnqueueOptions {
   key?: string;
   /** Jobs in the same queue run one at a time, across all workers. */
   queueName?: string;
+  /** The holder whose contacts the payload or an error may hold. Erasing them deletes the job. */
+  ownerId?: string | null;
 }
 
 export function createJobHandler<Payload>(
@@ -40,13 +42,23 @@ export async function enqueueJob<Payload>(
   database: Database,
   job: Job<Payload>,
   payload: Payload,
-  { delaySeconds = 0, key, queueName }: EnqueueOptions = {},
+  { delaySeconds = 0, key, queueName, ownerId }: EnqueueOptions = {},
 ): Promise<void> {
   await sql`
     select graphile_worker.add_job(
       ${job.name}, ${JSON.stringify(payload)}::json,
       run_at => now() + make_interval(secs => ${delaySeconds}),
       job_key => ${key ?? null},
-      queue_name => ${queueName ?? null}
+      queue_name => ${queueName ?? null},
+      flags => ${ownerId ? [ownerId] : null}
     )`.execute(database);
+}
+
+export async function deleteOwnedJobs(
+  database: Database,
+  ownerId: string,
+): Promise<void> {
+  await sql`
+    select graphile_worker.complete_jobs(array_agg(id))
+    from graphile_worker.jobs where flags ? ${ownerId}`.execute(database);
 }

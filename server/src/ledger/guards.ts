@@ -12,7 +12,8 @@ import {
   type WalletState,
 } from './account';
 import { assertCreditFits, assertValidPrecision } from './amounts';
-import { assertHolderLocked, type Ledger } from './withLedger';
+import { assertHolderLocked } from './assertHolderLocked';
+import type { Ledger } from './withLedger';
 
 export interface Outflow {
   profileId: string;

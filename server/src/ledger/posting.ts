@@ -3,9 +3,10 @@ import { v7 as uuidv7 } from 'uuid';
 import type { Tables } from '../database/tables';
 import { toTransaction } from '../transactions/toTransaction';
 import type { WalletState } from './account';
+import { assertHolderLocked } from './assertHolderLocked';
 import { buildJournal, type Movement } from './journal';
 import type { TransactionRow } from './tables';
-import { assertHolderLocked, type Ledger } from './withLedger';
+import type { Ledger } from './withLedger';
 
 /**
  * Rows to insert together, by table. The database adds each journal entry to its wallet's balance,

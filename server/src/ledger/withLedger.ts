@@ -4,6 +4,7 @@ import {
   withTransaction,
   type PublishingTransaction,
 } from '../database/withTransaction';
+import { sweepErasedHolder } from '../deletion/sweepErasedHolder';
 
 /** An open database transaction in which the holders of `lockedProfileIds` are locked. */
 export interface Ledger
@@ -16,23 +17,31 @@ export interface Ledger
 /**
  * Locks in id order, so that opposite transfers cannot deadlock. The no-op update gives each row
  * a new version, which makes a concurrent `postIfUnchanged` skip the holder.
+ * Returns the ids of those whose personal data is erased.
  */
 async function lockProfiles(
   database: Database,
   profileIds: string[],
-): Promise<void> {
+): Promise<string[]> {
+  const erasedProfileIds: string[] = [];
   for (const profileId of profileIds.toSorted()) {
-    await database
+    const profile = await database
       .updateTable('profiles')
       .set(({ ref }) => ({ lockedAt: ref('lockedAt') }))
       .where('id', '=', profileId)
-      .execute();
+      .returning('erasedAt')
+      .executeTakeFirst();
+    if (profile?.erasedAt) {
+      erasedProfileIds.push(profileId);
+    }
   }
+  return erasedProfileIds;
 }
 
 /**
  * Runs `operation` atomically, serialised with all other money operations of `profileIds`.
  * `operation` must query through `ledger.database` only, and must not call a rail.
+ * Whatever it posts to an erased holder moves to suspense before the commit.
  */
 export function withLedger<Result>(
   context: ServerContext,
@@ -40,18 +49,20 @@ export function withLedger<Result>(
   operation: (ledger: Ledger) => Promise<Result>,
 ): Promise<Result> {
   return withTransaction(context, async transaction => {
-    await lockProfiles(transaction.database, profileIds);
-    return operation({
+    const erasedProfileIds = await lockProfiles(
+      transaction.database,
+      profileIds,
+    );
+    const ledger = {
       ...context,
       ...transaction,
       lockedProfileIds: profileIds,
       now: context.clock.now(),
-    });
+    };
+    const result = await operation(ledger);
+    for (const profileId of erasedProfileIds) {
+      await sweepErasedHolder(ledger, profileId);
+    }
+    return result;
   });
-}
-
-export function assertHolderLocked(ledger: Ledger, profileId: string): void {
-  if (!ledger.lockedProfileIds.includes(profileId)) {
-    throw new Error(`Profile ${profileId} was not passed to withLedger`);
-  }
 }

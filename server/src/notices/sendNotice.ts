@@ -54,11 +54,12 @@ export async function sendNotice(
   live.publish(profileId, { type: 'notice', notice: toNotice(row) });
 
   const payload = { profileId, noticeId: row.id };
+  const options = { ownerId: profileId };
   if (mailTo) {
     for (const to of mailTo) {
-      await enqueueJob(database, mailNoticeJob, { ...payload, to });
+      await enqueueJob(database, mailNoticeJob, { ...payload, to }, options);
     }
   } else if (getNoticeDefinition(content.kind).channels.includes('mail')) {
-    await enqueueJob(database, mailNoticeJob, payload);
+    await enqueueJob(database, mailNoticeJob, payload, options);
   }
 }

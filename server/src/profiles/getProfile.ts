@@ -25,14 +25,20 @@ export function toProfile(row: Selectable<ProfilesTable>): Profile {
   };
 }
 
-export async function getProfile(
+export function getProfileRow(
   database: Database,
   profileId: string,
-): Promise<Profile> {
-  const row = await database
+): Promise<Selectable<ProfilesTable>> {
+  return database
     .selectFrom('profiles')
     .selectAll()
     .where('id', '=', profileId)
     .executeTakeFirstOrThrow();
-  return toProfile(row);
+}
+
+export async function getProfile(
+  database: Database,
+  profileId: string,
+): Promise<Profile> {
+  return toProfile(await getProfileRow(database, profileId));
 }

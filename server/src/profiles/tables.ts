@@ -19,6 +19,8 @@ export interface ProfilesTable {
   pinLockedUntil: Date | null;
   lockedAt: Date | null;
   deletionRequestedAt: Date | null;
+  erasureDueAt: Date | null;
+  erasedAt: Date | null;
   createdAt: Date;
 }
 

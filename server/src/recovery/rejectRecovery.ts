@@ -71,7 +71,12 @@ export async function rejectRecovery(
     profileId,
     targetId: id,
   });
-  await enqueueJob(database, mailRejectionJob, { to: email, locale });
+  await enqueueJob(
+    database,
+    mailRejectionJob,
+    { to: email, locale },
+    { ownerId: profileId },
+  );
   if (!profileId) {
     await eraseRecovery(database, recovery);
     return;

@@ -1,6 +1,7 @@
 import { deleteSessions, disconnectSessions } from '../auth/endSessions';
 import { freezeAllCards } from '../cards/cardStatus';
 import type { ServerContext } from '../context';
+import { withdrawDeletion } from '../deletion/withdrawDeletion';
 import { withLedger, type Ledger } from '../ledger/withLedger';
 import { cancelRecovery } from '../recovery/cancelRecovery';
 import { deleteLockCode } from './lockCodes';
@@ -28,6 +29,7 @@ export async function lockAccount(
     await markLocked(ledger, profileId);
     await freezeAllCards(ledger, profileId);
     await cancelPinReset(ledger, { profileId });
+    await withdrawDeletion(ledger, { profileId });
     // A code cancels one recovery only. Otherwise a stolen code would lock the holder out forever.
     if (await cancelRecovery(ledger, { profileId })) {
       await deleteLockCode(ledger.database, profileId);

@@ -51,8 +51,13 @@ export async function sendSecurityAlert(
   await sendNotice(ledger, id, content, {
     mailTo: [...new Set([email, additionalEmail ?? email])],
   });
-  await enqueueJob(database, sendAlertSmsJob, {
-    to: phone,
-    text: `Orilla: ${title}. ${body}`,
-  });
+  await enqueueJob(
+    database,
+    sendAlertSmsJob,
+    {
+      to: phone,
+      text: `Orilla: ${title}. ${body}`,
+    },
+    { ownerId: id },
+  );
 }

@@ -18,6 +18,7 @@ async function assertHolderExists(
     .selectFrom('profiles')
     .select('id')
     .where('id', '=', profileId)
+    .where('erasedAt', 'is', null)
     .executeTakeFirstOrThrow(
       () => new ApiError('not_found', `Holder "${profileId}" does not exist`),
     );

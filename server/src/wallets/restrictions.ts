@@ -7,7 +7,8 @@ import { getSecondsUntil } from '../clock';
 import type { ServerContext } from '../context';
 import { postQueuedDepositsJob } from '../incoming/postQueuedDeposits';
 import { enqueueJob, type Job } from '../jobs/job';
-import { assertHolderLocked, type Ledger } from '../ledger/withLedger';
+import { assertHolderLocked } from '../ledger/assertHolderLocked';
+import type { Ledger } from '../ledger/withLedger';
 import { announceRestrictionJob } from '../notices/announceRestriction';
 import type { WalletRestrictionRow } from './tables';
 

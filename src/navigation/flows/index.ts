@@ -5,6 +5,7 @@ import { cardScreens, type CardParams } from './cards';
 import { identityScreens, type IdentityParams } from './identity';
 import { inboxScreens, type InboxParams } from './inbox';
 import { moneyScreens, type MoneyParams } from './money';
+import { privacyScreens, type PrivacyParams } from './privacy';
 import { supportScreens, type SupportParams } from './support';
 import { walletScreens, type WalletParams } from './wallets';
 
@@ -16,6 +17,7 @@ export type HolderParams = AccountParams &
   InboxParams &
   IdentityParams &
   MoneyParams &
+  PrivacyParams &
   SupportParams &
   WalletParams;
 
@@ -27,6 +29,7 @@ export const holderScreens = {
   ...inboxScreens,
   ...identityScreens,
   ...moneyScreens,
+  ...privacyScreens,
   ...supportScreens,
   ...walletScreens,
 };

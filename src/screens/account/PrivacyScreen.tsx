@@ -15,7 +15,7 @@ import type { ScreenProps } from '../../navigation/types';
 export default function PrivacyScreen({
   navigation,
 }: ScreenProps<'Privacy'>): ReactElement {
-  const { t } = useTranslation(['account', 'security']);
+  const { t } = useTranslation(['account', 'privacy', 'security']);
   const isOnline = useIsOnline();
   const profileQuery = useProfile();
   const { updateProfile, isSaving } = useUpdateProfile();
@@ -51,6 +51,19 @@ export default function PrivacyScreen({
       <Text variant="caption" color="muted">
         {t('privacy.activityNote')}
       </Text>
+      <ListGroup>
+        <ListRow
+          icon="tray-arrow-down"
+          title={t('privacy:export.title')}
+          onPress={() => navigation.navigate('DownloadData')}
+        />
+        <ListRow
+          variant="danger"
+          icon="account-remove-outline"
+          title={t('privacy:deletion.title')}
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
+      </ListGroup>
     </Screen>
   );
 }

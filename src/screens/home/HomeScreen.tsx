@@ -13,6 +13,7 @@ import { useProfile } from '../../hooks/useProfile';
 import { useWallets } from '../../hooks/wallets/useWallets';
 import { usePreferencesStore } from '../../stores/preferencesStore';
 import InboxButton from '../inbox/InboxButton';
+import DeletionNotice from './DeletionNotice';
 import FirstDepositPrompt from './FirstDepositPrompt';
 import HomeSkeleton from './HomeSkeleton';
 import IdentityPrompt from './IdentityPrompt';
@@ -49,6 +50,7 @@ export default function HomeScreen(): ReactElement {
     >
       <StaleDataNotice query={walletsQuery} />
       <PendingChangeNotices />
+      <DeletionNotice />
       <QueryView query={walletsQuery} skeleton={<HomeSkeleton />}>
         {walletList => (
           <>

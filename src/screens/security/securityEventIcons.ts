@@ -25,4 +25,7 @@ export const SECURITY_EVENT_ICONS: Record<
   recovery_approved: { icon: 'passport', tone: 'warning' },
   recovery_cancelled: { icon: 'passport' },
   recovery_completed: { icon: 'passport', tone: 'success' },
+  data_exported: { icon: 'tray-arrow-down', tone: 'info' },
+  deletion_scheduled: { icon: 'account-remove-outline', tone: 'warning' },
+  deletion_withdrawn: { icon: 'account-check-outline' },
 };

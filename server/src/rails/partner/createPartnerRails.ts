@@ -31,6 +31,8 @@ export function createPartnerRails(
     ibans: {
       requestIban: body =>
         partner.request(partnerIbanRoutes.requestIban, { body }),
+      closeIban: id =>
+        partner.request(partnerIbanRoutes.closeIban, { params: { id } }),
     },
     localDeposits: {
       openAccount: body =>

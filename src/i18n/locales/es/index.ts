@@ -18,6 +18,7 @@ import inbox from './inbox.json';
 import live from './live.json';
 import moneyRequest from './moneyRequest.json';
 import onboarding from './onboarding.json';
+import privacy from './privacy.json';
 import quote from './quote.json';
 import receipt from './receipt.json';
 import recovery from './recovery.json';
@@ -49,6 +50,7 @@ export const es = {
   live,
   moneyRequest,
   onboarding,
+  privacy,
   quote,
   receipt,
   recovery,

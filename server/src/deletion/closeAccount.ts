@@ -1,0 +1,14 @@
+import { deleteSessions, type EndedSession } from '../auth/endSessions';
+import { cancelAllCards } from '../cards/cardStatus';
+import { closeIban } from '../iban/closeIban';
+import type { Ledger } from '../ledger/withLedger';
+
+/** Pass the result to `disconnectSessions` after the commit. */
+export async function closeAccount(
+  ledger: Ledger,
+  profileId: string,
+): Promise<EndedSession[]> {
+  await cancelAllCards(ledger, profileId);
+  await closeIban(ledger, profileId);
+  return deleteSessions(ledger.database, { profileId });
+}

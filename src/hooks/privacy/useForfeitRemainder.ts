@@ -1,0 +1,39 @@
+import { deletionRoutes, type BalanceBlocker } from '@orilla/contract/deletion';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { v4 as createUuid } from 'uuid';
+import { getErrorMessage } from '../../i18n/getErrorMessage';
+import { showToast } from '../../utils/showToast';
+import { useAmountFormat } from '../useAmountFormat';
+import { useApiMutation } from '../useApiMutation';
+import { useConfirmation } from '../useConfirmation';
+
+/** The request names the whole balance, so a repeat under a new key finds nothing to give up. */
+export function useForfeitRemainder({
+  currency,
+  amount,
+}: BalanceBlocker): UseMutationResult<unknown, Error, void> {
+  const { t } = useTranslation('privacy');
+  const { formatAmount } = useAmountFormat();
+  const confirm = useConfirmation();
+  const { mutateAsync } = useApiMutation(deletionRoutes.forfeitRemainder, {
+    invalidates: [deletionRoutes.getDeletion.path, '/wallets', '/transactions'],
+  });
+  const title = t('remainder.confirm', {
+    amount: formatAmount(amount, currency, { precision: 'trimmed' }),
+  });
+
+  return useMutation({
+    mutationFn: () =>
+      confirm(
+        confirmation =>
+          mutateAsync({
+            body: { currency, amount, confirmation },
+            idempotencyKey: createUuid(),
+          }),
+        { title },
+      ),
+    onError: error =>
+      showToast({ tone: 'error', title: getErrorMessage(error) }),
+  });
+}
