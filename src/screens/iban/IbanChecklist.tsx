@@ -61,7 +61,15 @@ export default function IbanChecklist({
         {...RESULT_ICONS[phoneResult]}
         title={t('phone.title')}
         description={t(`phone.${phoneResult}`, { phone: formatPhone(phone) })}
-      />
+      >
+        {!conditions.phone && (
+          <Button
+            variant="secondary"
+            label={t('phone.change')}
+            onPress={() => navigation.navigate('ChangePhone')}
+          />
+        )}
+      </StepCard>
       <StepCard
         {...RESULT_ICONS[locationResult]}
         title={t('location.title')}

@@ -9,7 +9,7 @@ import Screen from '../../components/Screen';
 
 const STEPS = [
   { name: 'passport', icon: 'passport' },
-  { name: 'selfie', icon: 'face-recognition' },
+  { name: 'selfie', icon: 'account-outline' },
   { name: 'location', icon: 'map-marker-outline' },
 ] as const;
 
