@@ -18,12 +18,13 @@ create table local_accounts (
 create sequence deposit_address_indexes as integer;
 
 create table deposit_addresses (
-  profile_id uuid not null references profiles,
+  -- Null when the holder was erased, or lost in a restore. The address is still watched.
+  profile_id uuid references profiles,
   network text not null,
-  derivation_index integer not null unique,
+  derivation_index integer not null,
   address text not null,
-  primary key (profile_id, network),
-  unique (address, network)
+  primary key (address, network),
+  unique (profile_id, network)
 );
 
 create table checkouts (

@@ -25,6 +25,7 @@ import { payoutsFeature } from './payouts/feature';
 import { privacyFeature } from './privacy/feature';
 import { profilesFeature } from './profiles/feature';
 import { publicPagesFeature } from './publicPages/feature';
+import { chainsFeature } from './rails/chains/feature';
 import { partnerFeature } from './rails/partner/feature';
 import { priceFeedsFeature } from './rails/priceFeeds/feature';
 import { sepaFeature } from './rails/sepa/feature';
@@ -56,6 +57,7 @@ export const FEATURES: Feature[] = [
   payoutsFeature,
   depositsFeature,
   partnerFeature,
+  chainsFeature,
   staffFeature,
   auditFeature,
   overviewFeature,

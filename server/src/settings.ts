@@ -1,6 +1,7 @@
 import { amountSchema } from '@orilla/contract/amount';
 import { z } from 'zod';
 import { resolveServerPath } from './paths';
+import { chainSettingsShape } from './rails/chains/settings';
 import { priceFeedsSchema } from './rails/priceFeeds/settings';
 import { sepaSettingsSchema } from './rails/sepa/settings';
 import { smsSettingsSchema } from './rails/sms/settings';
@@ -35,6 +36,7 @@ const settingsSchema = z.object({
   ...sepaSettingsSchema.partial().shape,
   ...smsSettingsSchema.partial().shape,
   MARKET_PRICE_FEEDS: priceFeedsSchema.optional(),
+  ...chainSettingsShape,
 
   TOKEN_LIFETIME_SECONDS: countSchema.default(1800),
   STAFF_SESSION_HOURS: countSchema.default(12),

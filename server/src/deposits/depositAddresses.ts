@@ -4,7 +4,9 @@ import type { ServerContext } from '../context';
 import type { Database } from '../database/tables';
 import { requireRail } from '../rails/requireRail';
 
-async function allocateDerivationIndex(database: Database): Promise<number> {
+export async function allocateDerivationIndex(
+  database: Database,
+): Promise<number> {
   const { index } = await database
     .selectNoFrom(
       sql<number>`nextval('deposit_address_indexes')::integer`.as('index'),

@@ -13,7 +13,7 @@ export interface LocalAccountsTable extends LocalAccount {
 }
 
 export interface DepositAddressesTable {
-  profileId: string;
+  profileId: string | null;
   network: Network;
   derivationIndex: number;
   address: string;

@@ -1,6 +1,7 @@
 import type { Network } from '@orilla/contract/currency';
 import type { BillRail } from './bills/BillRail';
 import type { CardRail } from './cards/CardRail';
+import type { ChainRail } from './chains/ChainRail';
 import type { DepositAddressRail } from './chains/DepositAddressRail';
 import type { IbanRail } from './ibans/IbanRail';
 import type { LocalDepositRail } from './localDeposits/LocalDepositRail';
@@ -26,4 +27,5 @@ export interface Rails {
   cards?: CardRail;
   localDeposits?: LocalDepositRail;
   depositAddresses?: Partial<Record<Network, DepositAddressRail>>;
+  chains?: Partial<Record<Network, ChainRail>>;
 }

@@ -1,4 +1,5 @@
 import type { RailDependencies } from '../createContext';
+import { createChainRails } from './chains/createChainRails';
 import { createSmtpMailRail } from './mail/createSmtpMailRail';
 import { createPartnerRails } from './partner/createPartnerRails';
 import { createJsonPriceFeed } from './priceFeeds/createJsonPriceFeed';
@@ -14,6 +15,7 @@ export function createRails(dependencies: RailDependencies): Rails {
   }
   const partnerRails = createPartnerRails(settings, logger);
   const sepaRails = createSepaRails(dependencies);
+  const chainRails = createChainRails(dependencies);
   return {
     mail: createSmtpMailRail({
       url: settings.SMTP_URL,
@@ -23,6 +25,11 @@ export function createRails(dependencies: RailDependencies): Rails {
     priceFeeds: settings.MARKET_PRICE_FEEDS?.map(createJsonPriceFeed),
     ...partnerRails,
     ...sepaRails,
-    payouts: { ...partnerRails.payouts, ...sepaRails.payouts },
+    ...chainRails,
+    payouts: {
+      ...partnerRails.payouts,
+      ...sepaRails.payouts,
+      ...chainRails.payouts,
+    },
   };
 }

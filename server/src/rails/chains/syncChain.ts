@@ -1,0 +1,27 @@
+import type { Network } from '@orilla/contract/currency';
+import type { ServerContext } from '../../context';
+import { hasOpenAlert } from './alerts';
+import { loadChainContext } from './ChainContext';
+import { scanChain } from './scanning/scanChain';
+import { sendQueuedTransfers } from './sending/sendQueuedTransfers';
+import { queueSweeps } from './sending/sweeps';
+import { trackSentTransfers } from './sending/trackSentTransfers';
+
+/** One pass over a network. It may be interrupted anywhere, and may overlap with another pass. */
+export async function syncChain(
+  serverContext: ServerContext,
+  network: Network,
+): Promise<void> {
+  const context = await loadChainContext(serverContext, network);
+  const heads = await context.node.getHeads();
+  const isCaughtUp = await scanChain(context, heads);
+  // An unread block may hold a payout that a restored database believes to be unsent.
+  if (!isCaughtUp) {
+    return;
+  }
+  await trackSentTransfers(context, heads);
+  if (!(await hasOpenAlert(context))) {
+    await sendQueuedTransfers(context);
+    await queueSweeps(context);
+  }
+}
