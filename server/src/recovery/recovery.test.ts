@@ -143,6 +143,21 @@ describe('a request', () => {
     ).rejects.toMatchObject({ code: 'proof_expired' });
   });
 
+  test('replaces the pending one that it repeats', async () => {
+    const accountEmail = generateEmail();
+    const contacts = await verifyNewContacts();
+    await submitRecovery(accountEmail, contacts);
+
+    await submitRecovery(accountEmail, contacts);
+
+    const { items } = await agent.request(staffRecoveryRoutes.listRecoveries, {
+      query: {},
+    });
+    expect(
+      items.filter(item => item.accountEmail === accountEmail),
+    ).toHaveLength(1);
+  });
+
   test('is limited for one requester', async () => {
     const contacts = await verifyNewContacts();
 

@@ -42,6 +42,17 @@ export async function updateRecovery(
     .execute();
 }
 
+export async function eraseRecovery(
+  database: Database,
+  { id, passportImageId, selfieImageId }: RecoveryRow,
+): Promise<void> {
+  await database.deleteFrom('recoveries').where('id', '=', id).execute();
+  await database
+    .deleteFrom('identityImages')
+    .where('id', 'in', [passportImageId, selfieImageId])
+    .execute();
+}
+
 export function findFirstCheck(
   database: Database,
   profileId: string | null,

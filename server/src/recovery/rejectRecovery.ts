@@ -3,13 +3,12 @@ import { ApiError } from '@orilla/contract/errors';
 import { z } from 'zod';
 import { recordAudit } from '../audit/recordAudit';
 import type { ServerContext } from '../context';
-import type { Database } from '../database/tables';
 import { enqueueJob, type Job } from '../jobs/job';
 import type { Ledger } from '../ledger/withLedger';
 import { renderMail } from '../rails/mail/renderMail';
 import { sendSecurityAlert } from '../security/securityAlerts';
 import type { StaffSession } from '../staff/StaffSession';
-import { updateRecovery } from './recoveryRecords';
+import { eraseRecovery, updateRecovery } from './recoveryRecords';
 import type { RecoveryRow } from './tables';
 
 /** It gives no reason, which could tell whether the account exists. */
@@ -43,17 +42,6 @@ export function mailRejection(
   return rails.mail.sendMail(
     renderMail({ to, locale, ...REJECTION_MAIL[locale] }),
   );
-}
-
-async function eraseRecovery(
-  database: Database,
-  { id, passportImageId, selfieImageId }: RecoveryRow,
-): Promise<void> {
-  await database.deleteFrom('recoveries').where('id', '=', id).execute();
-  await database
-    .deleteFrom('identityImages')
-    .where('id', 'in', [passportImageId, selfieImageId])
-    .execute();
 }
 
 export async function rejectRecovery(

@@ -5,6 +5,7 @@ import { consumeRateLimit } from '../auth/consumeRateLimit';
 import { assertContactProof } from '../auth/contactProofs';
 import { hashPin } from '../auth/pinHash';
 import type { ServerContext } from '../context';
+import type { Database } from '../database/tables';
 import { withTransaction } from '../database/withTransaction';
 import { storeImage } from '../identityImages/imageStorage';
 import {
@@ -13,8 +14,25 @@ import {
 } from '../identityImages/normalizePhotos';
 import { requireMobilePhone } from '../profiles/requireMobilePhone';
 import { getEmailTarget, getPhoneTarget } from './codeTargets';
+import { eraseRecovery } from './recoveryRecords';
 
 export const MAX_RECOVERIES_PER_DAY = 5;
+
+/** A repeat after a lost reply would otherwise be reviewed twice, and rejected once. */
+async function erasePendingDuplicates(
+  database: Database,
+  { accountEmail, email }: RecoveryRequest,
+): Promise<void> {
+  const duplicates = await database
+    .selectFrom('recoveries')
+    .selectAll()
+    .where(({ and }) => and({ status: 'pending', accountEmail, email }))
+    .forUpdate()
+    .execute();
+  for (const recovery of duplicates) {
+    await eraseRecovery(database, recovery);
+  }
+}
 
 /** A request for an unknown account is stored and reviewed too, so that nothing tells them apart. */
 export async function submitRecovery(
@@ -40,6 +58,7 @@ export async function submitRecovery(
 
   await withTransaction(context, async transaction => {
     const { database, clock } = transaction;
+    await erasePendingDuplicates(database, request);
     const profile = await database
       .selectFrom('profiles')
       .select('id')

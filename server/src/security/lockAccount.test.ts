@@ -2,7 +2,7 @@ import { UNAUTHENTICATED_CLOSE_CODE } from '@orilla/contract/liveEvents';
 import { profileRoutes } from '@orilla/contract/profile';
 import { ticketRoutes } from '@orilla/contract/tickets';
 import { expect, test } from 'vitest';
-import { createMoneyTestServer } from '../../../test/server/createMoneyTestServer';
+import { createCardTestServer } from '../../../test/server/createCardTestServer';
 import { requestWithdrawal } from '../../../test/server/moneyRequests';
 import { openLiveSocket } from '../../../test/server/openLiveSocket';
 import {
@@ -13,8 +13,9 @@ import {
   submitLockCode,
 } from '../../../test/server/securityRequests';
 import { signIn } from '../../../test/server/signIn';
+import { listCardRows } from '../cards/cardRecords';
 
-const server = await createMoneyTestServer();
+const server = await createCardTestServer();
 
 async function lockAccount(holder) {
   return submitLockCode(server, await createLockCode(holder));
@@ -30,6 +31,16 @@ test('the code ends every session and closes its socket', async () => {
   await expect(holder.request(profileRoutes.getProfile)).rejects.toMatchObject({
     code: 'unauthenticated',
   });
+});
+
+test('the code freezes an active card', async () => {
+  const { holder } = await server.createActiveCard();
+
+  await lockAccount(holder);
+
+  expect(
+    await listCardRows(server.context.database, holder.profileId),
+  ).toMatchObject([{ status: 'frozen' }]);
 });
 
 test('a payout that was accepted before the lock is not submitted', async () => {

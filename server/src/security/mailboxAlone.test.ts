@@ -26,6 +26,7 @@ const ALLOWED_ROUTES = [
   'POST /cards/freeze',
   'POST /pin-reset/code/request',
   'POST /recovery/email/request',
+  'POST /staff/auth/otp/request',
 ];
 
 const server = await createMoneyTestServer();
