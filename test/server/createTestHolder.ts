@@ -68,7 +68,13 @@ export async function createTestHolder(
     pin,
     token,
     refreshToken,
-    session: { id: sessionId, email, profileId: profile.id, stage: 'active' },
+    session: {
+      id: sessionId,
+      email,
+      profileId: profile.id,
+      stage: 'active',
+      deviceName: null,
+    },
     request: createRequester(api, token),
   };
 }

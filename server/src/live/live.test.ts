@@ -84,7 +84,11 @@ test("ending the holder's other sessions leaves this one connected", async () =>
   live.publish(profileId, CHANGED);
 
   expect(await otherSocket.closeCode).toBe(UNAUTHENTICATED_CLOSE_CODE);
-  expect(await socket.waitForEvents(2)).toEqual([READY, CHANGED]);
+  expect(await socket.waitForEvents(3)).toEqual([
+    READY,
+    { type: 'changed', paths: ['/security'] },
+    CHANGED,
+  ]);
 });
 
 test("a holder's 21st socket replaces the oldest", async () => {
