@@ -11,6 +11,8 @@ const INTERNAL = { erasure: 'delete' } as const;
 const IDS_ONLY = { erasure: 'keep' } as const;
 /** Encrypted, and purged by a job after `RETENTION_YEARS`. */
 const RETAINED = { erasure: 'keep' } as const;
+/** Addresses and transactions of a public blockchain, with no name attached. */
+const PUBLIC_CHAIN_DATA = { erasure: 'keep' } as const;
 const NO_HOLDER_DATA = { erasure: 'keep' } as const;
 
 /**
@@ -108,7 +110,7 @@ const PERSONAL_DATA: Policies = {
   depositAddresses: {
     exported: ['network', 'address'],
     isSealed: true,
-    erasure: 'keep',
+    erasure: { blank: { profileId: null } },
   },
 
   // Money
@@ -233,6 +235,12 @@ const PERSONAL_DATA: Policies = {
   sepaPayouts: IDS_ONLY,
   sepaBookings: IDS_ONLY,
   sepaBalances: NO_HOLDER_DATA,
+  chainCursors: NO_HOLDER_DATA,
+  chainSightings: PUBLIC_CHAIN_DATA,
+  chainTransfers: PUBLIC_CHAIN_DATA,
+  chainAttempts: PUBLIC_CHAIN_DATA,
+  chainAlerts: PUBLIC_CHAIN_DATA,
+  unsweptBalances: PUBLIC_CHAIN_DATA,
 
   // Operations
   sealedRecords: RETAINED,

@@ -2,14 +2,8 @@ import { ERC20_CONTRACTS } from '@orilla/contract/accounts/evm';
 import { TRC20_USDT_CONTRACT } from '@orilla/contract/accounts/tron';
 import { amountSchema } from '@orilla/contract/amount';
 import { z } from 'zod';
-import { isLoopbackUrl } from '../isLoopbackUrl';
+import { secureHttpUrlSchema } from '../secureHttpUrlSchema';
 
-const nodeUrlSchema = z
-  .url({ protocol: /^https?$/, abort: true })
-  .refine(
-    url => new URL(url).protocol === 'https:' || isLoopbackUrl(url),
-    'Expected https, unless the node is on loopback',
-  );
 const xpubSchema = z.string().regex(/^xpub\w{107}$/);
 const xprvSchema = z.string().regex(/^xprv\w{107}$/);
 const blockNumberSchema = z
@@ -23,7 +17,7 @@ export const chainSettingsShape = {
   /** A sweep waits until its fee is at most this share of what it moves. */
   SWEEP_MAX_FEE_PERCENT: amountSchema.default('1'),
 
-  ERC20_NODE_URL: nodeUrlSchema.optional(),
+  ERC20_NODE_URL: secureHttpUrlSchema.optional(),
   ERC20_XPUB: xpubSchema.optional(),
   ERC20_XPRV: xprvSchema.optional(),
   ERC20_START_BLOCK: blockNumberSchema.optional(),
@@ -33,7 +27,7 @@ export const chainSettingsShape = {
   ERC20_MAX_GAS_PRICE_GWEI: amountSchema.default('50'),
   ERC20_COIN_PRICE_USD: amountSchema.default('4000'),
 
-  TRC20_NODE_URL: nodeUrlSchema.optional(),
+  TRC20_NODE_URL: secureHttpUrlSchema.optional(),
   TRC20_XPUB: xpubSchema.optional(),
   TRC20_XPRV: xprvSchema.optional(),
   TRC20_START_BLOCK: blockNumberSchema.optional(),
