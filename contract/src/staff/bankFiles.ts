@@ -9,6 +9,7 @@ import {
   pageQuerySchema,
   timestampSchema,
 } from '../common';
+import { fileContentSchema } from '../download';
 import { defineRoute } from '../route';
 
 export const MAX_BANK_FILE_MEGABYTES = 150;
@@ -109,10 +110,11 @@ export const bankFileRoutes = {
   downloadFile: defineRoute({
     method: 'GET',
     path: '/staff/bank-files/:id/content',
-    summary: 'Download a bank file as application/octet-stream',
+    summary: 'Download a bank file as it was sent or received',
     access: 'staff',
     params: idParamsSchema,
-    response: z.unknown(),
+    mediaType: 'application/octet-stream',
+    response: fileContentSchema,
   }),
   uploadFile: defineRoute({
     method: 'POST',

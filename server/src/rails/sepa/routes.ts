@@ -6,6 +6,7 @@ import {
 import type { FastifyInstance } from 'fastify';
 import { recordAudit } from '../../audit/recordAudit';
 import type { ServerContext } from '../../context';
+import { registerDownloadRoute } from '../../http/registerDownloadRoute';
 import { registerRoute } from '../../http/registerRoute';
 import { readFileContent } from './files/fileRecords';
 import { getFile, listFiles } from './files/listFiles';
@@ -30,17 +31,18 @@ export function registerBankFileRoutes(
     getFile(context, params.id),
   );
 
-  registerRoute(
+  registerDownloadRoute(
     api,
+    context,
     bankFileRoutes.downloadFile,
-    async ({ session, params, reply }) => {
+    async ({ session, params }) => {
+      const { name } = await getFile(context, params.id);
       const content = await readFileContent(context, params.id);
       await recordAudit(context, session, {
         action: 'bank_file_downloaded',
         targetId: params.id,
       });
-      reply.header('content-disposition', 'attachment');
-      return content;
+      return { fileName: name, content: [content] };
     },
   );
 
