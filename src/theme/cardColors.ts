@@ -34,4 +34,4 @@ export const cardFaceColors: Record<CardProgram, CardFaceColors> = {
   },
 };
 
-export const frozenCardOverlay = 'rgba(220, 235, 252, 0.3)';
+export const frozenCardOverlay = 'rgba(220, 235, 252, 0.22)';

@@ -174,6 +174,20 @@ test.describe('an active card', () => {
     await expect(page.getByText('Order received')).toBeVisible();
   });
 
+  test("pays at the sandbox page's terminal, which then clears the purchase", async ({ page, urls }) => {
+    await page.setViewportSize({ width: 1440, height: 900 });
+    await page.goto(urls.sandbox);
+    await page.getByText('Pay with the card').click();
+    const purchases = page.getByRole('list', { name: 'Latest purchases' });
+
+    await pressButton(page, 'Tap card');
+    await expect(purchases).toContainText('approved');
+    await purchases.getByRole('button', { name: 'Apply' }).click();
+
+    await expect(purchases).toContainText('clearing');
+    await page.screenshot({ path: '.cache/sandbox.png' });
+  });
+
   test('is cancelled', async ({ page }) => {
     await pressButton(page, 'Cancel card');
     await pressButton(page, 'Cancel it for good');
@@ -196,6 +210,7 @@ test.describe('an active card', () => {
       .click();
 
     await expect(page.getByText('Orilla froze this card')).toBeVisible();
+    await agent.screenshot({ path: '.cache/console.png', fullPage: true });
     await expect(page.getByRole('button', { name: 'Unfreeze' })).toBeDisabled();
   });
 });

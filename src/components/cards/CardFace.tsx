@@ -22,14 +22,12 @@ export default function CardFace({
   program,
   card,
 }: CardFaceProps): ReactElement {
-  const { t } = useTranslation(['cards', 'common']);
+  const { t } = useTranslation('cards');
   const colors = cardFaceColors[program];
   const isFrozen = card?.status === 'frozen';
   const caption = card
     ? [
-        t('face.paysFrom', {
-          wallet: t(`common:currencies.${card.fundingCurrency}`),
-        }),
+        t('face.paysFrom', { currency: card.fundingCurrency }),
         card.expiry,
       ]
         .filter(Boolean)
