@@ -174,7 +174,10 @@ test.describe('an active card', () => {
     await expect(page.getByText('Order received')).toBeVisible();
   });
 
-  test("pays at the sandbox page's terminal, which then clears the purchase", async ({ page, urls }) => {
+  test("pays at the sandbox page's terminal, which then clears the purchase", async ({
+    page,
+    urls,
+  }) => {
     await page.setViewportSize({ width: 1440, height: 900 });
     await page.goto(urls.sandbox);
     await page.getByText('Pay with the card').click();
@@ -185,7 +188,6 @@ test.describe('an active card', () => {
     await purchases.getByRole('button', { name: 'Apply' }).click();
 
     await expect(purchases).toContainText('clearing');
-    await page.screenshot({ path: '.cache/sandbox.png' });
   });
 
   test('is cancelled', async ({ page }) => {
@@ -210,7 +212,6 @@ test.describe('an active card', () => {
       .click();
 
     await expect(page.getByText('Orilla froze this card')).toBeVisible();
-    await agent.screenshot({ path: '.cache/console.png', fullPage: true });
     await expect(page.getByRole('button', { name: 'Unfreeze' })).toBeDisabled();
   });
 });

@@ -86,7 +86,7 @@ const purchaseMessageSchema = z.object({
 });
 export type PurchaseMessage = z.infer<typeof purchaseMessageSchema>;
 
-export const amountMessageSchema = purchaseMessageSchema.extend({
+const amountMessageSchema = purchaseMessageSchema.extend({
   merchant: merchantSchema,
   channel: cardChannelSchema,
   /** With the decimal places of `merchantCurrency`. */

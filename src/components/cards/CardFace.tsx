@@ -26,10 +26,7 @@ export default function CardFace({
   const colors = cardFaceColors[program];
   const isFrozen = card?.status === 'frozen';
   const caption = card
-    ? [
-        t('face.paysFrom', { currency: card.fundingCurrency }),
-        card.expiry,
-      ]
+    ? [t('face.paysFrom', { currency: card.fundingCurrency }), card.expiry]
         .filter(Boolean)
         .join(' · ')
     : t(`programs.${program}.issuer`);

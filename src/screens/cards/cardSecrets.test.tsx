@@ -1,6 +1,10 @@
 import { cardRoutes } from '@orilla/contract/cards';
 import { MutationCache, QueryCache } from '@tanstack/react-query';
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import {
+  fireEvent,
+  fireEventAsync,
+  screen,
+} from '@testing-library/react-native';
 import {
   advanceTime,
   emitAppState,
@@ -71,7 +75,8 @@ test.each([
   async (appState, isShown) => {
     const response = createDeferred();
     await openCardsTab(() => response.promise);
-    await pressButton('Details');
+    // `pressButton` would wait for the response.
+    fireEvent.press(await screen.findByRole('button', { name: 'Details' }));
 
     await emitAppState(appState);
     response.resolve(DETAILS);
