@@ -1,4 +1,4 @@
-import { Decimal } from '@orilla/contract/amount';
+import { Decimal, toAmountString } from '@orilla/contract/amount';
 import { getAccount, type WalletState } from '../ledger/account';
 import type { Ledger } from '../ledger/withLedger';
 import { erasePersonalData } from '../privacy/erasePersonalData';
@@ -12,7 +12,8 @@ async function moveBalanceToSuspense(
   ledger: Ledger,
   wallet: WalletState,
 ): Promise<void> {
-  const { profileId, currency, balance: amount } = wallet;
+  const { profileId, currency } = wallet;
+  const amount = toAmountString(wallet.balance, currency);
   const transaction = await postAdjustment(ledger, {
     from: wallet,
     to: `rail:${SWEEP_RAIL}`,
