@@ -3,7 +3,9 @@ import type { Tables } from '../database/tables';
 import { releaseUnreceivedKeys } from '../incoming/releaseUnreceivedKeys';
 import type { TablePolicy, UntypedPolicy } from './TablePolicy';
 
-type Policies = { [Table in keyof Tables]?: TablePolicy<Tables, Table> };
+/** A name with a dot belongs to another schema than the server's. */
+type ServerTable = Exclude<keyof Tables, `${string}.${string}`>;
+type Policies = { [Table in ServerTable]: TablePolicy<Tables, Table> };
 
 /** Secrets, and copies of what other tables export. */
 const INTERNAL = { erasure: 'delete' } as const;
