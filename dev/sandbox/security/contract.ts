@@ -5,7 +5,8 @@ export const securityCalls = {
   skipDelays: defineRoute({
     method: 'POST',
     path: '/security/skip-delays',
-    summary: 'Complete every waiting PIN reset and approved recovery now',
+    summary:
+      'Complete every waiting PIN reset, approved recovery and confirmed deletion now',
     access: 'public',
     response: emptySchema,
   }),

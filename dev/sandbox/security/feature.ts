@@ -1,3 +1,4 @@
+import { eraseDueHolders } from '../../../server/src/deletion/eraseDueHolders';
 import type { Feature } from '../../../server/src/Feature';
 import { registerRoute } from '../../../server/src/http/registerRoute';
 import { completeRecoveries } from '../../../server/src/recovery/completeRecoveries';
@@ -16,8 +17,14 @@ export const securityFeature: Feature = {
         .set({ effectiveAt })
         .where('status', '=', 'approved')
         .execute();
+      await database
+        .updateTable('profiles')
+        .set({ erasureDueAt: effectiveAt })
+        .where('erasureDueAt', 'is not', null)
+        .execute();
       await completePinResets(context);
       await completeRecoveries(context);
+      await eraseDueHolders(context);
       return {};
     });
   },

@@ -8,10 +8,8 @@ import { staffRecoveryRoutes } from '@orilla/contract/staff/recoveries';
 import { describe, expect, test } from 'vitest';
 import { countOutcomes } from '../../../test/server/countOutcomes';
 import { createMoneyTestServer } from '../../../test/server/createMoneyTestServer';
-import {
-  createImage,
-  submitIdentityCheck,
-} from '../../../test/server/identityRequests';
+import { createRecoveryRequests } from '../../../test/server/createRecoveryRequests';
+import { submitIdentityCheck } from '../../../test/server/identityRequests';
 import { requestWithdrawal } from '../../../test/server/moneyRequests';
 import {
   createLockCode,
@@ -28,41 +26,8 @@ import { MAX_RECOVERIES_PER_DAY } from './submitRecovery';
 const server = await createMoneyTestServer();
 const agent = await server.createStaff();
 const secondAgent = await server.createStaff();
-const photo = new Blob([await createImage().jpeg().toBuffer()]);
-
-async function verifyNewContacts() {
-  const { request, outbox } = server;
-  const email = generateEmail();
-  const phone = generatePhone();
-  await request(recoveryRoutes.requestEmailCode, { body: { email } });
-  const { proof: emailProof } = await request(recoveryRoutes.verifyEmailCode, {
-    body: { email, code: outbox.getLatestCode(email) },
-  });
-  await request(recoveryRoutes.requestPhoneCode, {
-    body: { email, emailProof, phone },
-  });
-  const { proof: phoneProof } = await request(recoveryRoutes.verifyPhoneCode, {
-    body: { email, phone, code: outbox.getLatestCode(phone) },
-  });
-  return { email, emailProof, phone, phoneProof };
-}
-
-function submitRecovery(accountEmail, contacts) {
-  return server.request(recoveryRoutes.submitRecovery, {
-    body: { accountEmail, ...contacts, newPin: NEW_PIN },
-    files: { passport: photo, selfie: photo },
-  });
-}
-
-async function createRecovery(accountEmail) {
-  const contacts = await verifyNewContacts();
-  await submitRecovery(accountEmail, contacts);
-  return server.context.database
-    .selectFrom('recoveries')
-    .selectAll()
-    .where('email', '=', contacts.email)
-    .executeTakeFirstOrThrow();
-}
+const { verifyNewContacts, submitRecovery, createRecovery } =
+  createRecoveryRequests(server);
 
 const fetchRecovery = ({ id }) =>
   agent.request(staffRecoveryRoutes.getRecovery, { params: { id } });

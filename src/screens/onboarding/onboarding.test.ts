@@ -1,33 +1,13 @@
 import { authRoutes } from '@orilla/contract/auth';
 import { ApiError } from '@orilla/contract/errors';
 import { profileRoutes } from '@orilla/contract/profile';
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { fillField, pressButton } from '../../../test/app/actions';
 import { createFakeDevice } from '../../../test/app/createFakeDevice';
+import { submitDetails, submitPhone } from '../../../test/app/onboardingSteps';
 import { renderApp } from '../../../test/app/renderApp';
 
 const PIN = '482913';
-
-async function selectCountry(label: string, country: string) {
-  await pressButton(label);
-  await fireEventAsync.press(
-    await screen.findByRole('radio', { name: country }),
-  );
-}
-
-async function submitDetails(birthDate = '2000-01-01') {
-  await fillField('Full name', 'Iñaki D’Ejemplo-Güemes');
-  await pressButton('Date of birth');
-  await fireEventAsync(screen.getByTestId('date-picker'), 'confirm', birthDate);
-  await selectCountry('Country of residence', 'Argentina');
-  await selectCountry('Home country', 'Peru');
-  await pressButton('Continue');
-}
-
-async function submitPhone(phone: string) {
-  await fillField('Mobile number', phone);
-  await pressButton('Send code');
-}
 
 async function openPinStep(device = createFakeDevice()) {
   const app = await renderApp({ device, stage: 'onboarding' });

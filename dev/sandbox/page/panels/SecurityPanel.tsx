@@ -13,7 +13,8 @@ export default function SecurityPanel(): ReactElement {
     <Panel title="Security delays" icon="clock-fast">
       <p className="muted">
         A PIN reset waits {PIN_RESET_DELAY_HOURS} hours, and an approved
-        recovery {RECOVERY_DELAY_HOURS}.
+        recovery {RECOVERY_DELAY_HOURS}. A confirmed deletion waits for its
+        grace period.
       </p>
       <button type="button" onClick={() => skip.mutate({})}>
         Skip the wait

@@ -3,6 +3,7 @@ import { buildIban } from '@orilla/contract/accounts/iban';
 import { describe, expect, test } from 'vitest';
 import { IBAN } from '../../../../../test/accountFixtures';
 import { createSepaTestServer } from '../../../../../test/server/createSepaTestServer';
+import { eraseHolder } from '../../../../../test/server/deletionRequests';
 import {
   fetchTransactions,
   fetchWallets,
@@ -86,6 +87,17 @@ describe('a credit', () => {
     expect((await server.getLatestSuspenseItem()).reason).toBe(
       'closed_account',
     );
+  });
+
+  test("to an erased holder's IBAN and reference is held with its sender", async () => {
+    const { holder, credit } = await prepareCredit();
+    const creditorIban = await addIban(holder, 'closed');
+    await eraseHolder(server, holder);
+    await server.receiveNotification([{ ...credit, creditorIban }]);
+    expect(await server.getLatestSuspenseItem()).toMatchObject({
+      externalRef: credit.bankReference,
+      senderAccount: IBAN,
+    });
   });
 
   test('without a reference is held with its sender', async () => {

@@ -1,0 +1,175 @@
+import { randomInt, randomUUID } from 'node:crypto';
+import { beneficiaryRoutes } from '@orilla/contract/beneficiaries';
+import { billRoutes } from '@orilla/contract/bills';
+import { cardRoutes } from '@orilla/contract/cards';
+import { depositRoutes } from '@orilla/contract/deposits';
+import { payoutRoutes } from '@orilla/contract/payouts';
+import { topupRoutes } from '@orilla/contract/topups';
+import { deriveIban } from '../../dev/sandbox/accountNumbers';
+import { SAMPLE_ADDRESS } from '../../dev/sandbox/cards/createActiveCard';
+import { insertActiveIban } from '../../dev/sandbox/ibans/insertActiveIban';
+import { createSession } from '../../server/src/auth/createSession';
+import { withLedger } from '../../server/src/ledger/withLedger';
+import { settleOutgoingPayment } from '../../server/src/outgoing/settleOutgoingPayment';
+import { holdInSuspense } from '../../server/src/suspense/holdInSuspense';
+import { listItems } from '../../server/src/suspense/listItems';
+import { startRestriction } from '../../server/src/wallets/restrictions';
+import { findBiller } from './createBillTestServer';
+import { createPurchase, MERCHANT } from './createCardTestServer';
+import type { PrivacyTestServer } from './createPrivacyTestServer';
+import { createRecoveryRequests } from './createRecoveryRequests';
+import type { TestHolder } from './createTestHolder';
+import { submitIdentityCheck } from './identityRequests';
+import { resolveSuspenseItem } from './resolveSuspenseItem';
+import { createLockCode, requestPinReset } from './securityRequests';
+import { createTicket } from './ticketRequests';
+
+async function depositFromSuspense(
+  server: PrivacyTestServer,
+  { profile }: TestHolder,
+) {
+  await withLedger(server.context, [], ledger =>
+    holdInSuspense(ledger, {
+      rail: 'SEPA',
+      key: randomUUID(),
+      currency: 'EUR',
+      amount: '100',
+      reason: 'unknown_recipient',
+      counterparty: profile.fullName,
+      description: profile.email,
+    }),
+  );
+  const { items } = await listItems(server.context, { limit: 1 });
+  await resolveSuspenseItem(server, items[0].id, {
+    action: 'assign',
+    profileId: profile.id,
+  });
+}
+
+async function payByCard(server: PrivacyTestServer, holder: TestHolder) {
+  const { fullName } = holder.profile;
+  await insertActiveIban(server.context, holder.profileId);
+  const card = await holder.request(cardRoutes.orderCard, {
+    body: {
+      ...(await server.buildOrder(holder)),
+      deliveryAddress: { ...SAMPLE_ADDRESS, line1: `Care of ${fullName}` },
+    },
+  });
+  const params = { id: card.id };
+  await server.runJobs();
+  await server.shipCard(card);
+  await holder.request(cardRoutes.activateCard, {
+    params,
+    body: { confirmation: { pin: holder.pin } },
+  });
+  const buildEvent = createPurchase(card, {
+    merchant: { ...MERCHANT, name: fullName },
+  });
+  await server.sendEvent(buildEvent('authorization', '40'));
+  await server.sendEvent(buildEvent('clearing', '40'));
+  await holder.request(cardRoutes.freezeCard, { params });
+}
+
+async function withdrawToOwnAccount(
+  server: PrivacyTestServer,
+  { request, profile, pin }: TestHolder,
+) {
+  const beneficiary = await request(beneficiaryRoutes.createBeneficiary, {
+    body: {
+      name: profile.fullName,
+      kind: 'iban',
+      currency: 'EUR',
+      accountRef: deriveIban(profile.email),
+    },
+  });
+  const { id } = await request(payoutRoutes.createWithdrawal, {
+    body: {
+      currency: 'EUR',
+      amount: '60',
+      beneficiaryId: beneficiary.id,
+      confirmation: { pin },
+    },
+  });
+  await settleOutgoingPayment(server.context, id, { status: 'completed' });
+  await request(beneficiaryRoutes.deleteBeneficiary, {
+    params: { id: beneficiary.id },
+  });
+}
+
+async function payServices(holder: TestHolder) {
+  const { request, profile, pin } = holder;
+  const biller = await findBiller(holder, 'Energía del Ceibo');
+  const account = {
+    billerId: biller.id,
+    customerRef: profile.phone.slice(-10),
+  };
+  const { invoices } = await request(billRoutes.enquireBill, { body: account });
+  await request(billRoutes.createBillPayment, {
+    body: {
+      ...account,
+      invoiceNumber: invoices[0].number,
+      amount: '4500',
+      confirmation: { pin },
+    },
+  });
+  await request(billRoutes.saveBill, {
+    body: { ...account, nickname: profile.fullName },
+  });
+  await request(topupRoutes.createTopup, {
+    body: {
+      phone: profile.phone,
+      carrier: 'Claro',
+      amount: '2000',
+      confirmation: { pin },
+    },
+  });
+}
+
+/**
+ * Creates a holder who has put their own name or contacts into every feature that stores text.
+ * The account ends up empty, with messages to the holder still queued.
+ */
+export async function createHolderWithHistory(
+  server: PrivacyTestServer,
+  fullName: string,
+) {
+  const { context } = server;
+  const holder = await server.createHolder({
+    fullName,
+    phone: `+549112${randomInt(1_000_000, 10_000_000)}`,
+    balances: { ARS: '6500' },
+  });
+  const { profileId, email } = holder;
+
+  await submitIdentityCheck(holder);
+  await context.database
+    .updateTable('profiles')
+    .set({ kycStatus: 'approved' })
+    .where('id', '=', profileId)
+    .execute();
+  for (const query of [
+    { currency: 'EUR' },
+    { currency: 'ARS' },
+    { currency: 'USDT', network: 'TRC20' },
+  ]) {
+    await holder.request(depositRoutes.getDepositInstructions, { query });
+  }
+  await depositFromSuspense(server, holder);
+  await payServices(holder);
+  await payByCard(server, holder);
+  await withdrawToOwnAccount(server, holder);
+  await createTicket(holder, { message: `This is ${fullName}` });
+  await withLedger(context, [profileId], ledger =>
+    startRestriction(ledger, {
+      profileId,
+      currency: 'PEN',
+      status: 'frozen',
+      message: { en: `Call us, ${fullName}`, es: `Llámanos, ${fullName}` },
+    }),
+  );
+  await createSession(context, { email, deviceName: `Phone of ${fullName}` });
+  await createLockCode(holder);
+  await requestPinReset(server, holder);
+  await createRecoveryRequests(server).createRecovery(email);
+  return holder;
+}
