@@ -1,7 +1,9 @@
 import { defineConfig } from 'vite';
+import { rejectDevModules } from '../scripts/rejectDevModules.ts';
 import manifest from './package.json' with { type: 'json' };
 
 export default defineConfig({
+  plugins: [rejectDevModules()],
   build: {
     ssr: true,
     target: 'node20',
