@@ -4,9 +4,11 @@ import { bankFilesResource } from './bankFiles/resource';
 import type { ConsoleResource } from './ConsoleResource';
 import { holdersResource } from './holders/resource';
 import { identityResource } from './identity/resource';
+import { reconciliationResource } from './reconciliation/resource';
 import { recoveriesResource } from './recoveries/resource';
 import { maintenanceResource } from './restrictions/resource';
 import { staffResource } from './staff/resource';
+import { stuckPaymentsResource } from './stuckPayments/resource';
 import { suspenseResource } from './suspense/resource';
 import { ticketsResource } from './tickets/resource';
 import { transactionsResource } from './transactions/resource';
@@ -20,8 +22,10 @@ export const RESOURCES: ConsoleResource[] = [
   holdersResource,
   transactionsResource,
   approvalsResource,
+  stuckPaymentsResource,
   suspenseResource,
   bankFilesResource,
+  reconciliationResource,
   treasuryResource,
   maintenanceResource,
   auditResource,

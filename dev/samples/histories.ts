@@ -2,6 +2,7 @@ import { BANK_HISTORY } from './bankHistory';
 import { BILL_HISTORY } from './billHistory';
 import { CARD_HISTORY } from './cardHistory';
 import { MONEY_HISTORY } from './moneyHistory';
+import { OPERATIONS_HISTORY } from './operationsHistory';
 import type { SampleHistory } from './SampleEvent';
 import { SUPPORT_HISTORY } from './supportHistory';
 
@@ -14,4 +15,5 @@ export const SAMPLE_HISTORIES: SampleHistory[] = [
   SUPPORT_HISTORY,
   CARD_HISTORY,
   BANK_HISTORY,
+  OPERATIONS_HISTORY,
 ];

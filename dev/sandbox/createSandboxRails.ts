@@ -5,6 +5,7 @@ import { createPartnerRails } from '../../server/src/rails/partner/createPartner
 import { createJsonPriceFeed } from '../../server/src/rails/priceFeeds/createJsonPriceFeed';
 import type { Rails } from '../../server/src/rails/Rails';
 import { deriveChainAddress, deriveIban, SANDBOX_BIC } from './accountNumbers';
+import { createBalanceStandIn } from './balances/createBalanceStandIn';
 import { createPayoutStandIn } from './payouts/createPayoutStandIn';
 
 function createAddressStandIn(network: Network): DepositAddressRail {
@@ -28,6 +29,12 @@ export function createSandboxRails({
       SEPA: createPayoutStandIn(database, 'SEPA'),
       TRC20: createPayoutStandIn(database, 'TRC20'),
       ERC20: createPayoutStandIn(database, 'ERC20'),
+    },
+    balances: {
+      ...partnerRails.balances,
+      SEPA: createBalanceStandIn('SEPA'),
+      TRC20: createBalanceStandIn('TRC20'),
+      ERC20: createBalanceStandIn('ERC20'),
     },
     collectionAccount: {
       holderName: 'Orilla Client Funds',

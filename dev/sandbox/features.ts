@@ -1,5 +1,6 @@
 import type { Feature } from '../../server/src/Feature';
 import { accountsFeature } from './accounts/feature';
+import { balancesFeature } from './balances/feature';
 import { billsFeature } from './bills/feature';
 import { cardsFeature } from './cards/feature';
 import { depositsFeature } from './deposits/feature';
@@ -23,4 +24,5 @@ export const SANDBOX_FEATURES: Feature[] = [
   billsFeature,
   partnerEventsFeature,
   cardsFeature,
+  balancesFeature,
 ];

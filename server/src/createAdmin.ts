@@ -6,7 +6,7 @@ import { systemClock } from './clock';
 import { connectDatabase } from './database/connectDatabase';
 import { migrateDatabase } from './database/migrateDatabase';
 import { createLogger } from './logger';
-import { parseSettings } from './settings';
+import { parseProductionSettings } from './productionSettings';
 import { enrolAdmin } from './staff/enrolAdmin';
 
 async function createAdmin([email, ...nameParts]: string[]): Promise<void> {
@@ -18,7 +18,7 @@ async function createAdmin([email, ...nameParts]: string[]): Promise<void> {
   if (!admin) {
     throw new Error('Usage: npm run create-admin -- EMAIL FULL_NAME');
   }
-  const settings = parseSettings(process.env);
+  const settings = parseProductionSettings(process.env);
   const connection = connectDatabase(
     { connectionString: settings.DATABASE_URL },
     createLogger(settings.LOG_LEVEL),

@@ -6,6 +6,8 @@ import { billersFeature } from './billers/feature';
 import { billsFeature } from './bills/feature';
 import { cardPaymentsFeature } from './cardPayments/feature';
 import { cardsFeature } from './cards/feature';
+import { chainAlertsFeature } from './chainAlerts/feature';
+import { correctionsFeature } from './corrections/feature';
 import { deletionFeature } from './deletion/feature';
 import { depositsFeature } from './deposits/feature';
 import { exchangeFeature } from './exchange/feature';
@@ -29,10 +31,13 @@ import { chainsFeature } from './rails/chains/feature';
 import { partnerFeature } from './rails/partner/feature';
 import { priceFeedsFeature } from './rails/priceFeeds/feature';
 import { sepaFeature } from './rails/sepa/feature';
+import { reconciliationFeature } from './reconciliation/feature';
 import { recoveryFeature } from './recovery/feature';
+import { restoreFeature } from './restore/feature';
 import { restrictionsFeature } from './restrictions/feature';
 import { securityFeature } from './security/feature';
 import { staffFeature } from './staff/feature';
+import { stuckPaymentsFeature } from './stuckPayments/feature';
 import { suspenseFeature } from './suspense/feature';
 import { ticketsFeature } from './tickets/feature';
 import { topupsFeature } from './topups/feature';
@@ -81,4 +86,9 @@ export const FEATURES: Feature[] = [
   priceFeedsFeature,
   privacyFeature,
   deletionFeature,
+  stuckPaymentsFeature,
+  correctionsFeature,
+  reconciliationFeature,
+  chainAlertsFeature,
+  restoreFeature,
 ];

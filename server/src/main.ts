@@ -1,8 +1,8 @@
 import { destination } from 'pino';
 import { systemClock } from './clock';
 import { createLogger } from './logger';
+import { parseProductionSettings } from './productionSettings';
 import { createRails } from './rails/createRails';
-import { parseSettings } from './settings';
 import { startServer } from './startServer';
 
 const STOP_TIMEOUT_MS = 25_000;
@@ -21,7 +21,7 @@ function exitWithError(error: NodeJS.ErrnoException): never {
 }
 
 async function runServer(): Promise<void> {
-  const settings = parseSettings(process.env);
+  const settings = parseProductionSettings(process.env);
   const logger = createLogger(settings.LOG_LEVEL, destination(LOG_BUFFERING));
   const server = await startServer({
     settings,

@@ -3,10 +3,12 @@ import { z } from 'zod';
 import { resolveServerPath } from './paths';
 import { chainSettingsShape } from './rails/chains/settings';
 import { priceFeedsSchema } from './rails/priceFeeds/settings';
+import { secureHttpUrlSchema } from './rails/secureHttpUrlSchema';
 import { sepaSettingsSchema } from './rails/sepa/settings';
 import { smsSettingsSchema } from './rails/sms/settings';
 
 const countSchema = z.coerce.number().int().positive();
+const portSchema = z.coerce.number().int().min(0).max(65_535);
 
 const settingsSchema = z.object({
   DATABASE_URL: z.url(),
@@ -16,7 +18,11 @@ const settingsSchema = z.object({
   SECRET_KEY: z.string().min(32),
   PROCESS_ROLE: z.enum(['all', 'api', 'worker']).default('all'),
   HOST: z.string().default('127.0.0.1'),
-  PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
+  PORT: portSchema.default(4000),
+  TLS_CERT_FILE: z.string().optional(),
+  TLS_KEY_FILE: z.string().optional(),
+  MONITORING_HOST: z.string().min(1).default('127.0.0.1'),
+  MONITORING_PORT: portSchema.optional(),
   /** Comma-separated addresses or CIDR ranges whose `X-Forwarded-For` is trusted. */
   TRUSTED_PROXIES: z.string().optional(),
   CONSOLE_DIRECTORY: z.string().default(resolveServerPath('../console/dist')),
@@ -26,7 +32,7 @@ const settingsSchema = z.object({
     .default('info'),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
   MAIL_FROM: z.email().optional(),
-  PARTNER_URL: z.url({ protocol: /^https?$/ }).optional(),
+  PARTNER_URL: secureHttpUrlSchema.optional(),
   PARTNER_API_KEY: z.string().min(16).optional(),
   /** A Standard Webhooks secret: `whsec_` and at least 24 bytes in base64. */
   PARTNER_WEBHOOK_SECRET: z
@@ -57,6 +63,8 @@ const settingsSchema = z.object({
   STABLECOIN_PAYOUTS_PER_DAY: countSchema.default(20),
   /** From the confirmation of a deletion to the erasure. */
   DELETION_GRACE_DAYS: countSchema.default(14),
+  /** More deposit addresses than are ever allocated between two backups. */
+  RESTORE_SKIPPED_ADDRESSES: countSchema.default(1000),
   /** How long the law requires records of money movements to be kept. */
   RETENTION_YEARS: countSchema.default(5),
 });

@@ -8,6 +8,8 @@ import {
 import { migrateDatabase } from './database/migrateDatabase';
 import { buildApi } from './http/buildApi';
 import { startWorker, type Worker } from './jobs/startWorker';
+import { buildMonitoringApi } from './monitoring/buildMonitoringApi';
+import { detectRestore } from './restore/detectRestore';
 
 export interface RunningServer {
   context: ServerContext;
@@ -20,17 +22,30 @@ export async function startServer(
   dependencies: ServerDependencies,
 ): Promise<RunningServer> {
   const context = createContext(dependencies);
-  const { PROCESS_ROLE, HOST, PORT } = context.settings;
+  const { PROCESS_ROLE, HOST, PORT, MONITORING_HOST, MONITORING_PORT } =
+    context.settings;
   let api: FastifyInstance | undefined;
   let worker: Worker | undefined;
+  let isRunning = false;
+  let monitoringApi: FastifyInstance | undefined;
 
   async function stop(): Promise<void> {
+    isRunning = false;
     await Promise.all([api?.close(), worker?.stop()]);
+    await monitoringApi?.close();
     await closeContext(context);
   }
 
   try {
+    if (MONITORING_PORT) {
+      monitoringApi = buildMonitoringApi(context, () => isRunning);
+      await monitoringApi.listen({
+        host: MONITORING_HOST,
+        port: MONITORING_PORT,
+      });
+    }
     await migrateDatabase(context);
+    await detectRestore(context);
     if (PROCESS_ROLE !== 'worker') {
       api = await buildApi(context);
       await api.listen({ host: HOST, port: PORT });
@@ -42,5 +57,6 @@ export async function startServer(
     await stop();
     throw error;
   }
+  isRunning = true;
   return { context, stop };
 }

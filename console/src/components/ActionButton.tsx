@@ -8,7 +8,7 @@ const BUTTON_PROPS = {
   row: { variant: 'outlined', size: 'small' },
 } satisfies Record<string, ButtonProps>;
 
-interface ActionButtonProps<Values> extends Omit<
+export interface ActionButtonProps<Values> extends Omit<
   ActionDialogProps<Values>,
   'confirmLabel' | 'onClose'
 > {

@@ -1,6 +1,7 @@
 import type { Wallet } from '@orilla/contract/wallets';
 import type { ReactElement } from 'react';
 import RowActions from '../components/RowActions';
+import CorrectWalletButton from '../corrections/CorrectWalletButton';
 import FreezeButton from './FreezeButton';
 import StartMaintenanceButton from './StartMaintenanceButton';
 import UnfreezeButton from './UnfreezeButton';
@@ -21,6 +22,7 @@ export default function WalletActions({
       ) : (
         <FreezeButton profileId={profileId} currency={currency} />
       )}
+      <CorrectWalletButton wallet={wallet} />
     </RowActions>
   );
 }

@@ -6,14 +6,9 @@ import {
 } from '@orilla/contract/staff/suspense';
 import type { ReactElement } from 'react';
 import { sendRequest } from '../api/sendRequest';
-import ActionButton from '../components/ActionButton';
+import RequestApprovalButton from '../approvals/RequestApprovalButton';
 import { formatMoney } from '../format';
 import HolderInput from '../holders/HolderInput';
-
-const APPROVAL_PROPS = {
-  confirmLabel: 'Request approval',
-  successMessage: 'Sent to a second staff member for approval',
-};
 
 interface ResolutionButtonsProps {
   item: SuspenseItem;
@@ -34,8 +29,7 @@ export default function ResolutionButtons({
 
   return (
     <Stack direction="row" spacing={1.5} flexWrap="wrap">
-      <ActionButton<{ profileId: string }>
-        {...APPROVAL_PROPS}
+      <RequestApprovalButton<{ profileId: string }>
         variant="primary"
         label={isDebit ? 'Charge a holder' : 'Assign to a holder'}
         title={`${isDebit ? 'Charge' : 'Assign'} ${money} to a holder`}
@@ -49,10 +43,9 @@ export default function ResolutionButtons({
         }
       >
         <HolderInput source="profileId" />
-      </ActionButton>
+      </RequestApprovalButton>
       {senderAccount && (
-        <ActionButton
-          {...APPROVAL_PROPS}
+        <RequestApprovalButton
           variant="secondary"
           label="Return to sender"
           title={`Return ${money}?`}
@@ -60,16 +53,14 @@ export default function ResolutionButtons({
           onSubmit={() => requestResolution({ action: 'return' })}
         />
       )}
-      <ActionButton
-        {...APPROVAL_PROPS}
+      <RequestApprovalButton
         variant="secondary"
         label="Write off"
         title={`Book ${money} as Orilla’s own?`}
         description="For bank fees, interest and Orilla’s own transfers. No holder’s balance changes."
         onSubmit={() => requestResolution({ action: 'write_off' })}
       />
-      <ActionButton
-        {...APPROVAL_PROPS}
+      <RequestApprovalButton
         variant="secondary"
         label="Dismiss"
         title={`Dismiss ${money}?`}

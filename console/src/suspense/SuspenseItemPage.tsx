@@ -1,8 +1,9 @@
-import { Alert, Link, Typography } from '@mui/material';
+import { Alert, Typography } from '@mui/material';
 import { suspenseRoutes } from '@orilla/contract/staff/suspense';
 import type { ReactElement } from 'react';
-import { Link as RouterLink, useParams } from 'react-router-dom';
+import { useParams } from 'react-router-dom';
 import { useRouteQuery } from '../api/useRouteQuery';
+import AwaitingApprovalAlert from '../approvals/AwaitingApprovalAlert';
 import Amount from '../components/Amount';
 import ColumnGrid from '../components/ColumnGrid';
 import Detail from '../components/Detail';
@@ -71,17 +72,7 @@ export default function SuspenseItemPage(): ReactElement {
                 {REASONS[item.reason].advice}
               </Typography>
               {item.isAwaitingApproval ? (
-                <Alert severity="info">
-                  A request is waiting for a second staff member under{' '}
-                  <Link
-                    component={RouterLink}
-                    to="/approvals"
-                    underline="always"
-                  >
-                    Approvals
-                  </Link>
-                  .
-                </Alert>
+                <AwaitingApprovalAlert />
               ) : (
                 <ResolutionButtons item={item} />
               )}

@@ -7,7 +7,7 @@ import {
 import type { ReactElement } from 'react';
 import { RadioButtonGroupInput, TextInput } from 'react-admin';
 import { sendRequest } from '../api/sendRequest';
-import ActionButton from '../components/ActionButton';
+import RequestApprovalButton from '../approvals/RequestApprovalButton';
 import { createValidator } from '../validation';
 
 const validateAmount = createValidator(typedTradeAmountSchema);
@@ -20,12 +20,10 @@ export default function RecordTradeButton({
   position: { currency, exposure },
 }: RecordTradeButtonProps): ReactElement {
   return (
-    <ActionButton<Trade>
+    <RequestApprovalButton<Trade>
       label="Record trade"
       title={`Record a trade in ${currency}`}
       description="For a trade made outside Orilla to cover the exposure. It moves no holder’s money."
-      confirmLabel="Request approval"
-      successMessage="Sent to a second staff member for approval"
       defaultValues={{
         currency,
         side: exposure.startsWith('-') ? 'bought' : 'sold',
@@ -47,6 +45,6 @@ export default function RecordTradeButton({
         validate={validateAmount}
         autoComplete="off"
       />
-    </ActionButton>
+    </RequestApprovalButton>
   );
 }

@@ -112,16 +112,19 @@ export const purchaseEvents = {
   authorization: definePartnerEvent({
     type: 'card.authorization',
     summary: 'A merchant asks to hold an amount',
+    response: cardDecisionSchema,
     data: amountMessageSchema,
   }),
   increment: definePartnerEvent({
     type: 'card.increment',
     summary: 'A merchant asks to add an amount to its hold',
+    response: cardDecisionSchema,
     data: amountMessageSchema,
   }),
   cash_withdrawal: definePartnerEvent({
     type: 'card.cash_withdrawal',
     summary: 'A cash machine asks to debit an amount, with no later clearing',
+    response: cardDecisionSchema,
     data: amountMessageSchema.extend({
       channel: cardChannelSchema.extract(['atm']),
     }),

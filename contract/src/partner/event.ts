@@ -7,6 +7,8 @@ export interface PartnerEvent<Data = unknown> {
   type: string;
   summary: string;
   data: z.ZodType<Data>;
+  /** Set if the partner acts on the response body. */
+  response?: z.ZodType;
 }
 
 export function definePartnerEvent<Data>(

@@ -3,9 +3,9 @@ import { Decimal } from '@orilla/contract/amount';
 import { CURRENCIES } from '@orilla/contract/currency';
 import { createSession } from '../../../server/src/auth/createSession';
 import type { ServerContext } from '../../../server/src/context';
-import { completeDeposit } from '../../../server/src/incoming/deposits';
 import { assertValidPrecision } from '../../../server/src/ledger/amounts';
 import { createProfile } from '../../../server/src/profiles/createProfile';
+import { DEFAULT_RAILS, deliverDeposit } from '../balances/railMovements';
 import { insertActiveIban } from '../ibans/insertActiveIban';
 import { SANDBOX_PIN, type Account, type AccountRequest } from './contract';
 
@@ -41,8 +41,8 @@ export async function createAccount(
     await insertActiveIban(context, id);
   }
   for (const { currency, amount } of deposits) {
-    await completeDeposit(context, {
-      rail: 'sandbox',
+    await deliverDeposit(context, {
+      rail: DEFAULT_RAILS[currency],
       key: `${id}:${currency}`,
       profileId: id,
       currency,

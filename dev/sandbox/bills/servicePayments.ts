@@ -55,12 +55,14 @@ export async function acceptServicePayment(
   payment: ServicePayment,
 ): Promise<void> {
   const { database } = context;
-  const { id } = payment;
+  const { id, currency, amount } = payment;
   const isTimeout = hasScenario(getReference(payment), 'timeout');
   await database
     .insertInto('sandbox.servicePayments')
     .values({
       id,
+      currency,
+      amount,
       isSettled: isTimeout,
       ...(await decideOutcome(context, payment)),
     })

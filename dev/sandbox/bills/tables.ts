@@ -1,12 +1,14 @@
-import type { ServicePaymentOutcome } from '@orilla/contract/partner/bills';
+import type {
+  ServicePayment,
+  ServicePaymentOutcome,
+} from '@orilla/contract/partner/bills';
 
 export interface Customer {
   billerId: string;
   customerRef: string;
 }
 
-export interface ServicePaymentRow {
-  id: string;
+export interface ServicePaymentRow extends Omit<ServicePayment, 'service'> {
   /** Set if the payment pays an invoice. */
   invoiceNumber: string | null;
   /** Decided on arrival, and reported once `isSettled`. */

@@ -17,6 +17,7 @@ import {
 import { deliverPartnerEvent } from '../partner/partnerEvents';
 import type { EventRequest, Purchase } from './contract';
 import { MERCHANTS } from './merchants';
+import { recordCardMovement } from './recordCardMovement';
 
 /** Converts at the network's rates: Orilla's own prices, and fixed ones for other currencies. */
 async function buildMessage(
@@ -80,6 +81,9 @@ export async function sendCardEvent(
     await deliverPartnerEvent(context, lastEvent),
   ).data;
   const outcome = decision?.approved ? 'approved' : (decision?.reason ?? kind);
+  if (!decision || decision.approved) {
+    await recordCardMovement(context.database, kind, message);
+  }
 
   return context.database
     .insertInto('sandbox.cardPurchases')

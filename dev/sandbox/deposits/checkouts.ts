@@ -4,6 +4,7 @@ import {
   type CheckoutRequest,
 } from '@orilla/contract/partner/deposits';
 import type { Database } from '../../../server/src/database/tables';
+import { DEFAULT_RAILS, recordMovement } from '../balances/railMovements';
 import { enqueuePartnerEvent } from '../partner/partnerEvents';
 import type { CheckoutResult } from './contract';
 
@@ -45,6 +46,11 @@ export async function finishCheckout(
       .returning(['id', 'accountRef', 'currency', 'amount'])
       .executeTakeFirst();
     if (deposit && result === 'paid') {
+      await recordMovement(transaction, {
+        ...deposit,
+        rail: DEFAULT_RAILS[deposit.currency],
+        key: id,
+      });
       await enqueuePartnerEvent(transaction, depositReceivedEvent, {
         ...deposit,
         senderName: null,

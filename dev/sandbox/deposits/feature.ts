@@ -1,7 +1,7 @@
 import type { Feature } from '../../../server/src/Feature';
 import { registerRoute } from '../../../server/src/http/registerRoute';
-import { completeDeposit } from '../../../server/src/incoming/deposits';
 import { createJobHandler } from '../../../server/src/jobs/job';
+import { deliverDeposit } from '../balances/railMovements';
 import { finishCheckout, getCheckout } from './checkouts';
 import { depositCalls } from './contract';
 import { registerPartnerDepositRoutes } from './partnerRoutes';
@@ -26,9 +26,5 @@ export const depositsFeature: Feature = {
     );
     registerPartnerDepositRoutes(api, context);
   },
-  jobHandlers: [
-    createJobHandler(finalizeDepositJob, async (context, deposit) => {
-      await completeDeposit(context, deposit);
-    }),
-  ],
+  jobHandlers: [createJobHandler(finalizeDepositJob, deliverDeposit)],
 };

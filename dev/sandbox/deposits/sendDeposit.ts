@@ -8,13 +8,15 @@ import { ensureDepositAddress } from '../../../server/src/deposits/depositAddres
 import { resolveDepositNetwork } from '../../../server/src/deposits/getDepositInstructions';
 import { ensureLocalAccount } from '../../../server/src/deposits/localAccounts';
 import type { IncomingDeposit } from '../../../server/src/incoming/depositRecords';
-import {
-  completeDeposit,
-  recordDeposit,
-} from '../../../server/src/incoming/deposits';
+import { recordDeposit } from '../../../server/src/incoming/deposits';
 import { enqueueJob, type Job } from '../../../server/src/jobs/job';
 import { assertValidPrecision } from '../../../server/src/ledger/amounts';
 import { getProfileId } from '../accounts/getProfileId';
+import {
+  DEFAULT_RAILS,
+  deliverDeposit,
+  recordMovement,
+} from '../balances/railMovements';
 import { generateExternalRef } from '../generateExternalRef';
 import { deliverPartnerEvent } from '../partner/partnerEvents';
 import type { DepositRequest } from './contract';
@@ -38,7 +40,7 @@ async function sendSepaTransfer(
   { profileId, amount, senderName }: Transfer,
 ): Promise<void> {
   const bankReference = generateExternalRef('SEPA');
-  await completeDeposit(context, {
+  await deliverDeposit(context, {
     rail: 'SEPA',
     key: bankReference,
     profileId,
@@ -61,6 +63,12 @@ async function sendLocalTransfer(
     type: depositReceivedEvent.type,
     data: { id, accountRef, currency, amount, senderName },
   });
+  await recordMovement(context.database, {
+    rail: DEFAULT_RAILS[currency],
+    key: id,
+    currency,
+    amount,
+  });
 }
 
 async function sendTokenTransfer(
@@ -74,7 +82,7 @@ async function sendTokenTransfer(
   const deposit = { rail, key, profileId, currency, amount, externalRef: key };
   await recordDeposit(context, deposit);
   if (finalitySeconds === 0) {
-    await completeDeposit(context, deposit);
+    await deliverDeposit(context, deposit);
   } else {
     await enqueueJob(context.database, finalizeDepositJob, deposit, {
       delaySeconds: finalitySeconds,

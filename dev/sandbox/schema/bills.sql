@@ -1,5 +1,7 @@
 create table if not exists sandbox.service_payments (
   id uuid primary key,
+  currency text not null,
+  amount numeric not null,
   invoice_number text unique,
   outcome jsonb not null,
   is_settled boolean not null

@@ -1,4 +1,11 @@
+import { alertApproval } from '../chainAlerts/alertApproval';
+import {
+  railCorrectionApproval,
+  walletCorrectionApproval,
+} from '../corrections/correctionApprovals';
 import { importApproval } from '../rails/sepa/files/uploadFile';
+import { resumptionApproval } from '../restore/resumption';
+import { settlementApproval } from '../stuckPayments/settlementApproval';
 import { resolutionApproval } from '../suspense/resolutionApproval';
 import { tradeApproval } from '../treasury/tradeApproval';
 import { priceApproval } from '../treasury/setTreasuryPrice';
@@ -9,6 +16,11 @@ const APPROVAL_KINDS: ApprovalKind[] = [
   tradeApproval,
   resolutionApproval,
   importApproval,
+  settlementApproval,
+  walletCorrectionApproval,
+  railCorrectionApproval,
+  alertApproval,
+  resumptionApproval,
 ];
 
 export function getApprovalKind(name: string): ApprovalKind {

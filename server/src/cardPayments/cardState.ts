@@ -10,6 +10,7 @@ import {
 } from '../ledger/account';
 import type { Ledger } from '../ledger/withLedger';
 import type { PriceRow } from '../rates/tables';
+import { IS_OUTGOING_PAUSED_SQL } from '../restore/pause';
 
 export interface CardLookup extends Pick<
   PurchaseMessage,
@@ -28,6 +29,7 @@ export interface CardState {
   prices: PriceRow[];
   /** Whether any event of the looked-up purchase is stored. */
   isPurchaseKnown: boolean;
+  isOutgoingPaused: boolean;
 }
 
 export interface CardStateJson extends Omit<CardState, 'account' | 'prices'> {
@@ -59,6 +61,7 @@ export const SELECT_CARD_STATES = `
         )
         from prices
       ),
+      'isOutgoingPaused', ${IS_OUTGOING_PAUSED_SQL},
       'isPurchaseKnown', (
         select true from card_events
         where card_id = cards.id and purchase_id = lookup."purchaseId" limit 1

@@ -112,6 +112,7 @@ export function findDeclineReason(
   return (
     findStatusReason(state, scope.now) ??
     findControlReason(state, message) ??
+    (state.isOutgoingPaused ? 'wallet_maintenance' : null) ??
     findLedgerReason(state.account, pair, message.billingAmount, scope.now) ??
     (isRateUnavailable ? 'rate_unavailable' : null)
   );

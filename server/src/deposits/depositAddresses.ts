@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/tables';
 import { requireRail } from '../rails/requireRail';
+import { assertOutgoingNotPaused } from '../restore/pause';
 
 export async function allocateDerivationIndex(
   database: Database,
@@ -35,6 +36,7 @@ export async function ensureDepositAddress(
     return storedRow.address;
   }
 
+  await assertOutgoingNotPaused(database);
   const derivationIndex = await allocateDerivationIndex(database);
   const address = rail.deriveAddress(derivationIndex);
   await database

@@ -13,10 +13,12 @@ import { createAuthenticator } from '../auth/createAuthenticator';
 import type { ServerContext } from '../context';
 import type { Feature } from '../Feature';
 import { FEATURES } from '../features';
+import { requestDuration } from '../monitoring/requestDuration';
 import { createStaffAuthenticator } from '../staff/createStaffAuthenticator';
 import { STAFF_COOKIE_NAME } from '../staff/sessionCookie';
 import { sendConnectionError, sendError } from './errorHandling';
 import { limitRequestRate } from './limitRequestRate';
+import { readTlsOptions } from './readTlsOptions';
 
 const MAX_BODY_BYTES = 64 * 1024;
 const MAX_SOCKET_MESSAGE_BYTES = 1024;
@@ -35,15 +37,16 @@ function acceptEmptyJsonBodies(api: FastifyInstance): void {
   });
 }
 
-/** Logs the route's pattern: URLs, headers and bodies can hold secrets and personal data. */
-function logResponses(api: FastifyInstance, logger: Logger): void {
+/** Records the route's pattern: URLs, headers and bodies can hold secrets and personal data. */
+function recordResponses(api: FastifyInstance, logger: Logger): void {
   api.addHook('onResponse', (request, reply, done) => {
-    logger.info({
+    const labels = {
       method: request.method,
-      route: request.routeOptions.url,
+      route: request.routeOptions.url ?? 'unmatched',
       status: reply.statusCode,
-      durationMs: Math.round(reply.elapsedTime),
-    });
+    };
+    logger.info({ ...labels, durationMs: Math.round(reply.elapsedTime) });
+    requestDuration.observe(labels, reply.elapsedTime / 1000);
     done();
   });
 }
@@ -53,7 +56,8 @@ export async function buildApi(
   features: Feature[] = FEATURES,
 ): Promise<FastifyInstance> {
   const { settings, logger } = context;
-  const api = Fastify({
+  const api: FastifyInstance = Fastify({
+    https: await readTlsOptions(settings),
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: settings.TRUSTED_PROXIES ?? false,
@@ -77,7 +81,7 @@ export async function buildApi(
     throw new ApiError('not_found', 'No route matches this method and path');
   });
   acceptEmptyJsonBodies(api);
-  logResponses(api, logger);
+  recordResponses(api, logger);
 
   await api.register(helmet);
   await api.register(websocket, {

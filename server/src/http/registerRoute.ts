@@ -79,6 +79,7 @@ export function registerRoute<R extends Route>(
   options: { bodyLimit?: number } = {},
 ): void {
   const authorize = AUTHORIZERS[route.access];
+  const limitRate = api.rateLimit();
   api.contractRoutes.push(route);
   api.route({
     ...options,
@@ -89,7 +90,13 @@ export function registerRoute<R extends Route>(
     // Access is checked before the body is read.
     async onRequest(request, reply) {
       reply.headers(SECURITY_HEADERS);
-      request.session = await authorize(request);
+      try {
+        request.session = await authorize(request);
+      } catch (error) {
+        // The limiter's own hook runs after this one, so it would never count a refused request.
+        await limitRate.call(api, request, reply);
+        throw error;
+      }
     },
     handler(request, reply) {
       const { params, query, body, session, headers } = request;

@@ -8,6 +8,9 @@ import { sendNotice } from './sendNotice';
 type TransactionNoticeKind =
   | 'money_received'
   | 'deposit_recalled'
+  | 'correction_credited'
+  | 'correction_debited'
+  | 'payment_delayed'
   | `payment_${Exclude<TransactionStatus, 'pending'>}`;
 
 export function sendTransactionNotice(

@@ -5,6 +5,7 @@ import { getAccount } from '../ledger/account';
 import { assertOutflowsAllowed } from '../ledger/guards';
 import type { TransactionRow } from '../ledger/tables';
 import type { Ledger } from '../ledger/withLedger';
+import { isOutgoingPaused } from '../restore/pause';
 import { OUTGOING_KINDS } from './kinds';
 import type { SubmissionResult } from './OutgoingKind';
 import {
@@ -14,6 +15,7 @@ import {
   withLockedPayment,
   type LockedPayment,
 } from './paymentRecords';
+import { reportDelay } from './reportDelay';
 import { scheduleAttempt } from './scheduleAttempt';
 import {
   applyPaymentOutcome,
@@ -72,7 +74,10 @@ async function beginAttempt(
     return undefined;
   }
 
-  const refusal = payment.submittedAt
+  // A restored database can show a payment as unsubmitted that its rail has paid.
+  const mayBeAtRail =
+    payment.submittedAt !== null || (await isOutgoingPaused(database));
+  const refusal = mayBeAtRail
     ? undefined
     : await findRefusal(ledger, transaction);
   if (refusal) {
@@ -109,8 +114,11 @@ async function flagIfOverdue(
   ledger: Ledger,
   { payment, transaction }: LockedPayment,
 ): Promise<void> {
-  if (transaction.status === 'pending' && payment.expectedAt < ledger.now) {
+  const isOverdue =
+    transaction.status === 'pending' && payment.expectedAt < ledger.now;
+  if (isOverdue && payment.flag !== 'overdue') {
     await flagPayment(ledger, payment, 'overdue');
+    await reportDelay(ledger, transaction);
   }
 }
 
@@ -125,6 +133,11 @@ async function submitOrEnquire(
       if (result.status !== 'unknown') {
         return result;
       }
+    }
+    if (await isOutgoingPaused(context.database)) {
+      return { status: 'pending' };
+    }
+    if (payment.submittedAt) {
       await recordPaymentEvent(context, payment.id, 'resubmitted');
     }
     return await kind.submit(context, payment);

@@ -1,3 +1,4 @@
+import type { PaymentFlag } from '@orilla/contract/staff/stuckPayments';
 import type { Updateable } from 'kysely';
 import { v7 as uuidv7 } from 'uuid';
 import type { ServerContext } from '../context';
@@ -8,12 +9,24 @@ import type {
   OutgoingPaymentEventRow,
   OutgoingPaymentRow,
   OutgoingPaymentsTable,
-  PaymentFlag,
 } from './tables';
 
 export interface LockedPayment {
   payment: OutgoingPaymentRow;
   transaction: TransactionRow;
+}
+
+/** `ledger` must hold the lock of the payment's holder. */
+export async function getLockedPayment(
+  ledger: Ledger,
+  paymentId: string,
+): Promise<LockedPayment> {
+  const payment = await ledger.database
+    .selectFrom('outgoingPayments')
+    .selectAll()
+    .where('id', '=', paymentId)
+    .executeTakeFirstOrThrow();
+  return { payment, transaction: await getTransactionRow(ledger, paymentId) };
 }
 
 /** Runs `operation` under the lock of the payment's holder. Returns undefined for an unknown id. */
@@ -30,15 +43,9 @@ export async function withLockedPayment<Result>(
   if (!owner) {
     return undefined;
   }
-  return withLedger(context, [owner.profileId], async ledger => {
-    const payment = await ledger.database
-      .selectFrom('outgoingPayments')
-      .selectAll()
-      .where('id', '=', paymentId)
-      .executeTakeFirstOrThrow();
-    const transaction = await getTransactionRow(ledger, paymentId);
-    return operation(ledger, { payment, transaction });
-  });
+  return withLedger(context, [owner.profileId], async ledger =>
+    operation(ledger, await getLockedPayment(ledger, paymentId)),
+  );
 }
 
 export async function updatePayment(

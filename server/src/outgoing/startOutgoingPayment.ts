@@ -4,6 +4,7 @@ import { negateAmount } from '../ledger/journal';
 import { buildTransaction, post, type NewTransaction } from '../ledger/posting';
 import type { TransactionRow } from '../ledger/tables';
 import type { Ledger } from '../ledger/withLedger';
+import { assertOutgoingNotPaused } from '../restore/pause';
 import type { OutgoingKindName } from './kinds';
 import { scheduleAttempt } from './scheduleAttempt';
 
@@ -29,6 +30,7 @@ export async function startOutgoingPayment(
   const { database, now } = ledger;
   const { profileId, kind, rail, amount, type, counterparty, exchangeId } =
     payment;
+  await assertOutgoingNotPaused(database);
   const { wallet, unverifiedValue } = await authorizeOutflow(ledger, payment);
   const transaction = buildTransaction(
     wallet,

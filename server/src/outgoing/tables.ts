@@ -1,8 +1,9 @@
+import type {
+  PaymentEvent,
+  PaymentFlag,
+} from '@orilla/contract/staff/stuckPayments';
 import type { Generated, Selectable } from 'kysely';
 import type { OutgoingKindName } from './kinds';
-
-/** `conflict`: the rail reported both that the payment completed and that it failed. */
-export type PaymentFlag = 'overdue' | 'conflict';
 
 export interface OutgoingPaymentsTable {
   id: string;
@@ -20,14 +21,7 @@ export type OutgoingPaymentRow = Selectable<OutgoingPaymentsTable>;
 export interface OutgoingPaymentEventRow {
   id: string;
   paymentId: string;
-  type:
-    | 'submitted'
-    | 'resubmitted'
-    | 'unanswered'
-    | 'completed'
-    | 'failed'
-    | 'reversed'
-    | PaymentFlag;
+  type: PaymentEvent['type'];
   createdAt: Date;
 }
 

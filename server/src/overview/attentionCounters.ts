@@ -1,9 +1,16 @@
 import { countPendingApprovals } from '../approvals/listApprovals';
+import { countOpenAlerts } from '../chainAlerts/listAlerts';
 import type { ServerContext } from '../context';
 import { countPendingChecks } from '../kyc/countPendingChecks';
 import { countFilesToReview } from '../rails/sepa/files/listFiles';
+import {
+  countReconciliationProblems,
+  countShortfalls,
+} from '../reconciliation/listReconciliations';
 import { countPendingRecoveries } from '../recovery/listRecoveries';
+import { isOutgoingPaused } from '../restore/pause';
 import { countOverdueMaintenance } from '../restrictions/listRestrictions';
+import { countStuckPayments } from '../stuckPayments/listPayments';
 import { countHeldItems } from '../suspense/listItems';
 import { countOpenTickets } from '../tickets/countOpenTickets';
 import {
@@ -24,4 +31,10 @@ export const ATTENTION_COUNTERS: Record<string, AttentionCounter> = {
   overdueMaintenance: countOverdueMaintenance,
   heldSuspenseItems: countHeldItems,
   bankFilesToReview: countFilesToReview,
+  stuckPayments: countStuckPayments,
+  reconciliationProblems: countReconciliationProblems,
+  shortfalls: countShortfalls,
+  chainAlerts: countOpenAlerts,
+  outgoingPaused: async ({ database }) =>
+    Number(await isOutgoingPaused(database)),
 };

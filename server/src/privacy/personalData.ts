@@ -258,6 +258,8 @@ const PERSONAL_DATA: Policies = {
   billers: NO_HOLDER_DATA,
   carriers: NO_HOLDER_DATA,
   catalogueSyncs: NO_HOLDER_DATA,
+  databaseEpochs: NO_HOLDER_DATA,
+  reconciliations: NO_HOLDER_DATA,
   workerHeartbeats: NO_HOLDER_DATA,
 };
 

@@ -1,4 +1,6 @@
 import type { Network } from '@orilla/contract/currency';
+import type { RailName } from '@orilla/contract/staff/reconciliation';
+import type { BalanceRail } from './balances/BalanceRail';
 import type { BillRail } from './bills/BillRail';
 import type { CardRail } from './cards/CardRail';
 import type { ChainRail } from './chains/ChainRail';
@@ -20,6 +22,7 @@ export interface Rails {
   priceFeeds?: PriceFeed[];
   payeeNames?: PayeeNameRail;
   payouts?: Partial<Record<PayoutRailName, PayoutRail>>;
+  balances?: Partial<Record<RailName, BalanceRail>>;
   collectionAccount?: CollectionAccount;
   bankServer?: BankServer;
   bills?: BillRail;

@@ -26,6 +26,11 @@ export function createRails(dependencies: RailDependencies): Rails {
     ...partnerRails,
     ...sepaRails,
     ...chainRails,
+    balances: {
+      ...partnerRails.balances,
+      ...sepaRails.balances,
+      ...chainRails.balances,
+    },
     payouts: {
       ...partnerRails.payouts,
       ...sepaRails.payouts,

@@ -1,5 +1,9 @@
-const LOOPBACK_HOSTNAMES = ['localhost', '127.0.0.1', '[::1]'];
+const LOOPBACK_HOSTS = ['localhost', '127.0.0.1', '::1', '[::1]'];
+
+export function isLoopbackHost(host: string): boolean {
+  return LOOPBACK_HOSTS.includes(host);
+}
 
 export function isLoopbackUrl(url: string): boolean {
-  return LOOPBACK_HOSTNAMES.includes(new URL(url).hostname);
+  return isLoopbackHost(new URL(url).hostname);
 }

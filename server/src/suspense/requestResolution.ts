@@ -2,27 +2,13 @@ import { ApiError } from '@orilla/contract/errors';
 import type { Resolution } from '@orilla/contract/staff/suspense';
 import { requestApproval } from '../approvals/requestApproval';
 import type { ServerContext } from '../context';
-import type { Database } from '../database/tables';
 import { withTransaction } from '../database/withTransaction';
+import { assertHolderExists } from '../holders/assertHolderExists';
 import type { StaffSession } from '../staff/StaffSession';
 import { getItem } from './listItems';
 import { resolutionApproval } from './resolutionApproval';
 import { requireReturnRail } from './returnItem';
 import { lockHeldItem, updateItem } from './suspenseRecords';
-
-async function assertHolderExists(
-  database: Database,
-  profileId: string,
-): Promise<void> {
-  await database
-    .selectFrom('profiles')
-    .select('id')
-    .where('id', '=', profileId)
-    .where('erasedAt', 'is', null)
-    .executeTakeFirstOrThrow(
-      () => new ApiError('not_found', `Holder "${profileId}" does not exist`),
-    );
-}
 
 /** Returns the id of the pending approval. */
 export function requestResolution(

@@ -16,6 +16,7 @@ import type {
 } from '../rails/payout/PayoutRail';
 import type { Rails } from '../rails/Rails';
 import { requireRail } from '../rails/requireRail';
+import { assertOutgoingNotPaused, isOutgoingPaused } from '../restore/pause';
 import { toReference } from '../transactions/reference';
 import { closeItem, updateItem } from './suspenseRecords';
 import type { SuspenseItemRow } from './tables';
@@ -47,6 +48,7 @@ export async function startReturn(
   { database }: Ledger,
   item: SuspenseItemRow,
 ): Promise<void> {
+  await assertOutgoingNotPaused(database);
   const payoutId = uuidv7();
   await updateItem(database, item.id, {
     status: 'returning',
@@ -99,7 +101,9 @@ export async function advanceReturn(
   if (!item) {
     return;
   }
-  const { status } = await submitOrEnquire(rails, payoutId, item);
+  const { status } = (await isOutgoingPaused(database))
+    ? { status: 'pending' }
+    : await submitOrEnquire(rails, payoutId, item);
   if (status === 'pending') {
     return enqueueJob(
       database,

@@ -1,21 +1,15 @@
-import { formatAmount } from '@orilla/contract/amountFormat';
 import type { Trade } from '@orilla/contract/staff/treasury';
 import type { ApprovalKind } from '../approvals/ApprovalKind';
+import { formatSummaryAmount } from '../approvals/formatSummaryAmount';
 import { enqueueJob } from '../jobs/job';
 import { negateAmount } from '../ledger/journal';
 import { enforceExposureLimitsJob } from './enforceExposureLimits';
-
-/** Staff in any region read these the same way. */
-const NEUTRAL_SEPARATORS = {
-  decimalSeparator: '.',
-  groupingSeparator: '\u202f',
-};
 
 /** A recorded trade can lift the exposure limit, so it takes two staff members. */
 export const tradeApproval: ApprovalKind<Trade> = {
   name: 'treasury_trade',
   getSummary: ({ currency, side, amount }) =>
-    `Record that the house ${side} ${formatAmount(amount, currency, NEUTRAL_SEPARATORS)}`,
+    `Record that the house ${side} ${formatSummaryAmount(amount, currency)}`,
   async applyAction({ database }, { currency, side, amount }, approval) {
     await database
       .insertInto('treasuryTrades')

@@ -95,6 +95,51 @@ export const moneyNotices = {
       }),
     },
   }),
+  payment_delayed: defineNotice<TransactionParams>({
+    tone: 'warning',
+    channels: ['mail'],
+    getTarget: getReceiptTarget,
+    text: {
+      en: ({ amount, currency, counterparty }, { formatAmount }) => ({
+        title: 'Your payment is taking longer',
+        body: `Your payment of ${formatAmount(amount, currency)}${formatParty('to', counterparty)} isn’t confirmed yet. We’ve opened a support ticket to look into it, so don’t send it again.`,
+      }),
+      es: ({ amount, currency, counterparty }, { formatAmount }) => ({
+        title: 'Tu pago está tardando más',
+        body: `Tu pago de ${formatAmount(amount, currency)}${formatParty('a', counterparty)} aún no se confirmó. Abrimos una consulta con soporte para revisarlo, así que no vuelvas a enviarlo.`,
+      }),
+    },
+  }),
+  correction_credited: defineNotice<TransactionParams>({
+    tone: 'info',
+    channels: ['mail'],
+    getTarget: getReceiptTarget,
+    text: {
+      en: ({ amount, currency }, { formatAmount }) => ({
+        title: 'We corrected your balance',
+        body: `We added ${formatAmount(amount, currency)} to your wallet. Support can tell you why.`,
+      }),
+      es: ({ amount, currency }, { formatAmount }) => ({
+        title: 'Corregimos tu saldo',
+        body: `Agregamos ${formatAmount(amount, currency)} a tu billetera. Soporte puede explicarte el motivo.`,
+      }),
+    },
+  }),
+  correction_debited: defineNotice<TransactionParams>({
+    tone: 'warning',
+    channels: ['mail'],
+    getTarget: getReceiptTarget,
+    text: {
+      en: ({ amount, currency }, { formatAmount }) => ({
+        title: 'We corrected your balance',
+        body: `We deducted ${formatAmount(amount, currency)} from your wallet. Support can tell you why.`,
+      }),
+      es: ({ amount, currency }, { formatAmount }) => ({
+        title: 'Corregimos tu saldo',
+        body: `Descontamos ${formatAmount(amount, currency)} de tu billetera. Soporte puede explicarte el motivo.`,
+      }),
+    },
+  }),
   wallet_in_debt: defineNotice<{ amount: string; currency: Currency }>({
     tone: 'error',
     channels: ['toast', 'mail'],

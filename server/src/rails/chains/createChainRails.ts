@@ -4,11 +4,12 @@ import type { RailDependencies } from '../../createContext';
 import type { Rails } from '../Rails';
 import type { ChainNode } from './ChainNode';
 import type { ChainRail } from './ChainRail';
+import { createChainBalanceRail } from './createChainBalanceRail';
 import { createChainKeys } from './createChainKeys';
 import { createChainPayoutRail } from './createChainPayoutRail';
 
 type ChainRails = Required<
-  Pick<Rails, 'chains' | 'depositAddresses' | 'payouts'>
+  Pick<Rails, 'chains' | 'depositAddresses' | 'payouts' | 'balances'>
 >;
 
 const UNITS_PER_COIN = { ERC20: '1e18', TRC20: '1e6' };
@@ -57,13 +58,19 @@ function createChainRail(
 
 /** Returns the rails of each network that has a node in the settings. */
 export function createChainRails(dependencies: RailDependencies): ChainRails {
-  const rails: ChainRails = { chains: {}, depositAddresses: {}, payouts: {} };
+  const rails: ChainRails = {
+    chains: {},
+    depositAddresses: {},
+    payouts: {},
+    balances: {},
+  };
   for (const network of NETWORKS) {
     const url = dependencies.settings[`${network}_NODE_URL`];
     if (url) {
       const chain = createChainRail(dependencies, network, url);
       rails.chains[network] = chain;
       rails.depositAddresses[network] = chain.keys;
+      rails.balances[network] = createChainBalanceRail(network);
       rails.payouts[network] = createChainPayoutRail(dependencies, chain);
     }
   }

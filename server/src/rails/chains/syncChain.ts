@@ -1,5 +1,6 @@
 import type { Network } from '@orilla/contract/currency';
 import type { ServerContext } from '../../context';
+import { detectRestore } from '../../restore/detectRestore';
 import { hasOpenAlert } from './alerts';
 import { loadChainContext } from './ChainContext';
 import { scanChain } from './scanning/scanChain';
@@ -12,6 +13,8 @@ export async function syncChain(
   serverContext: ServerContext,
   network: Network,
 ): Promise<void> {
+  // The database can fail over to an older replica under a running worker.
+  await detectRestore(serverContext);
   const context = await loadChainContext(serverContext, network);
   const heads = await context.node.getHeads();
   const isCaughtUp = await scanChain(context, heads);

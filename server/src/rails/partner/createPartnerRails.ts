@@ -4,6 +4,7 @@ import { partnerPayeeNameRoutes } from '@orilla/contract/partner/payeeNames';
 import type { Logger } from 'pino';
 import type { Settings } from '../../settings';
 import type { Rails } from '../Rails';
+import { createPartnerBalanceRails } from './createPartnerBalanceRails';
 import { createPartnerBillRail } from './createPartnerBillRail';
 import { createPartnerCardRail } from './createPartnerCardRail';
 import { createPartnerClient } from './createPartnerClient';
@@ -44,6 +45,7 @@ export function createPartnerRails(
       AR: createPartnerPayoutRail(partner, 'ARS'),
       PE: createPartnerPayoutRail(partner, 'PEN'),
     },
+    balances: createPartnerBalanceRails(partner),
     bills: createPartnerBillRail(partner),
     cards: createPartnerCardRail(partner),
     payeeNames: {

@@ -6,6 +6,7 @@ import { createOptimisticApprover } from '../../cardPayments/createOptimisticApp
 import type { Feature } from '../../Feature';
 import { registerRoute } from '../../http/registerRoute';
 import { requireRail } from '../requireRail';
+import { buildOpenApiDocument } from './buildOpenApiDocument';
 import { receivePartnerEvent } from './receivePartnerEvent';
 
 function parseSignedBody(
@@ -28,6 +29,13 @@ function parseSignedBody(
 
 export const partnerFeature: Feature = {
   registerRoutes(api, context) {
+    const openApiDocument = buildOpenApiDocument(context.settings.PUBLIC_URL);
+    api.get(
+      '/partner/openapi.json',
+      { schema: { hide: true } },
+      async () => openApiDocument,
+    );
+
     // The signature covers the raw bytes, so the scope's only body parser verifies it.
     api.removeAllContentTypeParsers();
     api.addContentTypeParser(

@@ -3,6 +3,7 @@ import { parseRailSettings } from '../parseRailSettings';
 import type { Rails } from '../Rails';
 import { createSftpBankServer } from './createSftpBankServer';
 import { createSepaPayoutRail } from './payouts/createSepaPayoutRail';
+import { sepaBalanceRail } from './sepaBalanceRail';
 import { sepaSettingsSchema } from './settings';
 
 /** Returns the rails that the operator's euro bank serves, or none if it has no settings. */
@@ -19,6 +20,7 @@ export function createSepaRails(
       iban: settings.SEPA_IBAN,
       bic: settings.SEPA_BIC,
     },
+    balances: { SEPA: sepaBalanceRail },
     payouts: { SEPA: createSepaPayoutRail(dependencies) },
     bankServer: createSftpBankServer(
       {

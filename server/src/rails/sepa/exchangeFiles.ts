@@ -1,6 +1,7 @@
 import { emptySchema } from '@orilla/contract/common';
 import type { ServerContext } from '../../context';
 import type { Job } from '../../jobs/job';
+import { isOutgoingPaused } from '../../restore/pause';
 import { downloadNewFiles } from './files/downloadNewFiles';
 import { createBatch } from './payouts/createBatch';
 import { sendBatches } from './payouts/sendBatches';
@@ -20,7 +21,11 @@ export const fetchFilesJob: Job = {
 /** A batch is created only once the bank is reachable, so payouts stay separate during an outage. */
 export async function sendFiles(context: ServerContext): Promise<void> {
   const { bankServer, collectionAccount } = context.rails;
-  if (!bankServer || !collectionAccount) {
+  if (
+    !bankServer ||
+    !collectionAccount ||
+    (await isOutgoingPaused(context.database))
+  ) {
     return;
   }
   await bankServer.withSession(async session => {
