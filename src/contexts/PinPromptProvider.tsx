@@ -7,6 +7,8 @@ import {
 import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
 import DigitEntry from '../components/auth/DigitEntry';
+import FreezeCardsRow from '../components/cards/FreezeCardsRow';
+import ListGroup from '../components/ListGroup';
 import Sheet from '../components/Sheet';
 import Text from '../components/Text';
 import { hasErrorCode } from '../services/hasErrorCode';
@@ -90,6 +92,11 @@ export default function PinPromptProvider({
             <DigitEntry
               key={prompt.id}
               variant="pin"
+              lockedActions={
+                <ListGroup>
+                  <FreezeCardsRow />
+                </ListGroup>
+              }
               onSubmit={prompt.submitPin}
             />
           </>

@@ -1,4 +1,4 @@
-import type { ComponentProps, ReactElement } from 'react';
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   ActivityIndicator,
@@ -34,6 +34,8 @@ interface DigitEntryProps {
   /** Shown until a digit is entered. */
   initialErrorMessage?: string;
   extraKey?: ComponentProps<typeof Keypad>['extraKey'];
+  /** What the holder can still do while the PIN is locked. */
+  lockedActions?: ReactNode;
   /** Called on the sixth digit. A rejection is shown and clears the digits. */
   onSubmit(digits: string): unknown;
 }
@@ -42,6 +44,7 @@ export default function DigitEntry({
   variant,
   initialErrorMessage,
   extraKey,
+  lockedActions,
   onSubmit,
 }: DigitEntryProps): ReactElement {
   const { t } = useTranslation(['auth', 'common']);
@@ -56,13 +59,16 @@ export default function DigitEntry({
 
   if (hasErrorCode(error, 'pin_locked')) {
     return (
-      <Notice
-        tone="warning"
-        icon="lock-clock"
-        title={t('pin.locked')}
-        message={errorMessage}
-        action={{ label: t('common:retry'), onPress: () => setText('') }}
-      />
+      <>
+        <Notice
+          tone="warning"
+          icon="lock-clock"
+          title={t('pin.locked')}
+          message={errorMessage}
+          action={{ label: t('common:retry'), onPress: () => setText('') }}
+        />
+        {lockedActions}
+      </>
     );
   }
 

@@ -1,4 +1,5 @@
 import { cardRoutes } from '@orilla/contract/cards';
+import { ApiError } from '@orilla/contract/errors';
 import { MutationCache, QueryCache } from '@tanstack/react-query';
 import {
   fireEvent,
@@ -8,6 +9,7 @@ import {
 import {
   advanceTime,
   emitAppState,
+  fillField,
   pressButton,
 } from '../../../test/app/actions';
 import { createDeferred } from '../../../test/app/createDeferred';
@@ -26,14 +28,18 @@ const CARD = {
 const DETAILS = { number: '4111111190374821', cvv: '737' };
 const GROUPED_NUMBER = '4111 1111 9037 4821';
 
-async function openCardsTab(detailsResponse = DETAILS) {
+async function openCardsTab(
+  detailsResponse = DETAILS,
+  { isBiometricsEnabled = true } = {},
+) {
   const api = createFakeApiClient();
   api.setResponse(cardRoutes.listCards, { items: [CARD], nextCursor: null });
   api.setResponse(cardRoutes.listTransactions, { items: [], nextCursor: null });
   api.setResponse(cardRoutes.revealDetails, detailsResponse);
   api.setResponse(cardRoutes.revealPin, { pin: '9046' });
-  await renderApp({ api, isBiometricsEnabled: true });
+  await renderApp({ api, isBiometricsEnabled });
   await fireEventAsync.press(await screen.findByText('Cards'));
+  return api;
 }
 
 function queryCardNumber() {
@@ -105,4 +111,17 @@ test('no secret enters the query cache or the mutation cache', async () => {
 
   expect(cachedText).toContain(CARD.id);
   expect(cachedText).not.toMatch(/4111111190374821|"737"|"9046"/);
+});
+
+test('a locked PIN still offers to freeze the cards', async () => {
+  const api = await openCardsTab(DETAILS, { isBiometricsEnabled: false });
+  api.setResponse(cardRoutes.freezeAllCards, {});
+  api.failNext(cardRoutes.revealDetails, new ApiError('pin_locked', 'Locked'));
+  fireEvent.press(await screen.findByRole('button', { name: 'Details' }));
+  await fillField('PIN', '000001');
+
+  await pressButton(/Freeze my cards/);
+  await pressButton('Freeze cards');
+
+  expect(api.getRequests(cardRoutes.freezeAllCards)).toHaveLength(1);
 });
