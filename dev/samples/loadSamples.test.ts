@@ -1,6 +1,8 @@
+import { isShortfall } from '@orilla/contract/staff/reconciliation';
 import { subDays } from 'date-fns/subDays';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { verifyLedger } from '../../server/src/ledger/verifyLedger';
+import { findLatestReconciliation } from '../../server/src/reconciliation/listReconciliations';
 import { createTestServer } from '../../test/server/createTestServer';
 import { loadSamples } from './loadSamples';
 
@@ -19,6 +21,12 @@ function listTransactions() {
 
 test('leaves the ledger consistent', async () => {
   expect(await verifyLedger(database)).toEqual([]);
+});
+
+test('ends with books that match the sandbox and cover every holder', async () => {
+  const { railLines, coverage } = await findLatestReconciliation(database);
+  expect(railLines.filter(line => line.status !== 'matched')).toEqual([]);
+  expect(coverage.filter(isShortfall)).toEqual([]);
 });
 
 test('backdates the history by three months', async () => {

@@ -43,6 +43,7 @@ create table sepa_bookings (
   -- Both a notification and a statement have reported it.
   is_confirmed boolean not null default false,
   amount numeric(14, 2) not null,
+  booking_date date,
   bank_reference text,
   -- Keyed hashes, so that no name or account number is stored.
   fingerprint bytea not null,

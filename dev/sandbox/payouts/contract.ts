@@ -40,6 +40,14 @@ export const payoutCalls = {
     body: z.object({ email: emailSchema, scenario: payoutScenarioSchema }),
     response: emptySchema,
   }),
+  makeOverdue: defineRoute({
+    method: 'POST',
+    path: '/payouts/:id/overdue',
+    summary: "Move a pending payout's expected time into the past",
+    access: 'public',
+    params: idParamsSchema,
+    response: emptySchema,
+  }),
   settlePayout: defineRoute({
     method: 'PUT',
     path: '/payouts/:id/status',

@@ -1,6 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import type { ServerContext } from '../../../server/src/context';
 import { registerRoute } from '../../../server/src/http/registerRoute';
+import { scheduleAttempt } from '../../../server/src/outgoing/scheduleAttempt';
 import { getProfileId } from '../accounts/getProfileId';
 import { payoutCalls } from './contract';
 import { settlePayout } from './settlePayout';
@@ -40,6 +41,16 @@ export function registerPayoutControlRoutes(
         conflict.column('profileId').doUpdateSet({ scenario }),
       )
       .execute();
+    return {};
+  });
+
+  registerRoute(api, payoutCalls.makeOverdue, async ({ params }) => {
+    await database
+      .updateTable('outgoingPayments')
+      .set({ expectedAt: context.clock.now() })
+      .where('id', '=', params.id)
+      .execute();
+    await scheduleAttempt(database, params.id);
     return {};
   });
 

@@ -121,6 +121,26 @@ test('the OpenAPI document describes every route', async () => {
   }
 });
 
+test('requests with invalid tokens are limited by address, apart from its valid sessions', async () => {
+  const limitedServer = await createTestServer({
+    settings: { REQUESTS_PER_CALLER_PER_MINUTE: 3 },
+  });
+  onTestFinished(limitedServer.close);
+  const holder = await limitedServer.createHolder();
+  const requests = Array.from({ length: 5 }, (_, index) =>
+    limitedServer.request(profileRoutes.getProfile, {
+      token: `invalid-${index}`,
+    }),
+  );
+  expect(await countOutcomes(requests)).toEqual({
+    unauthenticated: 3,
+    rate_limited: 2,
+  });
+  expect(await holder.request(profileRoutes.getProfile)).toMatchObject({
+    id: holder.profileId,
+  });
+});
+
 test('the request rate is limited for each session separately', async () => {
   const limitedServer = await createTestServer({
     settings: { REQUESTS_PER_CALLER_PER_MINUTE: 3 },

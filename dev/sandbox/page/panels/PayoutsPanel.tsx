@@ -54,6 +54,7 @@ export default function PayoutsPanel({
   });
   const nextScenario = useSandboxMutation(payoutCalls.setNextScenario);
   const settlement = useSandboxMutation(payoutCalls.settlePayout);
+  const overdue = useSandboxMutation(payoutCalls.makeOverdue);
 
   return (
     <Panel title="Money leaves" icon="tray-arrow-up" initiallyOpen>
@@ -65,7 +66,9 @@ export default function PayoutsPanel({
           nextScenario.mutate({ body: { email, scenario } })
         }
       />
-      <ErrorNotice error={nextScenario.error ?? settlement.error} />
+      <ErrorNotice
+        error={nextScenario.error ?? settlement.error ?? overdue.error}
+      />
       <ul className="rows">
         {data?.items.map(({ id, amount, currency, payeeName, status }) => (
           <li key={id} className="row">
@@ -78,6 +81,15 @@ export default function PayoutsPanel({
                 {payeeName}
               </p>
             </div>
+            {status === 'pending' && (
+              <button
+                type="button"
+                title="Make it overdue, so that it shows under Stuck payments"
+                onClick={() => overdue.mutate({ params: { id } })}
+              >
+                Late
+              </button>
+            )}
             {STATUS_VIEWS[status].actions.map(action => (
               <button
                 key={action.status}

@@ -11,6 +11,7 @@ export const sepaBalanceRail: BalanceRail = {
       select 'EUR' as currency, date as statement_date, amount + (
         select coalesce(sum(amount), 0) from sepa_bookings
         where message_type = 'camt.054' and not is_confirmed
+          and (booking_date is null or booking_date > sepa_balances.date)
       ) - (
         select coalesce(sum(amount), 0) from sepa_payouts
         where status in ('completed', 'reversed') and not is_debited

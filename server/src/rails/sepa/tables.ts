@@ -43,6 +43,7 @@ interface SepaBookingsTable {
   messageType: MessageType;
   isConfirmed: Generated<boolean>;
   amount: string;
+  bookingDate: string | null;
   bankReference: string | null;
   fingerprint: Buffer;
   senderKey: Buffer | null;

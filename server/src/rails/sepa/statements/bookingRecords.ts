@@ -49,6 +49,7 @@ export async function insertBooking(
       entryKey: entry.key,
       messageType: entry.messageType,
       amount,
+      bookingDate: entry.bookingDate,
       bankReference: entry.bankReference,
       fingerprint: computeFingerprint(settings, booking),
       senderKey: computeSenderKey(settings, debtor.iban, endToEndId),
