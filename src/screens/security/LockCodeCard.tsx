@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
+import FittedText from '../../components/FittedText';
 import Logo from '../../components/Logo';
 import Text from '../../components/Text';
 import { useDevice } from '../../contexts/DeviceContext';
@@ -38,9 +39,9 @@ export default function LockCodeCard({
       <View ref={cardRef} collapsable={false}>
         <Card style={styles.card}>
           <Logo size={28} showWordmark />
-          <Text variant="subheading" align="center" selectable>
+          <FittedText variant="subheading" align="center" selectable>
             {lockCode}
-          </Text>
+          </FittedText>
           <Text variant="caption" color="muted" align="center">
             {t('lockCode.instruction', { url: lockPageUrl })}
           </Text>
