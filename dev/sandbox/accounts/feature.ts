@@ -28,7 +28,11 @@ export const accountsFeature: Feature = {
       createAccount(context, body ?? {}),
     );
     registerRoute(api, accountCalls.createSession, ({ body }) =>
-      createSession(context, { email: body.email, isPinProved: true }),
+      createSession(context, {
+        email: body.email,
+        isPinProved: true,
+        deviceName: 'Browser preview',
+      }),
     );
     registerRoute(api, accountCalls.listAccounts, async () => ({
       items: await listAccounts(context.database),
