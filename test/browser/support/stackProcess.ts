@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { CONSOLE_PATH } from '@orilla/contract/staff/auth';
 import { preview } from 'vite';
 import { APP_SITE } from '../../../dev/buildSite';
+import { loadSamples } from '../../../dev/samples/loadSamples';
 import { startStack } from '../../../dev/startStack';
 import { createTestDatabase } from '../../server/createTestDatabase';
 
@@ -11,6 +12,9 @@ const parentDisconnected = once(process, 'disconnect');
 
 const database = await createTestDatabase();
 try {
+  if (process.argv.includes('--samples')) {
+    await loadSamples(database.url);
+  }
   const stack = await startStack({
     environment: {
       DATABASE_URL: database.url,

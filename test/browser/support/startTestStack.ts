@@ -8,15 +8,21 @@ export interface TestStack {
 }
 
 /** Starts a server, a sandbox and the built app on free ports and a new database. */
-export async function startTestStack(): Promise<TestStack> {
+export async function startTestStack({
+  hasSamples = false,
+} = {}): Promise<TestStack> {
   const { DEV_PORT } = process.env;
   if (DEV_PORT) {
     return { urls: getUrls(getPorts(Number(DEV_PORT))), async stop() {} };
   }
 
-  const child = fork(new URL('stackProcess.ts', import.meta.url), {
-    execArgv: ['--import', 'tsx'],
-  });
+  const child = fork(
+    new URL('stackProcess.ts', import.meta.url),
+    hasSamples ? ['--samples'] : [],
+    {
+      execArgv: ['--import', 'tsx'],
+    },
+  );
   const exit = once(child, 'exit');
   const [urls] = await Promise.race([
     once(child, 'message'),
