@@ -32,8 +32,8 @@ test('acceptance check 12: a nonzero balance blocks deletion, and the wallets to
 
   await expect(getHeading(page, 'We can’t delete it yet')).toBeVisible();
   await expect(page.getByRole('group')).toHaveText([
-    /Euro wallet€100\.00/,
-    /USDC wallet20\.00/,
+    /Euro wallet.*€100\.00/,
+    /USDC wallet.*20\.00/,
   ]);
   await expect(getButton(page, 'Confirm deletion')).toBeHidden();
 });

@@ -13,6 +13,7 @@ import {
 } from '../../../test/server/deletionRequests';
 import { resolveSuspenseItem } from '../../../test/server/resolveSuspenseItem';
 import { restrictWallet } from '../../../test/server/restrictWallet';
+import { getHolder } from '../holders/getHolder';
 import {
   completeDeposit,
   dropDeposit,
@@ -20,7 +21,6 @@ import {
   recordDeposit,
 } from '../incoming/deposits';
 import { settleOutgoingPayment } from '../outgoing/settleOutgoingPayment';
-import { getHolder } from '../holders/getHolder';
 import { listItems } from '../suspense/listItems';
 import { listTransactions } from '../transactions/listTransactions';
 
@@ -195,6 +195,23 @@ test.each([
     });
   },
 );
+
+test('a chain address stays on record with no holder', async () => {
+  const holder = await server.createHolder();
+  const { address } = await holder.request(
+    depositRoutes.getDepositInstructions,
+    { query: { currency: 'USDT', network: 'TRC20' } },
+  );
+
+  await eraseHolder(server, holder);
+
+  const rows = await context.database
+    .selectFrom('depositAddresses')
+    .select('profileId')
+    .where('address', '=', address)
+    .execute();
+  expect(rows).toEqual([{ profileId: null }]);
+});
 
 test('staff cannot assign money to an erased holder', async () => {
   const holder = await createErasedHolder();

@@ -26,12 +26,15 @@ export default function BalanceBlockerRow({
     <View role="group" aria-label={title} style={styles.row}>
       <CurrencyIcon currency={currency} />
       <View style={styles.content}>
-        <View style={styles.heading}>
-          <Text variant="bodyStrong">{title}</Text>
-          <Balance variant="bodyStrong" amount={amount} currency={currency} />
-        </View>
+        <Text variant="bodyStrong">{title}</Text>
         <Text variant="caption" color="muted">
-          {t(isRemainder(blocker) ? 'blockers.remainder' : 'blockers.balance')}
+          {t(isRemainder(blocker) ? 'blockers.remainder' : 'blockers.balance')}{' '}
+          <Balance
+            variant="caption"
+            color="muted"
+            amount={amount}
+            currency={currency}
+          />
         </Text>
         <View style={styles.actions}>
           {isWithdrawable && (
@@ -61,11 +64,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
   },
   content: { flex: 1 },
-  heading: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
-  },
   actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg },
 });
