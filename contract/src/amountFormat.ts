@@ -68,9 +68,13 @@ export function formatRate(
   separators: Separators,
 ): string {
   const { base, counter, rate } = getDisplayRate(quote);
+  return `1 ${base} = ${formatRateValue(rate, separators)} ${counter}`;
+}
+
+/** Writes every digit of `rate`, and at least two decimal places. */
+export function formatRateValue(rate: string, separators: Separators): string {
   const [integer, fraction = ''] = rate.split('.');
-  const digits = `${integer}.${fraction.padEnd(2, '0')}`;
-  return `1 ${base} = ${formatDecimal(digits, separators)} ${counter}`;
+  return formatDecimal(`${integer}.${fraction.padEnd(2, '0')}`, separators);
 }
 
 function applyPrecision(

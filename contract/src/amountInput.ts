@@ -33,6 +33,18 @@ const UNIT_PATTERNS: Record<Currency, RegExp> = {
   USDC: createUnitPattern('usdc|usd|us\\$|\\$'),
 };
 
+/** Returns every amount that the input can mean. */
+export function listCandidates(parsed: ParsedAmount): string[] {
+  switch (parsed.status) {
+    case 'valid':
+      return [parsed.amount];
+    case 'ambiguous':
+      return parsed.candidates;
+    case 'invalid':
+      return [];
+  }
+}
+
 /** Parses a typed or pasted amount, which may carry the unit of `currency`. Zero is valid. */
 export function parseAmountInput(
   input: string,

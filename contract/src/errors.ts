@@ -78,6 +78,12 @@ export const ERROR_STATUS = {
   card_exists: 409,
   card_order_limit_reached: 422,
   card_blocked: 409,
+
+  statement_too_long: 422,
+  letter_unavailable: 409,
+  alert_limit_reached: 422,
+  alert_target_reached: 422,
+  alert_target_too_far: 422,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUS;

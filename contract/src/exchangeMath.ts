@@ -83,6 +83,6 @@ export function getDisplayRate(quote: {
     : { base: quote.to, counter: quote.from, rate: shortenRate(rate.pow(-1)) };
 }
 
-function shortenRate(rate: Decimal): string {
+export function shortenRate(rate: Decimal): string {
   return rate.prec(DISPLAY_RATE_DIGITS, Big.roundHalfUp).toFixed();
 }

@@ -4,6 +4,7 @@ import { beneficiarySchema } from './beneficiaries';
 import { billDetailsSchema, topupDetailsSchema } from './billReceipts';
 import { cardPaymentSchema } from './cardPayments';
 import {
+  createLineSchema,
   createPageSchema,
   idParamsSchema,
   idSchema,
@@ -107,6 +108,8 @@ export const transactionFilterSchema = z
     type: transactionTypeSchema,
     currency: currencySchema,
     status: transactionStatusSchema,
+    /** The start of each word of a name, or a reference or an amount. */
+    q: createLineSchema(100),
   })
   .partial();
 export type TransactionFilter = z.infer<typeof transactionFilterSchema>;

@@ -1,6 +1,7 @@
 import { approvalsFeature } from './approvals/feature';
 import { auditFeature } from './audit/feature';
 import { authFeature } from './auth/feature';
+import { balanceLettersFeature } from './balanceLetters/feature';
 import { beneficiariesFeature } from './beneficiaries/feature';
 import { billersFeature } from './billers/feature';
 import { billsFeature } from './bills/feature';
@@ -20,6 +21,7 @@ import { incomingFeature } from './incoming/feature';
 import { kycFeature } from './kyc/feature';
 import { liveFeature } from './live/feature';
 import { locationFeature } from './location/feature';
+import { monthlyTotalsFeature } from './monthlyTotals/feature';
 import { noticesFeature } from './notices/feature';
 import { outgoingFeature } from './outgoing/feature';
 import { overviewFeature } from './overview/feature';
@@ -31,12 +33,15 @@ import { chainsFeature } from './rails/chains/feature';
 import { partnerFeature } from './rails/partner/feature';
 import { priceFeedsFeature } from './rails/priceFeeds/feature';
 import { sepaFeature } from './rails/sepa/feature';
+import { rateAlertsFeature } from './rateAlerts/feature';
+import { rateHistoryFeature } from './rateHistory/feature';
 import { reconciliationFeature } from './reconciliation/feature';
 import { recoveryFeature } from './recovery/feature';
 import { restoreFeature } from './restore/feature';
 import { restrictionsFeature } from './restrictions/feature';
 import { securityFeature } from './security/feature';
 import { staffFeature } from './staff/feature';
+import { statementsFeature } from './statements/feature';
 import { stuckPaymentsFeature } from './stuckPayments/feature';
 import { suspenseFeature } from './suspense/feature';
 import { ticketsFeature } from './tickets/feature';
@@ -91,4 +96,9 @@ export const FEATURES: Feature[] = [
   reconciliationFeature,
   chainAlertsFeature,
   restoreFeature,
+  statementsFeature,
+  balanceLettersFeature,
+  rateHistoryFeature,
+  rateAlertsFeature,
+  monthlyTotalsFeature,
 ];

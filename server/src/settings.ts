@@ -30,6 +30,8 @@ const settingsSchema = z.object({
   LOG_LEVEL: z
     .enum(['debug', 'info', 'warn', 'error', 'silent'])
     .default('info'),
+  /** The operator's legal name, address and registration, in the footer of every PDF. */
+  DOCUMENT_ISSUER: z.string().min(1).max(250).default('Orilla'),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
   MAIL_FROM: z.email().optional(),
   PARTNER_URL: secureHttpUrlSchema.optional(),

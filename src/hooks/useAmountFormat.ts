@@ -2,6 +2,7 @@ import { Decimal } from '@orilla/contract/amount';
 import {
   formatAmount,
   formatRate,
+  formatRateValue,
   type AmountFormatOptions,
   type Separators,
 } from '@orilla/contract/amountFormat';
@@ -22,6 +23,7 @@ export interface AmountFormat {
   /** For screen readers: `minus 4,500.00 Argentine pesos`. */
   formatSpokenAmount: AmountFormatter;
   formatRate(quote: { from: string; to: string; rate: string }): string;
+  formatRateValue(rate: string): string;
 }
 
 /** Formats amounts with the separators of the device's region, in any language. */
@@ -52,6 +54,7 @@ export function useAmountFormat(): AmountFormat {
         formatAmount(amount, currency, separators, options),
       formatSpokenAmount,
       formatRate: quote => formatRate(quote, separators),
+      formatRateValue: rate => formatRateValue(rate, separators),
     };
   }, [t]);
 }

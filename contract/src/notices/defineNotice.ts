@@ -11,6 +11,7 @@ export type NoticeTarget =
   | { name: 'Receipt'; params: { transactionId: string } }
   | { name: 'WalletDetail'; params: { currency: Currency } }
   | { name: 'Deposit'; params: { currency: Currency } }
+  | { name: 'Exchange'; params: { currency: Currency; to: Currency } }
   | { name: 'Identity'; params: undefined }
   | { name: 'DeleteAccount'; params: undefined }
   | { name: 'Iban'; params: undefined }
@@ -21,6 +22,7 @@ export type NoticeTarget =
 /** Writes values for the reader: by the phone's settings in the app, by the profile in e-mail. */
 export interface NoticeFormatter {
   formatAmount(amount: string, currency: Currency): string;
+  formatRateValue(rate: string): string;
   formatDateTime(timestamp: string): string;
 }
 

@@ -4,6 +4,7 @@ import { cardNotices } from './kinds/cards';
 import { identityNotices } from './kinds/identity';
 import { moneyNotices } from './kinds/money';
 import { privacyNotices } from './kinds/privacy';
+import { rateNotices } from './kinds/rates';
 import { restrictionNotices } from './kinds/restrictions';
 import { securityNotices } from './kinds/security';
 import { supportNotices } from './kinds/support';
@@ -14,6 +15,7 @@ const NOTICE_DEFINITIONS = {
   ...identityNotices,
   ...moneyNotices,
   ...privacyNotices,
+  ...rateNotices,
   ...restrictionNotices,
   ...supportNotices,
   ...securityNotices,

@@ -1,4 +1,5 @@
 import { deleteSessions, type EndedSession } from '../auth/endSessions';
+import { revokeLetters } from '../balanceLetters/letterRecords';
 import { cancelAllCards } from '../cards/cardStatus';
 import { closeIban } from '../iban/closeIban';
 import type { Ledger } from '../ledger/withLedger';
@@ -10,5 +11,6 @@ export async function closeAccount(
 ): Promise<EndedSession[]> {
   await cancelAllCards(ledger, profileId);
   await closeIban(ledger, profileId);
+  await revokeLetters(ledger.database, { profileId });
   return deleteSessions(ledger.database, { profileId });
 }

@@ -1,8 +1,12 @@
-import { formatAmount, type Separators } from '@orilla/contract/amountFormat';
+import {
+  formatAmount,
+  formatRateValue,
+  type Separators,
+} from '@orilla/contract/amountFormat';
 import type { Locale } from '@orilla/contract/common';
 import type { NoticeFormatter } from '@orilla/contract/notices/defineNotice';
 
-function getSeparators(country: string): Separators {
+export function getSeparators(country: string): Separators {
   const { language } = new Intl.Locale(`und-${country}`).maximize();
   const sample = new Intl.NumberFormat(`${language}-${country}`).format(0.5);
   return sample.includes(',')
@@ -24,6 +28,7 @@ export function createMailFormatter(
   return {
     formatAmount: (amount, currency) =>
       formatAmount(amount, currency, separators),
+    formatRateValue: rate => formatRateValue(rate, separators),
     formatDateTime: timestamp =>
       `${dateTimeFormat.format(new Date(timestamp))} UTC`,
   };

@@ -140,6 +140,14 @@ const PERSONAL_DATA: Policies = {
     ],
     erasure: { blank: { counterparty: null } },
   },
+  balanceLetters: {
+    exported: ['id', 'iban', 'balances', 'createdAt', 'expiresAt'],
+    erasure: 'delete',
+  },
+  rateAlerts: {
+    exported: ['id', 'base', 'counter', 'direction', 'targetRate'],
+    erasure: 'delete',
+  },
   journalEntries: IDS_ONLY,
   idempotencyKeys: INTERNAL,
   quotes: IDS_ONLY,

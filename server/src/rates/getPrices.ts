@@ -36,18 +36,18 @@ export async function getLastKnownPrices(database: Database): Promise<Prices> {
   return prices;
 }
 
-/** For quotes. Leaves out stale prices, and those paused for their side of `pair`. */
+/** For quotes and alerts. Leaves out stale prices, and those paused for their side of `pair`. */
 export async function getQuotablePrices(
   {
     database,
     settings,
     clock,
   }: Pick<ServerContext, 'database' | 'settings' | 'clock'>,
-  pair: { from: Currency; to: Currency },
+  pair?: { from: Currency; to: Currency },
 ): Promise<Prices> {
   const prices: Prices = { EUR: '1' };
   for (const row of await database.selectFrom('prices').selectAll().execute()) {
-    const isPaused = row.pausedSide && pair[row.pausedSide] === row.currency;
+    const isPaused = row.pausedSide && pair?.[row.pausedSide] === row.currency;
     if (!isPaused && getPriceExpiry(settings, row) >= clock.now()) {
       prices[row.currency] = row.unitsPerEuro;
     }

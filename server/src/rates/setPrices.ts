@@ -1,4 +1,6 @@
 import type { ServerContext } from '../context';
+import { enqueueJob } from '../jobs/job';
+import { fireAlertsJob } from '../rateAlerts/fireAlerts';
 import type { PricedCurrency } from './tables';
 
 /** Puts `prices`, in units per euro, in force for every process, and adds them to the history. */
@@ -40,4 +42,5 @@ export async function setPrices(
       })),
     )
     .execute();
+  await enqueueJob(database, fireAlertsJob, {});
 }

@@ -15,6 +15,7 @@ import {
 } from '../database/pagination';
 import type { Database } from '../database/tables';
 import type { TransactionRow } from '../ledger/tables';
+import { searchTransactions } from './searchTransactions';
 import { toTransaction } from './toTransaction';
 
 type TransactionQuery = PageQuery & TransactionFilter;
@@ -55,21 +56,32 @@ async function selectFilteredPage(
   return buildPage(rows, limit, row => row.id);
 }
 
+function selectPage(
+  database: Database,
+  profileId: string,
+  query: TransactionQuery,
+): Promise<Page<TransactionRow>> {
+  if (query.q) {
+    return searchTransactions(database, profileId, query.q, query);
+  }
+  if (query.currency || query.type || query.status) {
+    return selectFilteredPage(database, profileId, query);
+  }
+  return selectPageById(
+    database
+      .selectFrom('transactions')
+      .selectAll()
+      .where('profileId', '=', profileId),
+    'id',
+    query,
+  );
+}
+
 export async function listTransactions(
   database: Database,
   profileId: string,
   query: TransactionQuery,
 ): Promise<Page<Transaction>> {
-  const page =
-    query.currency || query.type || query.status
-      ? await selectFilteredPage(database, profileId, query)
-      : await selectPageById(
-          database
-            .selectFrom('transactions')
-            .selectAll()
-            .where('profileId', '=', profileId),
-          'id',
-          query,
-        );
+  const page = await selectPage(database, profileId, query);
   return { ...page, items: page.items.map(toTransaction) };
 }

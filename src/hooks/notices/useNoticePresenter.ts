@@ -20,12 +20,13 @@ interface PresentedNotice extends NoticeText {
 /** Writes notices in the app's language and the device's formats, and obeys Hide balances. */
 export function useNoticePresenter(): (notice: Notice) => PresentedNotice {
   const language = useLanguage();
-  const { formatAmount } = useAmountFormat();
+  const { formatAmount, formatRateValue } = useAmountFormat();
   const { formatAbsoluteDateTime } = useDateFormat();
   const hideBalances = usePreferencesStore(state => state.hideBalances);
   const formatter: NoticeFormatter = {
     formatAmount: (amount, currency) =>
       hideBalances ? `•••• ${currency}` : formatAmount(amount, currency),
+    formatRateValue,
     formatDateTime: formatAbsoluteDateTime,
   };
 

@@ -19,7 +19,7 @@ type PayoutEntryParams =
 export type MoneyParams = {
   Deposit: { currency?: Currency; amount?: string } | undefined;
   Checkout: { checkout: Checkout };
-  Exchange: { currency?: Currency } | undefined;
+  Exchange: { currency?: Currency; to?: Currency } | undefined;
   Send: PayoutEntryParams;
   Withdraw: PayoutEntryParams;
   PayoutAmount: PayoutPrefill;

@@ -1,0 +1,89 @@
+import { buffer } from 'node:stream/consumers';
+import type { Locale } from '@orilla/contract/common';
+import PDFDocument from 'pdfkit';
+import { DOCUMENT_TEXT } from './documentText';
+import { drawRule } from './pdfBlocks';
+import { COLORS, PAGE, setTextStyle, type Pdf } from './pdfStyle';
+
+const SUN_PATH = 'M9 27a15 15 0 0 1 30 0z';
+const SHORE_PATH =
+  'M3 33q5.25-3.5 10.5 0t10.5 0 10.5 0 10.5 0M13.5 40q5.25 3.5 10.5 0t10.5 0';
+const FOOTER_TOP = 782;
+const PAGE_NUMBER_WIDTH = 90;
+
+interface PdfFrame {
+  title: string;
+  locale: Locale;
+  holderName: string;
+  issuer: string;
+  issuedAt: Date;
+}
+
+function drawLetterhead(pdf: Pdf, title: string): void {
+  pdf
+    .save()
+    .translate(PAGE.margin - 2, 42)
+    .scale(0.7);
+  pdf.path(SUN_PATH).fill(COLORS.accent);
+  pdf.path(SHORE_PATH).lineWidth(3).lineCap('round').stroke(COLORS.text);
+  pdf.restore();
+  setTextStyle(pdf, 'wordmark').text('orilla', PAGE.margin + 38, 47);
+  setTextStyle(pdf, 'title').text(title, PAGE.margin, 52, {
+    width: PAGE.contentWidth,
+    align: 'right',
+  });
+  pdf.rect(PAGE.margin, 88, PAGE.contentWidth, 1.5).fill(COLORS.accent);
+  pdf.y = 110;
+}
+
+function drawFooters(pdf: Pdf, frame: PdfFrame): void {
+  const { formatPageNumber } = DOCUMENT_TEXT[frame.locale];
+  const pageCount = pdf.bufferedPageRange().count;
+  const top = FOOTER_TOP + 8;
+  // Without a height, text in the bottom margin starts a new page.
+  const height = 42;
+  for (let pageIndex = 0; pageIndex < pageCount; pageIndex++) {
+    pdf.switchToPage(pageIndex);
+    pdf.y = FOOTER_TOP;
+    drawRule(pdf);
+    setTextStyle(pdf, 'caption')
+      .text(
+        `${frame.issuer}\n${frame.title} · ${frame.holderName}`,
+        PAGE.margin,
+        top,
+        {
+          width: PAGE.contentWidth - PAGE_NUMBER_WIDTH,
+          height,
+          ellipsis: true,
+        },
+      )
+      .text(formatPageNumber(pageIndex + 1, pageCount), PAGE.margin, top, {
+        width: PAGE.contentWidth,
+        height,
+        align: 'right',
+      });
+  }
+}
+
+/** Renders an A4 document with Orilla's letterhead and numbered pages. */
+export async function renderPdf(
+  frame: PdfFrame,
+  drawContent: (pdf: Pdf) => Promise<void>,
+): Promise<Buffer> {
+  const pdf = new PDFDocument({
+    size: 'A4',
+    margin: PAGE.margin,
+    bufferPages: true,
+    lang: frame.locale,
+    info: {
+      Title: frame.title,
+      Author: 'Orilla',
+      CreationDate: frame.issuedAt,
+    },
+  });
+  drawLetterhead(pdf, frame.title);
+  await drawContent(pdf);
+  drawFooters(pdf, frame);
+  pdf.end();
+  return buffer(pdf);
+}

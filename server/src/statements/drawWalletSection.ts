@@ -1,0 +1,142 @@
+import { setImmediate } from 'node:timers/promises';
+import { Decimal } from '@orilla/contract/amount';
+import type { Locale } from '@orilla/contract/common';
+import type { DocumentFormatter } from '../documents/createDocumentFormatter';
+import { DOCUMENT_TEXT } from '../documents/documentText';
+import {
+  BLOCK_GAP,
+  drawCells,
+  drawParagraph,
+  drawTableRow,
+  ensureSpace,
+  type Column,
+  type Row,
+} from '../documents/pdfBlocks';
+import { COLORS, PAGE, setTextStyle, type Pdf } from '../documents/pdfStyle';
+import type { StatementWallet } from './openStatement';
+import type { StatementLine } from './readLines';
+import { STATEMENT_TEXT } from './statementText';
+
+const DESCRIPTION_WIDTH = 187;
+const LINE_COLUMNS: Column[] = [
+  { width: 68 },
+  { width: DESCRIPTION_WIDTH },
+  { width: 84, isNumeric: true },
+  { width: 72, isNumeric: true },
+  { width: 88, isNumeric: true },
+];
+const SUMMARY_COLUMNS = Array<Column>(4).fill({ width: 121, isNumeric: true });
+const SUMMARY_HEIGHT = 50;
+/** A row's padding and caption, and one more line of its description. */
+const ROW_EXTRA_HEIGHT = 34;
+/** The heading, the summary, the table's header and one row. */
+const MIN_SECTION_HEIGHT = 170;
+
+export interface WalletSection extends StatementWallet {
+  lines: StatementLine[];
+}
+
+interface Canvas {
+  pdf: Pdf;
+  locale: Locale;
+  formatter: DocumentFormatter;
+}
+
+function sumAmounts(lines: StatementLine[]): string {
+  return lines
+    .reduce((total, line) => total.plus(line.amount), new Decimal('0'))
+    .toFixed();
+}
+
+function drawSummary(
+  { pdf, locale, formatter }: Canvas,
+  { currency, openingBalance, lines }: WalletSection,
+): void {
+  const text = STATEMENT_TEXT[locale];
+  const amounts = [
+    openingBalance,
+    sumAmounts(lines.filter(line => !line.amount.startsWith('-'))),
+    sumAmounts(lines.filter(line => line.amount.startsWith('-'))),
+    lines.at(-1)?.balance ?? openingBalance,
+  ];
+  const top = pdf.y;
+  pdf
+    .roundedRect(PAGE.margin, top, PAGE.contentWidth, SUMMARY_HEIGHT, 8)
+    .fill(COLORS.raised);
+  pdf.y += 6;
+  drawCells(pdf, SUMMARY_COLUMNS, {
+    style: 'heading',
+    cells: amounts.map(amount => formatter.formatAmount(amount, currency)),
+    captions: [
+      text.openingBalance,
+      text.moneyIn,
+      text.moneyOut,
+      text.closingBalance,
+    ],
+  });
+  pdf.y = top + SUMMARY_HEIGHT + 8;
+}
+
+async function drawLines(
+  { pdf, locale, formatter }: Canvas,
+  { currency, lines }: WalletSection,
+): Promise<void> {
+  const { formatAmount, formatShortDate } = formatter;
+  const text = STATEMENT_TEXT[locale];
+  const header: Row = {
+    style: 'caption',
+    cells: [
+      text.date,
+      text.description,
+      `${text.amount} (${currency})`,
+      DOCUMENT_TEXT[locale].euroValue,
+      `${text.balance} (${currency})`,
+    ],
+  };
+
+  drawTableRow(pdf, LINE_COLUMNS, header);
+  for (const line of lines) {
+    const descriptionHeight = setTextStyle(pdf, 'body').heightOfString(
+      line.description,
+      { width: DESCRIPTION_WIDTH },
+    );
+    if (ensureSpace(pdf, descriptionHeight + ROW_EXTRA_HEIGHT)) {
+      // Other requests run between pages.
+      await setImmediate();
+      drawTableRow(pdf, LINE_COLUMNS, header);
+    }
+    drawTableRow(pdf, LINE_COLUMNS, {
+      cells: [
+        formatShortDate(line.bookedAt),
+        line.description,
+        formatAmount(line.amount, currency, {
+          showUnit: false,
+          showSign: true,
+        }),
+        formatAmount(line.euroValue, 'EUR', { showSign: true }),
+        formatAmount(line.balance, currency, { showUnit: false }),
+      ],
+      captions: ['', `${line.type} · ${line.reference}`],
+    });
+  }
+}
+
+export async function drawWalletSection(
+  canvas: Canvas,
+  section: WalletSection,
+): Promise<void> {
+  const { pdf, locale } = canvas;
+  ensureSpace(pdf, MIN_SECTION_HEIGHT);
+  drawParagraph(
+    pdf,
+    DOCUMENT_TEXT[locale].wallets[section.currency],
+    'heading',
+  );
+  drawSummary(canvas, section);
+  if (section.lines.length > 0) {
+    await drawLines(canvas, section);
+  } else {
+    drawParagraph(pdf, STATEMENT_TEXT[locale].noLines, 'caption');
+  }
+  pdf.y += 2 * BLOCK_GAP;
+}
