@@ -16,6 +16,7 @@ export default function EvidenceInput(): ReactElement {
       helperText="A case or bank reference for the approver. It is kept for good, so leave out personal data."
       validate={validateEvidence}
       autoComplete="off"
+      margin="normal"
     />
   );
 }

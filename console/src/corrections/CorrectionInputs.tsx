@@ -31,6 +31,7 @@ export default function CorrectionInputs({
         label={`Amount in ${currency}`}
         validate={validateAmount}
         autoComplete="off"
+        sx={{ mt: 1.5 }}
       />
     </>
   );

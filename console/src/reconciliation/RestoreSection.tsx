@@ -2,6 +2,7 @@ import { Alert, Box, Stack, Typography } from '@mui/material';
 import {
   canResume,
   restoreRoutes,
+  SETTLING_PERIOD_MINUTES,
   type ResumeConditions,
 } from '@orilla/contract/staff/restore';
 import type { ReactElement } from 'react';
@@ -12,6 +13,10 @@ import Section from '../components/Section';
 import StatusBadge from '../components/StatusBadge';
 
 const CONDITION_LABELS: [keyof ResumeConditions, string][] = [
+  [
+    'isSettlingPeriodOver',
+    `A reconciliation ran at least ${SETTLING_PERIOD_MINUTES} minutes after the restore`,
+  ],
   ['isLedgerConsistent', 'The ledger has passed its check since the restore'],
   [
     'areStatementsCurrent',

@@ -2,8 +2,12 @@ import { z } from 'zod';
 import { defineRoute } from '../route';
 import { approvalRequestedSchema } from './corrections';
 
+/** Lets the payments that were in flight when the old database was lost become final. */
+export const SETTLING_PERIOD_MINUTES = 30;
+
 /** Outgoing money can resume once all of these are true. */
 const resumeConditionsSchema = z.object({
+  isSettlingPeriodOver: z.boolean(),
   isLedgerConsistent: z.boolean(),
   areRailsMatched: z.boolean(),
   areStatementsCurrent: z.boolean(),

@@ -4,6 +4,7 @@ import { createChainTestServer } from '../../../test/server/chains/createChainTe
 import { startAnvil } from '../../../test/server/chains/startAnvil';
 import { markAsRestored } from '../../../test/server/markAsRestored';
 import { requestAndApprove } from '../../../test/server/requestAndApprove';
+import { getTransactionRow } from '../ledger/posting';
 
 const anvil = await startAnvil();
 afterAll(anvil.stop);
@@ -33,7 +34,7 @@ test('after a restore, two staff members match a mined transfer to its payout', 
   });
   await server.runJobs();
 
-  expect(await withdrawal.fetchTransaction()).toMatchObject({
+  expect(await getTransactionRow(server.context, withdrawal.id)).toMatchObject({
     status: 'completed',
   });
   expect(await anvil.getTokenUnits(withdrawal.payeeAddress, 'USDT')).toBe(

@@ -3,7 +3,7 @@ import { prepareChainsAfterRestore } from '../rails/chains/prepareChainsAfterRes
 import { quarantinePayouts } from '../rails/sepa/payouts/quarantinePayouts';
 import { CURRENT_FINGERPRINT } from './pause';
 
-/** On the first call after a restore, prepares the rails whose own records were rolled back with it. */
+/** On the first call after a restore, ends all sessions and prepares the rails whose own records were rolled back with it. */
 export function detectRestore(context: ServerContext): Promise<void> {
   const { clock, logger, settings } = context;
   return context.database.transaction().execute(async database => {
@@ -16,6 +16,9 @@ export function detectRestore(context: ServerContext): Promise<void> {
     if (!newEpoch) {
       return;
     }
+    // A backup can hold sessions that were revoked after it.
+    await database.deleteFrom('sessions').execute();
+    await database.deleteFrom('staffSessions').execute();
     await quarantinePayouts(database);
     await prepareChainsAfterRestore(
       { ...context, database },
