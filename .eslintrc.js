@@ -38,11 +38,16 @@ const NATIVE_IMPORTS = {
   message: 'Native-only libraries are reached through DeviceServices.',
 };
 
-function restrictImports(files, patterns) {
+const DATE_FNS_INDEX_IMPORT = {
+  name: 'date-fns',
+  message: 'Metro does no tree shaking: import from date-fns/<function>.',
+};
+
+function restrictImports(files, patterns, paths = []) {
   return {
     files,
     excludedFiles: TEST_FILES,
-    rules: { 'no-restricted-imports': ['error', { patterns }] },
+    rules: { 'no-restricted-imports': ['error', { patterns, paths }] },
   };
 }
 
@@ -76,6 +81,7 @@ module.exports = {
     restrictImports(
       ['App.tsx', 'src/**'],
       [...APP_RESTRICTIONS, NATIVE_IMPORTS],
+      [DATE_FNS_INDEX_IMPORT],
     ),
     restrictImports(['src/services/native/**'], APP_RESTRICTIONS),
     restrictImports(

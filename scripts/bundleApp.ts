@@ -45,8 +45,10 @@ function checkSources(sourceMapPath: string): void {
 }
 
 function compileBytecode(bundlePath: string, bytecodePath: string): void {
+  // The flags of the native release builds, which move debug information into a source map.
   runCommand(HERMESC_PATH, [
     '-O',
+    '-output-source-map',
     '-w',
     '-emit-binary',
     `-out=${bytecodePath}`,

@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { useState, type ReactElement } from 'react';
 import { useDevice } from '../contexts/DeviceContext';
 import { useDateFormat } from '../hooks/useDateFormat';

@@ -1,11 +1,9 @@
-import {
-  format,
-  isThisYear,
-  isToday,
-  isTomorrow,
-  isYesterday,
-  parseISO,
-} from 'date-fns';
+import { format } from 'date-fns/format';
+import { isThisYear } from 'date-fns/isThisYear';
+import { isToday } from 'date-fns/isToday';
+import { isTomorrow } from 'date-fns/isTomorrow';
+import { isYesterday } from 'date-fns/isYesterday';
+import { parseISO } from 'date-fns/parseISO';
 import { enGB } from 'date-fns/locale/en-GB';
 import { es } from 'date-fns/locale/es';
 import { useTranslation } from 'react-i18next';

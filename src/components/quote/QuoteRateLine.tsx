@@ -1,4 +1,3 @@
-import { Decimal } from '@orilla/contract/amount';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { QuotedConversion } from '../../hooks/quote/useConversion';
@@ -28,8 +27,7 @@ export default function QuoteRateLine({
       return t('refreshing');
     }
     if (rate) {
-      const isFree = new Decimal(rate.fee).eq('0');
-      return t(isFree ? 'rateAndZeroFee' : 'rateAndFee', {
+      return t('rateAndFee', {
         rate: formatRate(rate),
         fee: formatAmount(rate.fee, from),
       });

@@ -1,5 +1,5 @@
 import type { Transaction } from '@orilla/contract/transactions';
-import { isSameDay } from 'date-fns';
+import { isSameDay } from 'date-fns/isSameDay';
 import type { ReactElement } from 'react';
 import { StyleSheet, type ListRenderItemInfo } from 'react-native';
 import { useDateFormat } from '../../hooks/useDateFormat';

@@ -4,7 +4,7 @@ import {
   type FetchQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { minutesToMilliseconds } from 'date-fns';
+import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
 import { useApi } from '../../contexts/ApiContext';
 import type { ApiClient } from '../../services/ApiClient';
 import type { Bill } from '../../types/Bill';

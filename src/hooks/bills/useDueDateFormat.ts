@@ -1,5 +1,6 @@
 import type { Invoice } from '@orilla/contract/bills';
-import { differenceInCalendarDays, parseISO } from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { parseISO } from 'date-fns/parseISO';
 import { useTranslation } from 'react-i18next';
 import { useDateFormat } from '../useDateFormat';
 

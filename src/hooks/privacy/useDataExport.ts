@@ -1,6 +1,6 @@
 import { dataExportRoutes } from '@orilla/contract/dataExport';
 import { useMutation } from '@tanstack/react-query';
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../contexts/ApiContext';
 import { useConfirmation } from '../useConfirmation';

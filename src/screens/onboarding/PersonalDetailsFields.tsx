@@ -1,5 +1,5 @@
 import { personalDetailsSchema } from '@orilla/contract/profile';
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

@@ -1,5 +1,6 @@
 import type { Receipt } from '@orilla/contract/transactions';
-import { isPast, isSameDay } from 'date-fns';
+import { isPast } from 'date-fns/isPast';
+import { isSameDay } from 'date-fns/isSameDay';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import Timeline from '../../components/Timeline';

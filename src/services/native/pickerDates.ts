@@ -1,4 +1,7 @@
-import { endOfDay, format, parseISO, setHours } from 'date-fns';
+import { endOfDay } from 'date-fns/endOfDay';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import { setHours } from 'date-fns/setHours';
 import type { DatePickerProps } from '../DeviceServices';
 
 interface PickerDates {
