@@ -4,6 +4,7 @@ import AppLock from './src/components/auth/AppLock';
 import ErrorBoundary from './src/components/ErrorBoundary';
 import ToastHost from './src/components/ToastHost';
 import AppProviders from './src/contexts/AppProviders';
+import AppLinkHandler from './src/navigation/AppLinkHandler';
 import RootNavigator from './src/navigation/RootNavigator';
 import type { Backend } from './src/services/createBackend';
 import type { DeviceServices } from './src/services/DeviceServices';
@@ -29,6 +30,7 @@ export default function App({
           {stage === 'active' && <HolderSync connectLive={connectLive} />}
           <ToastHost />
         </AppLock>
+        <AppLinkHandler />
       </ErrorBoundary>
     </AppProviders>
   );

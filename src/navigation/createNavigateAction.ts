@@ -1,10 +1,12 @@
 import { CommonActions, type NavigationAction } from '@react-navigation/native';
 import type { RootStackParamList } from './types';
 
-type RouteTarget = {
+export type RouteTarget = {
   [Name in keyof RootStackParamList]: {
     name: Name;
     params?: RootStackParamList[Name];
+    /** Goes back to the route if it is already in the stack. */
+    pop?: boolean;
   };
 }[keyof RootStackParamList];
 
@@ -12,6 +14,7 @@ type RouteTarget = {
 export function createNavigateAction({
   name,
   params,
+  pop,
 }: RouteTarget): NavigationAction {
-  return CommonActions.navigate(name, params);
+  return CommonActions.navigate(name, params, { pop });
 }

@@ -44,4 +44,12 @@ export const noticeRoutes = {
     body: z.object({ newestId: idSchema }),
     response: emptySchema,
   }),
+  markRepliesRead: defineRoute({
+    method: 'POST',
+    path: '/notices/read-replies',
+    summary: "Mark the notices of a ticket's replies as read",
+    access: 'holder',
+    body: z.object({ ticketId: idSchema }),
+    response: emptySchema,
+  }),
 };

@@ -27,6 +27,8 @@ type ParamsOf<Definition> =
 
 export type NoticeKind = keyof Definitions;
 
+export const NOTICE_KINDS = Object.keys(NOTICE_DEFINITIONS) as NoticeKind[];
+
 /** A kind together with its params. */
 export type NoticeContent = {
   [Kind in NoticeKind]: { kind: Kind } & ParamsOf<Definitions[Kind]>;

@@ -44,3 +44,18 @@ export async function markNoticesRead(
     .where('isRead', '=', false)
     .execute();
 }
+
+export async function markRepliesRead(
+  database: Database,
+  profileId: string,
+  ticketId: string,
+): Promise<void> {
+  await database
+    .updateTable('notices')
+    .set({ isRead: true })
+    .where('profileId', '=', profileId)
+    .where('isRead', '=', false)
+    .where('kind', '=', 'ticket_answered')
+    .where('params', '@>', { ticketId })
+    .execute();
+}

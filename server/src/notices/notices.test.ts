@@ -123,6 +123,22 @@ test('marking read leaves newer notices unread', async () => {
   expect(await holder.request(noticeRoutes.countUnread)).toEqual({ count: 1 });
 });
 
+test('marking replies read leaves those of other tickets unread', async () => {
+  const holder = await server.createHolder();
+  const ticketIds = [randomUUID(), randomUUID()];
+  for (const ticketId of ticketIds) {
+    await notifyHolder(holder, { kind: 'ticket_answered', ticketId });
+  }
+  await holder.request(noticeRoutes.markRepliesRead, {
+    body: { ticketId: ticketIds[0] },
+  });
+
+  expect(await fetchNotices(holder)).toMatchObject([
+    { isRead: true },
+    { isRead: false },
+  ]);
+});
+
 test('another holder cannot mark a notice read', async () => {
   const holder = await server.createHolder();
   await notifyHolder(holder);

@@ -2,7 +2,12 @@ import { noticeRoutes } from '@orilla/contract/notices/inbox';
 import type { FastifyInstance } from 'fastify';
 import type { ServerContext } from '../context';
 import { registerRoute } from '../http/registerRoute';
-import { countUnreadNotices, listNotices, markNoticesRead } from './inbox';
+import {
+  countUnreadNotices,
+  listNotices,
+  markNoticesRead,
+  markRepliesRead,
+} from './inbox';
 
 export function registerNoticeRoutes(
   api: FastifyInstance,
@@ -20,4 +25,13 @@ export function registerNoticeRoutes(
     await markNoticesRead(database, session.profileId, body.newestId);
     return {};
   });
+
+  registerRoute(
+    api,
+    noticeRoutes.markRepliesRead,
+    async ({ session, body }) => {
+      await markRepliesRead(database, session.profileId, body.ticketId);
+      return {};
+    },
+  );
 }

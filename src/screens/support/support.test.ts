@@ -1,3 +1,4 @@
+import { noticeRoutes } from '@orilla/contract/notices/inbox';
 import { MAX_MESSAGE_LENGTH, ticketRoutes } from '@orilla/contract/tickets';
 import { walletRoutes } from '@orilla/contract/wallets';
 import { screen } from '@testing-library/react-native';
@@ -141,4 +142,18 @@ test('an answer shows no toast over its own thread', async () => {
   const { liveSocket } = await openThread();
   await liveSocket.emitEvent({ type: 'notice', notice: buildNotice() });
   expect(screen.queryByText('Support replied')).toBeNull();
+});
+
+test('reading a reply in its thread marks its notice read', async () => {
+  const { api } = await openHelp();
+  api.setResponse(ticketRoutes.getTicket, {
+    ...TICKET,
+    messages: [{ ...TICKET.messages[0], author: 'agent' }],
+  });
+  await pressButton(/I need help/);
+  await screen.findByLabelText(COMPOSER_LABEL);
+
+  expect(api.getRequests(noticeRoutes.markRepliesRead)).toMatchObject([
+    { body: { ticketId: TICKET.id } },
+  ]);
 });
