@@ -10,6 +10,9 @@ export interface BuiltServer {
   /** The host and port of the API. */
   apiHost: string;
   monitoringUrl: string;
+  pid: number;
+  /** Standard output and standard error so far. */
+  getOutput(): string;
   /** Sends SIGTERM and resolves to the exit code. */
   stop(): Promise<number | null>;
 }
@@ -65,6 +68,8 @@ export async function startBuiltServer(
   return {
     apiHost: `${LOOPBACK_HOST}:${apiPort}`,
     monitoringUrl: `http://${LOOPBACK_HOST}:${monitoringPort}`,
+    pid: child.pid!,
+    getOutput: () => output,
     stop,
   };
 }
