@@ -5,12 +5,16 @@ import { kycRoutes } from '@orilla/contract/kyc';
 import { locationRoutes } from '@orilla/contract/location';
 import { payoutRoutes } from '@orilla/contract/payouts';
 import { profileRoutes } from '@orilla/contract/profile';
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import {
+  fireEvent,
+  fireEventAsync,
+  screen,
+} from '@testing-library/react-native';
 import { NativeModules } from 'react-native';
 import { startCrashReporter } from '../../src/services/native/startCrashReporter';
 import { CBU } from '../accountFixtures';
 import { LOCATIONS } from '../locations';
-import { advanceTime, fillField, pressButton } from './actions';
+import { advanceTime, fillField, pressButton, pressDigits } from './actions';
 import { PIN } from './createAppFixture';
 import { createFakeApiClient } from './createFakeApiClient';
 import { createFakeDevice } from './createFakeDevice';
@@ -49,6 +53,8 @@ function createJourneyApi() {
     id: 'card',
     program: 'EU_VISA',
     status: 'active',
+    last4: '4821',
+    expiry: '01/31',
     fundingCurrency: 'EUR',
   });
   setItems(cardRoutes.listTransactions);
@@ -82,6 +88,12 @@ async function pressButtons(...names) {
   }
 }
 
+/** `pressButton` would await the handler, which itself waits for the PIN. */
+async function pressAndEnterPin(name: string) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+  await pressDigits(PIN);
+}
+
 async function signUp() {
   await pressButton('Continue with email');
   await fillField('Email', 'ana@example.com');
@@ -103,8 +115,7 @@ async function verifyIdentity() {
 
 async function revealCardDetails() {
   await fireEventAsync.press(await screen.findByText('Cards'));
-  await pressButton('Details');
-  await fillField('PIN', PIN);
+  await pressAndEnterPin('Details');
   await advanceTime(1000);
 }
 
@@ -114,8 +125,7 @@ async function sendMoney() {
   await enterAmount('50');
   await pressButton('Continue');
   await advanceTime(300);
-  await pressButton('Confirm and send');
-  await fillField('PIN', PIN);
+  await pressAndEnterPin('Confirm and send');
 }
 
 function findSecrets(value: unknown) {

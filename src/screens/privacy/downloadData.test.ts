@@ -39,7 +39,7 @@ test('shares nothing after Cancel, even if the download completes', async () => 
 test('reports an interrupted download', async () => {
   const { response } = await startDownload();
 
-  response.reject(new NetworkError('Connection lost'));
+  response.resolve(Promise.reject(new NetworkError('Connection lost')));
 
   expect(await screen.findByText(/connection/)).toBeOnTheScreen();
 });
