@@ -26,6 +26,7 @@ export type RatePoint = z.infer<typeof ratePointSchema>;
 const rateHistorySchema = z.object({
   base: currencySchema,
   counter: currencySchema,
+  range: z.enum(RATE_RANGES),
   rate: decimalSchema,
   lowestRate: decimalSchema,
   highestRate: decimalSchema,

@@ -15,6 +15,7 @@ import {
   type AdjustableClock,
 } from './createAdjustableClock';
 import { HISTORY_DAYS, SAMPLE_HISTORIES } from './histories';
+import { insertPriceHistory } from './insertPriceHistory';
 import { SAMPLE_ACCOUNTS, type SampleName } from './sampleAccounts';
 import type { SampleAction } from './SampleEvent';
 import { SAMPLE_STAFF } from './sampleStaff';
@@ -83,6 +84,7 @@ export async function loadSamples(databaseUrl: string): Promise<void> {
     }
     if (!(await hasProfiles(stack.context))) {
       await replayHistories(stack, clock);
+      await insertPriceHistory(stack.context.database);
       await refreshDailyVolumes(stack.context);
     }
   } finally {

@@ -20,6 +20,10 @@ export interface DateFormat {
   formatAbsoluteDateTime(timestamp: string): string;
   /** Formats `YYYY-MM-DD` as the same day in every time zone. */
   formatCalendarDate(date: string): string;
+  /** `January 2027`, from `YYYY-MM`. */
+  formatMonth(month: string): string;
+  /** `Jan`, from `YYYY-MM` or a timestamp. */
+  formatShortMonth(month: string): string;
 }
 
 export function useDateFormat(): DateFormat {
@@ -56,5 +60,7 @@ export function useDateFormat(): DateFormat {
     formatAbsoluteDateTime: timestamp =>
       `${formatIso(timestamp, 'd MMM y')}, ${formatTime(timestamp)}`,
     formatCalendarDate: date => formatIso(date, 'PPP'),
+    formatMonth: month => formatIso(month, 'LLLL y'),
+    formatShortMonth: month => formatIso(month, 'LLL'),
   };
 }

@@ -11,9 +11,10 @@ const MARKETS = {
 } satisfies Record<PricedCurrency, unknown>;
 
 const WAVES = [
-  { periodHours: 1130, amplitude: 0.012 },
-  { periodHours: 221, amplitude: 0.005 },
-  { periodHours: 53, amplitude: 0.002 },
+  { periodHours: 11_300, amplitude: 0.011 },
+  { periodHours: 1730, amplitude: 0.005 },
+  { periodHours: 321, amplitude: 0.002 },
+  { periodHours: 53, amplitude: 0.001 },
   { periodHours: 0.7, amplitude: 0.0004 },
 ];
 

@@ -61,6 +61,7 @@ export async function getRateHistory(
     .sort((left, right) => new Decimal(left).cmp(right));
   return {
     ...pair,
+    range,
     rate,
     lowestRate: sortedRates[0] ?? rate,
     highestRate: sortedRates.at(-1) ?? rate,

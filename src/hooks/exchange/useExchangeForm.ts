@@ -29,6 +29,7 @@ interface ExchangeForm {
 
 export function useExchangeForm(
   initialSource: Currency | undefined,
+  initialTarget: Currency | undefined,
 ): ExchangeForm {
   const api = useApi();
   const wallets = useWallets().data?.items ?? [];
@@ -37,6 +38,7 @@ export function useExchangeForm(
   const form = useConversionForm(
     {
       ...getDefaultExchangePair(wallets, homeCountry, initialSource),
+      ...(initialTarget && { to: initialTarget }),
       exactSide: 'from',
       amount: null,
     },

@@ -6,6 +6,7 @@ import { identityScreens, type IdentityParams } from './identity';
 import { inboxScreens, type InboxParams } from './inbox';
 import { moneyScreens, type MoneyParams } from './money';
 import { privacyScreens, type PrivacyParams } from './privacy';
+import { statementScreens, type StatementParams } from './statements';
 import { supportScreens, type SupportParams } from './support';
 import { walletScreens, type WalletParams } from './wallets';
 
@@ -18,6 +19,7 @@ export type HolderParams = AccountParams &
   IdentityParams &
   MoneyParams &
   PrivacyParams &
+  StatementParams &
   SupportParams &
   WalletParams;
 
@@ -30,6 +32,7 @@ export const holderScreens = {
   ...identityScreens,
   ...moneyScreens,
   ...privacyScreens,
+  ...statementScreens,
   ...supportScreens,
   ...walletScreens,
 };

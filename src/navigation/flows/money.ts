@@ -5,6 +5,7 @@ import CheckoutScreen from '../../screens/deposit/CheckoutScreen';
 import DepositScreen from '../../screens/deposit/DepositScreen';
 import ExchangeScreen from '../../screens/exchange/ExchangeScreen';
 import RequestStatusScreen from '../../screens/moneyRequest/RequestStatusScreen';
+import RateHistoryScreen from '../../screens/rates/RateHistoryScreen';
 import PayoutAmountScreen from '../../screens/send/PayoutAmountScreen';
 import PayoutBeneficiaryScreen from '../../screens/send/PayoutBeneficiaryScreen';
 import PayoutReviewScreen from '../../screens/send/PayoutReviewScreen';
@@ -20,6 +21,7 @@ export type MoneyParams = {
   Deposit: { currency?: Currency; amount?: string } | undefined;
   Checkout: { checkout: Checkout };
   Exchange: { currency?: Currency; to?: Currency } | undefined;
+  RateHistory: { from: Currency; to: Currency };
   Send: PayoutEntryParams;
   Withdraw: PayoutEntryParams;
   PayoutAmount: PayoutPrefill;
@@ -31,6 +33,7 @@ export const moneyScreens: FlowScreens<MoneyParams> = {
   Deposit: DepositScreen,
   Checkout: CheckoutScreen,
   Exchange: ExchangeScreen,
+  RateHistory: RateHistoryScreen,
   Send: PayoutBeneficiaryScreen,
   Withdraw: PayoutBeneficiaryScreen,
   PayoutAmount: PayoutAmountScreen,

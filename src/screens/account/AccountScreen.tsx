@@ -13,6 +13,7 @@ import Text from '../../components/Text';
 import { useDevice } from '../../contexts/DeviceContext';
 import { useProfile } from '../../hooks/useProfile';
 import IbanRow from '../iban/IbanRow';
+import DocumentsSection from '../statements/DocumentsSection';
 import ProfileSummary from './ProfileSummary';
 import SettingsGroup from './SettingsGroup';
 
@@ -51,6 +52,7 @@ export default function AccountScreen(): ReactElement {
           onPress={() => navigation.navigate('Help')}
         />
       </ListGroup>
+      <DocumentsSection />
       <SectionHeader title={t('settings')} />
       <ListGroup>
         <ListRow

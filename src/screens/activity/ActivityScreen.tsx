@@ -1,8 +1,11 @@
 import type { TransactionFilter } from '@orilla/contract/transactions';
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import IconButton from '../../components/IconButton';
 import Screen from '../../components/Screen';
+import SearchBar from '../../components/SearchBar';
 import StaleDataNotice from '../../components/StaleDataNotice';
 import NoTransactions from '../../components/transactions/NoTransactions';
 import TransactionFilterBar from '../../components/transactions/TransactionFilterBar';
@@ -11,7 +14,8 @@ import TransactionList from '../../components/transactions/TransactionList';
 import { useTransactions } from '../../hooks/activity/useTransactions';
 
 export default function ActivityScreen(): ReactElement {
-  const { t } = useTranslation('activity');
+  const { t } = useTranslation(['activity', 'statements']);
+  const navigation = useNavigation();
   const [filter, setFilter] = useState<TransactionFilter>({});
   const query = useTransactions(filter);
 
@@ -20,17 +24,34 @@ export default function ActivityScreen(): ReactElement {
       variant="large"
       title={t('title')}
       headerRight={
-        <TransactionFilterButton filter={filter} onChange={setFilter} />
+        <>
+          <IconButton
+            icon="chart-bar"
+            label={t('monthly.title')}
+            onPress={() => navigation.navigate('MonthlyTotals')}
+          />
+          <IconButton
+            icon="file-document-outline"
+            label={t('statements:title')}
+            onPress={() => navigation.navigate('Statement')}
+          />
+          <TransactionFilterButton filter={filter} onChange={setFilter} />
+        </>
       }
       scrollable={false}
       contentStyle={styles.content}
     >
       <StaleDataNotice query={query} />
       <View style={styles.list}>
+        <SearchBar
+          placeholder={t('search')}
+          value={filter.q ?? ''}
+          onChangeText={q => setFilter({ ...filter, q })}
+        />
         <TransactionFilterBar filter={filter} onChange={setFilter} />
-        {/* The key resets the scroll position when the filter changes. */}
+        {/* The key resets the scroll position when a filter changes or a search starts. */}
         <TransactionList
-          key={JSON.stringify(filter)}
+          key={JSON.stringify({ ...filter, q: !!filter.q })}
           query={query}
           empty={
             <NoTransactions

@@ -2,6 +2,7 @@ import type { TransactionFilter } from '@orilla/contract/transactions';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import IconButton from '../../components/IconButton';
 import QueryView from '../../components/QueryView';
 import Screen from '../../components/Screen';
 import SectionHeader from '../../components/SectionHeader';
@@ -20,10 +21,11 @@ import WalletBalance from './WalletBalance';
 import WalletNotices from './WalletNotices';
 
 export default function WalletDetailScreen({
+  navigation,
   route,
 }: ScreenProps<'WalletDetail'>): ReactElement {
   const { currency } = route.params;
-  const { t } = useTranslation(['wallets', 'activity']);
+  const { t } = useTranslation(['wallets', 'activity', 'statements']);
   const [filter, setFilter] = useState<TransactionFilter>({});
   const walletQuery = useWallet(currency);
   const transactionsQuery = useTransactions({ ...filter, currency });
@@ -31,6 +33,13 @@ export default function WalletDetailScreen({
   return (
     <Screen
       title={t(`titles.${currency}`)}
+      headerRight={
+        <IconButton
+          icon="file-document-outline"
+          label={t('statements:title')}
+          onPress={() => navigation.navigate('Statement', { currency })}
+        />
+      }
       scrollable={false}
       contentStyle={styles.content}
     >

@@ -20,10 +20,12 @@ import moneyRequest from './moneyRequest.json';
 import onboarding from './onboarding.json';
 import privacy from './privacy.json';
 import quote from './quote.json';
+import rates from './rates.json';
 import receipt from './receipt.json';
 import recovery from './recovery.json';
 import security from './security.json';
 import send from './send.json';
+import statements from './statements.json';
 import support from './support.json';
 import tabs from './tabs.json';
 import topup from './topup.json';
@@ -52,10 +54,12 @@ export const es = {
   onboarding,
   privacy,
   quote,
+  rates,
   receipt,
   recovery,
   security,
   send,
+  statements,
   support,
   tabs,
   topup,
