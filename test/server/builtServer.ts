@@ -10,7 +10,7 @@ export interface BuiltServer {
   /** The host and port of the API. */
   apiHost: string;
   monitoringUrl: string;
-  pid: number;
+  kill(): void;
   /** Standard output and standard error so far. */
   getOutput(): string;
   /** Sends SIGTERM and resolves to the exit code. */
@@ -68,7 +68,9 @@ export async function startBuiltServer(
   return {
     apiHost: `${LOOPBACK_HOST}:${apiPort}`,
     monitoringUrl: `http://${LOOPBACK_HOST}:${monitoringPort}`,
-    pid: child.pid!,
+    kill() {
+      child.kill('SIGKILL');
+    },
     getOutput: () => output,
     stop,
   };
