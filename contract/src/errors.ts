@@ -54,6 +54,11 @@ export const ERROR_STATUS = {
   account_invalid: 422,
   beneficiary_limit_reached: 422,
 
+  username_taken: 409,
+  username_limit_reached: 422,
+  recipient_not_found: 404,
+  recipient_is_sender: 422,
+
   ticket_full: 422,
 
   home_country_unsupported: 403,

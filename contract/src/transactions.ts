@@ -100,6 +100,11 @@ export const receiptSchema = transactionSchema.extend({
   cardPayment: cardPaymentSchema.optional(),
   bill: billDetailsSchema.optional(),
   topup: topupDetailsSchema.optional(),
+  /** On the sender's side. `creditedAt` is null while the money is queued for the recipient. */
+  instantTransfer: z
+    .object({ creditedAt: timestampSchema.nullable() })
+    .optional(),
+  hasTrackingLink: z.boolean().optional(),
 });
 export type Receipt = z.infer<typeof receiptSchema>;
 

@@ -1,4 +1,5 @@
 import { approvalsFeature } from './approvals/feature';
+import { arrivalRulesFeature } from './arrivalRules/feature';
 import { auditFeature } from './audit/feature';
 import { authFeature } from './auth/feature';
 import { balanceLettersFeature } from './balanceLetters/feature';
@@ -18,6 +19,7 @@ import { httpFeature } from './http/feature';
 import { ibanFeature } from './iban/feature';
 import { identityImagesFeature } from './identityImages/feature';
 import { incomingFeature } from './incoming/feature';
+import { instantTransfersFeature } from './instantTransfers/feature';
 import { kycFeature } from './kyc/feature';
 import { liveFeature } from './live/feature';
 import { locationFeature } from './location/feature';
@@ -25,6 +27,7 @@ import { monthlyTotalsFeature } from './monthlyTotals/feature';
 import { noticesFeature } from './notices/feature';
 import { outgoingFeature } from './outgoing/feature';
 import { overviewFeature } from './overview/feature';
+import { paymentRequestsFeature } from './paymentRequests/feature';
 import { payoutsFeature } from './payouts/feature';
 import { privacyFeature } from './privacy/feature';
 import { profilesFeature } from './profiles/feature';
@@ -46,8 +49,10 @@ import { stuckPaymentsFeature } from './stuckPayments/feature';
 import { suspenseFeature } from './suspense/feature';
 import { ticketsFeature } from './tickets/feature';
 import { topupsFeature } from './topups/feature';
+import { trackingFeature } from './tracking/feature';
 import { transactionsFeature } from './transactions/feature';
 import { treasuryFeature } from './treasury/feature';
+import { usernamesFeature } from './usernames/feature';
 import { walletsFeature } from './wallets/feature';
 
 export const FEATURES: Feature[] = [
@@ -66,6 +71,11 @@ export const FEATURES: Feature[] = [
   outgoingFeature,
   payoutsFeature,
   depositsFeature,
+  usernamesFeature,
+  instantTransfersFeature,
+  paymentRequestsFeature,
+  arrivalRulesFeature,
+  trackingFeature,
   partnerFeature,
   chainsFeature,
   staffFeature,

@@ -12,6 +12,7 @@ export type NoticeTarget =
   | { name: 'WalletDetail'; params: { currency: Currency } }
   | { name: 'Deposit'; params: { currency: Currency } }
   | { name: 'Exchange'; params: { currency: Currency; to: Currency } }
+  | { name: 'PaymentRequest'; params: { requestId: string } }
   | { name: 'Identity'; params: undefined }
   | { name: 'DeleteAccount'; params: undefined }
   | { name: 'Iban'; params: undefined }

@@ -1,8 +1,10 @@
 import type { NoticeDefinition } from './defineNotice';
+import { arrivalRuleNotices } from './kinds/arrivalRules';
 import { cardPaymentNotices } from './kinds/cardPayments';
 import { cardNotices } from './kinds/cards';
 import { identityNotices } from './kinds/identity';
 import { moneyNotices } from './kinds/money';
+import { paymentRequestNotices } from './kinds/paymentRequests';
 import { privacyNotices } from './kinds/privacy';
 import { rateNotices } from './kinds/rates';
 import { restrictionNotices } from './kinds/restrictions';
@@ -10,10 +12,12 @@ import { securityNotices } from './kinds/security';
 import { supportNotices } from './kinds/support';
 
 const NOTICE_DEFINITIONS = {
+  ...arrivalRuleNotices,
   ...cardNotices,
   ...cardPaymentNotices,
   ...identityNotices,
   ...moneyNotices,
+  ...paymentRequestNotices,
   ...privacyNotices,
   ...rateNotices,
   ...restrictionNotices,

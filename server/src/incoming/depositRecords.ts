@@ -22,6 +22,8 @@ export interface DepositKey {
 }
 
 export interface IncomingDeposit extends DepositKey {
+  /** Defaults to `deposit`. */
+  type?: 'deposit' | 'transfer_in';
   profileId: string;
   currency: Currency;
   amount: string;
@@ -76,7 +78,7 @@ export async function saveDeposit(
 
   const created = buildTransaction(
     wallet,
-    { type: 'deposit', ...details },
+    { type: deposit.type ?? 'deposit', ...details },
     ledger.now,
   );
   if (

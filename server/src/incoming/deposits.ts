@@ -9,6 +9,7 @@ import {
 import type { TransactionRow } from '../ledger/tables';
 import { withLedger, type Ledger } from '../ledger/withLedger';
 import { sendDebtNotice, sendTransactionNotice } from '../notices/moneyNotices';
+import { reopenPaidRequest } from '../paymentRequests/requestStatus';
 import { creditDeposit } from './creditDeposit';
 import {
   findDeposit,
@@ -125,6 +126,7 @@ export async function applyRecall(
       amount: transaction.amount,
     });
     await sendTransactionNotice(ledger, 'deposit_recalled', transaction);
+    await reopenPaidRequest(ledger, transaction);
     await sendDebtNotice(ledger, transaction);
   }
   return updateTransaction(ledger, transaction, {

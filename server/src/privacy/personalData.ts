@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import type { Tables } from '../database/tables';
 import { releaseUnreceivedKeys } from '../incoming/releaseUnreceivedKeys';
+import { eraseCounterparty } from '../instantTransfers/eraseCounterparty';
 import type { TablePolicy, UntypedPolicy } from './TablePolicy';
 
 /** A name with a dot belongs to another schema than the server's. */
@@ -189,6 +190,36 @@ const PERSONAL_DATA: Policies = {
     erasure: 'delete',
   },
   topups: { exported: ['id', 'phone', 'carrier'], erasure: 'delete' },
+
+  // Getting paid, and public links
+  // A released username stays reserved, with no owner, until a job purges it.
+  usernames: {
+    exported: ['id', 'username', 'releasedAt'],
+    erasure: { blank: { profileId: null } },
+  },
+  instantTransfers: { erasure: eraseCounterparty },
+  paymentRequests: {
+    exported: [
+      'id',
+      'amount',
+      'currency',
+      'network',
+      'note',
+      'transactionId',
+      'createdAt',
+      'expiresAt',
+      'revokedAt',
+    ],
+    erasure: 'delete',
+  },
+  arrivalRules: {
+    exported: ['currency', 'targetCurrency', 'percent'],
+    erasure: 'delete',
+  },
+  trackingLinks: {
+    exported: ['id', 'transactionId', 'expiresAt'],
+    erasure: 'delete',
+  },
 
   // Cards. Their rows stay, so that a late clearing or refund still posts.
   cards: {

@@ -10,7 +10,7 @@ export const STYLE_SHEET = `
   --primary: #000; --on-primary: #fff; --link: #2468b8;
   --success: #02774e; --success-fill: #e4f4ed;
   --warning: #9a5700; --warning-fill: #fff4e6;
-  --error: #b9253e;
+  --error: #b9253e; --error-fill: #fbebed;
 }
 @media (prefers-color-scheme: dark) {
   :root {
@@ -18,7 +18,7 @@ export const STYLE_SHEET = `
     --primary: #f0b90b; --on-primary: #000; --link: #7db4f5;
     --success: #4cd4a0; --success-fill: #0f2a21;
     --warning: #f5b759; --warning-fill: #2f2310;
-    --error: #ff8a9b;
+    --error: #ff8a9b; --error-fill: #33161b;
   }
 }
 
@@ -52,4 +52,26 @@ button:active { opacity: 0.7; }
 .notice { padding: 12px 16px; border-radius: 12px; font-size: 14px; }
 .success { background: var(--success-fill); color: var(--success); }
 .warning { background: var(--warning-fill); color: var(--warning); }
+.error { background: var(--error-fill); color: var(--error); }
+.badge { padding: 4px 12px; border-radius: 16px; font-size: 14px; font-weight: 600; }
+.button { padding: 13px; border: 1px solid; border-radius: 12px; color: inherit; text-align: center; text-decoration: none; }
+
+.summary { display: grid; justify-items: center; gap: 8px; margin-bottom: 8px; text-align: center; }
+.summary h1 { color: var(--muted); font-size: 16px; font-weight: 400; }
+.summary .amount { font-size: clamp(26px, 9vw, 36px); line-height: 1.2; font-weight: 600; }
+.qr-code { padding: 16px; border: 1px solid var(--hairline); border-radius: 16px; text-align: center; }
+.qr-code img { border-radius: 12px; }
+.detail-rows, .copyable-rows { display: grid; gap: 12px; }
+.detail-rows div { display: flex; justify-content: space-between; gap: 16px; }
+.detail-rows dt { flex: none; color: var(--muted); }
+.detail-rows dd { text-align: right; }
+.copyable-rows dt { color: var(--muted); font-size: 14px; }
+.copyable-rows dd { font-weight: 600; -webkit-user-select: all; user-select: all; }
+.timeline li { position: relative; margin-left: 0; padding-left: 32px; list-style: none; }
+.timeline li::before {
+  content: "✓"; position: absolute; top: 2px; left: 0; box-sizing: border-box; width: 20px; height: 20px;
+  border-radius: 50%; background: var(--success); color: var(--page); font-size: 12px; line-height: 20px; text-align: center;
+}
+.timeline .upcoming::before { content: ""; border: 2px solid var(--muted); background: none; }
+.timeline .failed::before, .timeline .reversed::before { content: "✕"; background: var(--error); }
 `;

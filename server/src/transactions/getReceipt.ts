@@ -4,10 +4,12 @@ import { getBillSection } from '../bills/getBillSection';
 import { getCardPaymentSection } from '../cardPayments/readPayments';
 import type { Database } from '../database/tables';
 import { getConversionSection } from '../exchange/getConversionSection';
+import { getInstantTransferSection } from '../instantTransfers/getInstantTransferSection';
 import type { TransactionRow } from '../ledger/tables';
 import { getProgressSection } from '../outgoing/getProgressSection';
 import { getBeneficiarySection } from '../payouts/getBeneficiarySection';
 import { getTopupSection } from '../topups/getTopupSection';
+import { getTrackingSection } from '../tracking/trackingLinks';
 import { toTransaction } from './toTransaction';
 
 /** Returns the fields that a feature adds to the receipt, or undefined if it has none. */
@@ -23,6 +25,8 @@ const SECTION_LOADERS: SectionLoader[] = [
   getBillSection,
   getTopupSection,
   getCardPaymentSection,
+  getInstantTransferSection,
+  getTrackingSection,
 ];
 
 export async function getReceipt(

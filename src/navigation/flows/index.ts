@@ -2,6 +2,7 @@ import { accountScreens, type AccountParams } from './account';
 import { beneficiaryScreens, type BeneficiaryParams } from './beneficiaries';
 import { billScreens, type BillParams } from './bills';
 import { cardScreens, type CardParams } from './cards';
+import { getPaidScreens, type GetPaidParams } from './getPaid';
 import { identityScreens, type IdentityParams } from './identity';
 import { inboxScreens, type InboxParams } from './inbox';
 import { moneyScreens, type MoneyParams } from './money';
@@ -15,6 +16,7 @@ export type HolderParams = AccountParams &
   BeneficiaryParams &
   BillParams &
   CardParams &
+  GetPaidParams &
   InboxParams &
   IdentityParams &
   MoneyParams &
@@ -28,6 +30,7 @@ export const holderScreens = {
   ...beneficiaryScreens,
   ...billScreens,
   ...cardScreens,
+  ...getPaidScreens,
   ...inboxScreens,
   ...identityScreens,
   ...moneyScreens,

@@ -12,6 +12,7 @@ import Skeleton from '../../components/Skeleton';
 import Text from '../../components/Text';
 import { useDevice } from '../../contexts/DeviceContext';
 import { useProfile } from '../../hooks/useProfile';
+import GetPaidRow from '../getPaid/GetPaidRow';
 import IbanRow from '../iban/IbanRow';
 import DocumentsSection from '../statements/DocumentsSection';
 import ProfileSummary from './ProfileSummary';
@@ -40,6 +41,7 @@ export default function AccountScreen(): ReactElement {
           <IdentityRow status={profileQuery.data.kycStatus} />
         )}
         <IbanRow />
+        <GetPaidRow />
         <ListRow
           icon="account-multiple-outline"
           title={t('beneficiaries:title')}

@@ -6,6 +6,7 @@ import ListGroup from '../../components/ListGroup';
 import ListRow from '../../components/ListRow';
 import Screen from '../../components/Screen';
 import Text from '../../components/Text';
+import GetPaidRow from '../getPaid/GetPaidRow';
 
 interface DepositCurrencyPickerProps {
   onSelect(currency: Currency): void;
@@ -31,6 +32,9 @@ export default function DepositCurrencyPicker({
             onPress={() => onSelect(currency)}
           />
         ))}
+      </ListGroup>
+      <ListGroup>
+        <GetPaidRow />
       </ListGroup>
     </Screen>
   );

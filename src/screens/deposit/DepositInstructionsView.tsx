@@ -1,3 +1,4 @@
+import { getNetworkLabel } from '@orilla/contract/depositFields';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,7 +9,6 @@ import type { DepositInstructionsState } from '../../hooks/deposit/useDepositIns
 import { spacing } from '../../theme';
 import BankDepositDetails from './BankDepositDetails';
 import CryptoDepositDetails from './CryptoDepositDetails';
-import { getNetworkLabel } from './depositFields';
 
 interface DepositInstructionsViewProps {
   deposit: DepositInstructionsState;

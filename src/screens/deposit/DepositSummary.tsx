@@ -1,3 +1,4 @@
+import { isStablecoin } from '@orilla/contract/currency';
 import type { DepositInstructions } from '@orilla/contract/deposits';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +9,7 @@ import DetailRow from '../../components/DetailRow';
 import Sheet from '../../components/Sheet';
 import type { AmountInput } from '../../hooks/amountEntry/useAmountInput';
 import { useAmountFormat } from '../../hooks/useAmountFormat';
+import ArrivalRuleRow from './ArrivalRuleRow';
 
 interface DepositSummaryProps {
   instructions: DepositInstructions;
@@ -39,6 +41,7 @@ export default function DepositSummary({
         />
         <DetailRow label={t('fee')} value={formatAmount('0', currency)} />
         <DetailRow label={t('arrivesIn')} value={t(`arrival.${rail}`)} />
+        {isStablecoin(currency) && <ArrivalRuleRow currency={currency} />}
       </DetailList>
       <Sheet
         visible={isEditingAmount}

@@ -4,12 +4,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../components/Button';
-import { useDevice } from '../../contexts/DeviceContext';
 import { useAmountFormat } from '../../hooks/useAmountFormat';
 import { useCopyToClipboard } from '../../hooks/useCopyToClipboard';
-import { getErrorMessage } from '../../i18n/getErrorMessage';
+import { useShareText } from '../../hooks/useShareText';
 import { spacing } from '../../theme';
-import { showToast } from '../../utils/showToast';
 import { getDepositFields } from './depositFields';
 
 interface ShareDepositButtonsProps {
@@ -24,7 +22,7 @@ export default function ShareDepositButtons({
   amount,
 }: ShareDepositButtonsProps): ReactElement {
   const { t } = useTranslation('deposit');
-  const { sharing } = useDevice();
+  const shareText = useShareText();
   const { formatAmount } = useAmountFormat();
   const copyToClipboard = useCopyToClipboard();
 
@@ -36,13 +34,7 @@ export default function ShareDepositButtons({
     .map(({ label, value }) => `${label}: ${value}`)
     .join('\n');
 
-  async function shareDetails(): Promise<void> {
-    try {
-      await sharing.shareText(text);
-    } catch (error) {
-      showToast({ tone: 'error', title: getErrorMessage(error) });
-    }
-  }
+  const shareDetails = () => shareText(text);
 
   if (instructions.kind === 'crypto') {
     return <Button label={t('shareAddress')} onPress={shareDetails} />;

@@ -1,3 +1,4 @@
+import { isTrackable } from '@orilla/contract/tracking';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -15,6 +16,8 @@ import GetHelpRow from '../support/GetHelpRow';
 import DisputeButton from './DisputeButton';
 import ReceiptSections from './ReceiptSections';
 import ReceiptSummary from './ReceiptSummary';
+import RevokeTrackingRow from './RevokeTrackingRow';
+import ShareTrackingButton from './ShareTrackingButton';
 
 export default function ReceiptScreen({
   route,
@@ -42,7 +45,14 @@ export default function ReceiptScreen({
         )
       }
       onRefresh={query.refetch}
-      footer={<Button label={t('common:done')} onPress={navigation.goBack} />}
+      footer={
+        <>
+          {transaction && isTrackable(transaction) && (
+            <ShareTrackingButton transactionId={transactionId} />
+          )}
+          <Button label={t('common:done')} onPress={navigation.goBack} />
+        </>
+      }
     >
       <View
         ref={viewRef}
@@ -56,6 +66,7 @@ export default function ReceiptScreen({
         </QueryView>
       </View>
       {query.data && <DisputeButton receipt={query.data} />}
+      {query.data && <RevokeTrackingRow receipt={query.data} />}
       {transaction && <GetHelpRow transaction={transaction} />}
     </Screen>
   );

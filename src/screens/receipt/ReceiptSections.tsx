@@ -1,7 +1,9 @@
 import type { Receipt } from '@orilla/contract/transactions';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Logo from '../../components/Logo';
+import Notice from '../../components/Notice';
 import { isVoided } from '../../utils/transactions';
 import BillDetailList from '../bills/BillDetailList';
 import TopupDetailList from '../topup/TopupDetailList';
@@ -21,6 +23,7 @@ interface ReceiptSectionsProps {
 export default function ReceiptSections({
   receipt,
 }: ReceiptSectionsProps): ReactElement {
+  const { t } = useTranslation('getPaid');
   const { conversion, beneficiary, bill, topup, cardPayment } = receipt;
 
   return (
@@ -33,6 +36,9 @@ export default function ReceiptSections({
         />
       ) : (
         isVoided(receipt) && <FailureNotice transaction={receipt} />
+      )}
+      {receipt.instantTransfer?.creditedAt === null && (
+        <Notice tone="warning" message={t('transfer.queued')} />
       )}
       <ReceiptTimeline receipt={receipt} />
       {conversion && <ConversionSection conversion={conversion} />}

@@ -24,6 +24,9 @@ function getSentStepName({ type, beneficiary }: Receipt): Milestone['name'] {
 /** Returns the stages of a successful transaction, or none if it is instant. */
 function getMilestones(receipt: Receipt): Milestone[] {
   const { createdAt, submittedAt, completedAt } = receipt;
+  if (receipt.instantTransfer) {
+    return [];
+  }
   switch (receipt.type) {
     case 'deposit':
       return [

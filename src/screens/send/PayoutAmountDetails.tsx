@@ -14,7 +14,7 @@ const PLACEHOLDER = '…';
 interface PayoutAmountDetailsProps {
   kind: PayoutKind;
   conversion: QuotedConversion;
-  method: PayoutMethod | undefined;
+  method?: PayoutMethod;
 }
 
 export default function PayoutAmountDetails({

@@ -1,6 +1,9 @@
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import IconButton from '../../components/IconButton';
+import ListGroup from '../../components/ListGroup';
+import ListRow from '../../components/ListRow';
+import RoundIcon from '../../components/RoundIcon';
 import Screen from '../../components/Screen';
 import type { ScreenProps } from '../../navigation/types';
 import BeneficiaryList from '../beneficiaries/BeneficiaryList';
@@ -10,7 +13,7 @@ export default function PayoutBeneficiaryScreen({
   navigation,
   route,
 }: ScreenProps<'Send' | 'Withdraw'>): ReactElement {
-  const { t } = useTranslation(['send', 'beneficiaries']);
+  const { t } = useTranslation(['send', 'beneficiaries', 'getPaid']);
   const { currency: sourceCurrency, beneficiary, amount } = route.params ?? {};
   const kind = route.name === 'Send' ? 'send' : 'withdrawal';
   // A send converts, so its source wallet does not limit the choice.
@@ -44,6 +47,18 @@ export default function PayoutBeneficiaryScreen({
         />
       }
     >
+      {kind === 'send' && (
+        <ListGroup>
+          <ListRow
+            left={<RoundIcon icon="at" tone="info" />}
+            title={t('getPaid:transfer.title')}
+            subtitle={t('getPaid:transfer.summary')}
+            onPress={() =>
+              navigation.navigate('FindRecipient', { currency: sourceCurrency })
+            }
+          />
+        </ListGroup>
+      )}
       <BeneficiaryList
         currency={currency}
         onSelect={selected => navigation.setParams({ beneficiary: selected })}

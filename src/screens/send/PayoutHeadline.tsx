@@ -7,7 +7,7 @@ import Text from '../../components/Text';
 import { useAmountFormat } from '../../hooks/useAmountFormat';
 
 interface PayoutHeadlineProps {
-  beneficiary: Beneficiary;
+  beneficiary: Pick<Beneficiary, 'name' | 'currency'>;
   /** What the beneficiary gets; null until it is quoted. */
   amount: string | null;
 }

@@ -10,6 +10,7 @@ import deposit from './deposit.json';
 import device from './device.json';
 import errors from './errors.json';
 import exchange from './exchange.json';
+import getPaid from './getPaid.json';
 import help from './help.json';
 import home from './home.json';
 import iban from './iban.json';
@@ -44,6 +45,7 @@ export const en = {
   device,
   errors,
   exchange,
+  getPaid,
   help,
   home,
   iban,

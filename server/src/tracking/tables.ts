@@ -1,0 +1,13 @@
+export interface TrackingLinkRow {
+  id: string;
+  profileId: string;
+  transactionId: string;
+  tokenHash: Buffer;
+  expiresAt: Date;
+}
+
+declare module '../database/tables' {
+  interface Tables {
+    trackingLinks: TrackingLinkRow;
+  }
+}

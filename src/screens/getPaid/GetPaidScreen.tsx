@@ -1,0 +1,60 @@
+import { paymentRequestRoutes } from '@orilla/contract/paymentRequests';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Button from '../../components/Button';
+import EmptyState from '../../components/EmptyState';
+import PagedList from '../../components/PagedList';
+import Screen from '../../components/Screen';
+import SectionHeader from '../../components/SectionHeader';
+import { useApiInfiniteQuery } from '../../hooks/useApiInfiniteQuery';
+import type { ScreenProps } from '../../navigation/types';
+import { spacing } from '../../theme';
+import PaymentRequestRow from './PaymentRequestRow';
+import UsernameCard from './UsernameCard';
+
+export default function GetPaidScreen({
+  navigation,
+}: ScreenProps<'GetPaid'>): ReactElement {
+  const { t } = useTranslation('getPaid');
+  const query = useApiInfiniteQuery(paymentRequestRoutes.listPaymentRequests, {
+    query: {},
+  });
+
+  return (
+    <Screen
+      title={t('title')}
+      scrollable={false}
+      contentStyle={styles.content}
+      footer={
+        <Button
+          label={t('form.title')}
+          onPress={() => navigation.navigate('NewPaymentRequest')}
+        />
+      }
+    >
+      <PagedList
+        query={query}
+        header={
+          <View style={styles.header}>
+            <UsernameCard />
+            <SectionHeader title={t('list.title')} />
+          </View>
+        }
+        renderItem={({ item }) => <PaymentRequestRow request={item} />}
+        empty={
+          <EmptyState
+            icon="link-variant"
+            title={t('list.emptyTitle')}
+            message={t('list.emptyMessage')}
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: 0 },
+  header: { gap: spacing.md, paddingTop: spacing.md },
+});
