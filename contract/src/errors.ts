@@ -70,6 +70,10 @@ export const ERROR_STATUS = {
   invoice_already_paid: 409,
   saved_bill_limit_reached: 422,
 
+  plan_changed: 409,
+  plan_cap_exceeded: 422,
+  plan_nothing_due: 422,
+
   image_invalid: 422,
   image_too_large: 413,
   kyc_already_submitted: 409,

@@ -27,7 +27,7 @@ const topupSchema = topupDetailsSchema.extend({
 });
 export type Topup = z.infer<typeof topupSchema>;
 
-const topupRequestSchema = z.object({
+export const topupRequestSchema = z.object({
   /** As typed. Without a calling code it is read as a number of the home country. */
   phone: createLineSchema(40),
   carrier: createLineSchema(40),

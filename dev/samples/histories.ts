@@ -3,6 +3,7 @@ import { BILL_HISTORY } from './billHistory';
 import { CARD_HISTORY } from './cardHistory';
 import { MONEY_HISTORY } from './moneyHistory';
 import { OPERATIONS_HISTORY } from './operationsHistory';
+import { PLAN_HISTORY } from './planHistory';
 import type { SampleHistory } from './SampleEvent';
 import { SUPPORT_HISTORY } from './supportHistory';
 
@@ -16,4 +17,5 @@ export const SAMPLE_HISTORIES: SampleHistory[] = [
   CARD_HISTORY,
   BANK_HISTORY,
   OPERATIONS_HISTORY,
+  PLAN_HISTORY,
 ];

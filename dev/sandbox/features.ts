@@ -8,6 +8,7 @@ import { ibansFeature } from './ibans/feature';
 import { partnerEventsFeature } from './partner/partnerEvents';
 import { payeeNamesFeature } from './payeeNames/feature';
 import { payoutsFeature } from './payouts/feature';
+import { plansFeature } from './plans/feature';
 import { ratesFeature } from './rates/feature';
 import { securityFeature } from './security/feature';
 import { staffFeature } from './staff/feature';
@@ -22,6 +23,7 @@ export const SANDBOX_FEATURES: Feature[] = [
   payoutsFeature,
   payeeNamesFeature,
   billsFeature,
+  plansFeature,
   partnerEventsFeature,
   cardsFeature,
   balancesFeature,

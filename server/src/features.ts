@@ -29,6 +29,7 @@ import { outgoingFeature } from './outgoing/feature';
 import { overviewFeature } from './overview/feature';
 import { paymentRequestsFeature } from './paymentRequests/feature';
 import { payoutsFeature } from './payouts/feature';
+import { plansFeature } from './plans/feature';
 import { privacyFeature } from './privacy/feature';
 import { profilesFeature } from './profiles/feature';
 import { publicPagesFeature } from './publicPages/feature';
@@ -91,6 +92,7 @@ export const FEATURES: Feature[] = [
   billersFeature,
   billsFeature,
   topupsFeature,
+  plansFeature,
   sepaFeature,
   locationFeature,
   identityImagesFeature,

@@ -10,7 +10,9 @@ const HOME_CURRENCIES: Partial<Record<string, Currency>> = {
 };
 
 /** Returns the currency of the most valuable wallet that can be spent from. */
-function findLargestBalance(wallets: readonly Wallet[]): Currency | undefined {
+export function findLargestBalance(
+  wallets: readonly Wallet[],
+): Currency | undefined {
   return wallets
     .filter(
       wallet =>

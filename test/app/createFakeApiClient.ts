@@ -5,6 +5,7 @@ import { exchangeRoutes } from '@orilla/contract/exchange';
 import { healthRoutes } from '@orilla/contract/health';
 import { ibanRoutes } from '@orilla/contract/iban';
 import { noticeRoutes } from '@orilla/contract/notices/inbox';
+import { planRoutes } from '@orilla/contract/plans';
 import { profileRoutes } from '@orilla/contract/profile';
 import type { Route, RouteOutput } from '@orilla/contract/route';
 import { ticketRoutes } from '@orilla/contract/tickets';
@@ -64,6 +65,7 @@ function setCannedResponses({ setResponse }: FakeApiClient) {
   setResponse(exchangeRoutes.createQuote, ({ body }) => buildQuote(body));
   setResponse(beneficiaryRoutes.listBeneficiaries, emptyPage);
   setResponse(noticeRoutes.countUnread, { count: 0 });
+  setResponse(planRoutes.listPlans, emptyPage);
   setResponse(ticketRoutes.listTickets, emptyPage);
   setResponse(transactionRoutes.listTransactions, emptyPage);
   setResponse(transactionRoutes.getReceipt, ({ params }) =>

@@ -1,5 +1,6 @@
 import type { Locale } from '../common';
 import type { Currency } from '../currency';
+import type { PlanCurrency } from '../plans';
 
 /** A route of the app with its params. */
 export type NoticeTarget =
@@ -13,6 +14,8 @@ export type NoticeTarget =
   | { name: 'Deposit'; params: { currency: Currency } }
   | { name: 'Exchange'; params: { currency: Currency; to: Currency } }
   | { name: 'PaymentRequest'; params: { requestId: string } }
+  | { name: 'Plan'; params: { currency: PlanCurrency } }
+  | { name: 'PlanRun'; params: { transactionId: string } }
   | { name: 'Identity'; params: undefined }
   | { name: 'DeleteAccount'; params: undefined }
   | { name: 'Iban'; params: undefined }

@@ -5,6 +5,7 @@ import { cardNotices } from './kinds/cards';
 import { identityNotices } from './kinds/identity';
 import { moneyNotices } from './kinds/money';
 import { paymentRequestNotices } from './kinds/paymentRequests';
+import { planNotices } from './kinds/plans';
 import { privacyNotices } from './kinds/privacy';
 import { rateNotices } from './kinds/rates';
 import { restrictionNotices } from './kinds/restrictions';
@@ -18,6 +19,7 @@ const NOTICE_DEFINITIONS = {
   ...identityNotices,
   ...moneyNotices,
   ...paymentRequestNotices,
+  ...planNotices,
   ...privacyNotices,
   ...rateNotices,
   ...restrictionNotices,

@@ -6,6 +6,7 @@ import DepositPanel from './panels/DepositPanel';
 import PayeesPanel from './panels/PayeesPanel';
 import PayoutsPanel from './panels/PayoutsPanel';
 import PhonePanel from './panels/PhonePanel';
+import PlansPanel from './panels/PlansPanel';
 import RatesPanel from './panels/RatesPanel';
 import SecurityPanel from './panels/SecurityPanel';
 import { useSandboxQuery } from './sandboxQueries';
@@ -42,6 +43,7 @@ export default function Controls(): ReactElement {
         <>
           <DepositPanel email={email} />
           <PayoutsPanel email={email} />
+          <PlansPanel email={email} />
           <CardsPanel email={email} />
         </>
       )}

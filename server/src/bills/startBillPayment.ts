@@ -10,7 +10,10 @@ import { toTransaction } from '../transactions/toTransaction';
 import type { EnquiredBill, EnquiredInvoice } from './enquireBill';
 import { findSavedBillRow } from './savedBills';
 
-interface NewBillPayment extends Pick<BillRequest, 'invoiceNumber' | 'amount'> {
+export interface NewBillPayment extends Pick<
+  BillRequest,
+  'invoiceNumber' | 'amount'
+> {
   /** The result of `enquireBill`. */
   bill: EnquiredBill;
   exchange?: Exchange;

@@ -3,6 +3,7 @@ import { revokeLetters } from '../balanceLetters/letterRecords';
 import { cancelAllCards } from '../cards/cardStatus';
 import { closeIban } from '../iban/closeIban';
 import type { Ledger } from '../ledger/withLedger';
+import { pauseAllPlans } from '../plans/scheduling';
 import { revokeAllRequests } from '../paymentRequests/requestStatus';
 import { revokeTrackingLinks } from '../tracking/trackingLinks';
 import { releaseUsername } from '../usernames/usernameRecords';
@@ -18,5 +19,6 @@ export async function closeAccount(
   await revokeAllRequests(ledger, profileId);
   await revokeTrackingLinks(ledger.database, { profileId });
   await revokeLetters(ledger.database, { profileId });
+  await pauseAllPlans(ledger, profileId);
   return deleteSessions(ledger.database, { profileId });
 }

@@ -189,6 +189,32 @@ const PERSONAL_DATA: Policies = {
     exported: ['id', 'billerId', 'customerRef', 'nickname'],
     erasure: 'delete',
   },
+  planRuns: {
+    exported: [
+      'id',
+      'planId',
+      'dueDate',
+      'lines',
+      'cost',
+      'fundingCurrency',
+      'transactionIds',
+      'stopReason',
+      'createdAt',
+    ],
+    erasure: 'delete',
+  },
+  plans: {
+    exported: [
+      'id',
+      'currency',
+      'items',
+      'fundingCurrency',
+      'costCap',
+      'schedule',
+      'dueDate',
+    ],
+    erasure: 'delete',
+  },
   topups: { exported: ['id', 'phone', 'carrier'], erasure: 'delete' },
 
   // Getting paid, and public links

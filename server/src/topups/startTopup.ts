@@ -33,14 +33,12 @@ async function getCarrier(
   return carrier;
 }
 
-/** Holds the amount and enqueues the top-up. It calls no rail. */
-export async function startTopup(
-  ledger: Ledger,
+/** Validates `request`, and returns its number in E.164 and its carrier. */
+export async function resolveTopup(
+  database: Database,
   profileId: string,
-  request: TopupRequest & { exchange?: Exchange },
-): Promise<Transaction> {
-  const { database } = ledger;
-  const { amount, exchange } = request;
+  request: TopupRequest,
+): Promise<{ phone: string; carrier: Carrier }> {
   const homeCountry = await requireHomeCountry(database, profileId);
   const parsedPhone = parseTopupPhone(request.phone, homeCountry);
   if (!parsedPhone) {
@@ -51,8 +49,20 @@ export async function startTopup(
   }
   const { phone, country } = parsedPhone;
   const carrier = await getCarrier(database, country, request.carrier);
-  assertWithinBounds(amount, carrier);
+  assertWithinBounds(request.amount, carrier);
+  return { phone, carrier };
+}
 
+/** Holds the amount and enqueues the top-up. It calls no rail. */
+export async function startTopup(
+  ledger: Ledger,
+  profileId: string,
+  request: TopupRequest & { exchange?: Exchange },
+): Promise<Transaction> {
+  const { database } = ledger;
+  const { amount, exchange } = request;
+  const { phone, carrier } = await resolveTopup(database, profileId, request);
+  const { country } = carrier;
   const transaction = await startServicePayment(ledger, {
     type: 'topup',
     profileId,

@@ -9,7 +9,7 @@ import {
   type AppliedRequest,
 } from '../../services/sendIdempotentRequest';
 import { useConfirmation } from '../useConfirmation';
-import { useOpenReceipt } from './useOpenReceipt';
+import { useOpenReceipt, type ReceiptRouteName } from './useOpenReceipt';
 
 export const MONEY_REQUEST_MUTATION_KEY = ['moneyRequest'];
 
@@ -37,10 +37,12 @@ export interface MoneyRequestState {
  * Moves money at most once. A request ends on its receipt, with `error`, or on
  * the `RequestStatus` screen while its outcome is unknown.
  */
-export function useMoneyRequest(): MoneyRequestState {
+export function useMoneyRequest(
+  receiptRouteName?: ReceiptRouteName,
+): MoneyRequestState {
   const navigation = useNavigation();
   const confirm = useConfirmation();
-  const openReceipt = useOpenReceipt();
+  const openReceipt = useOpenReceipt(receiptRouteName);
   const [error, setError] = useState<Error | null>(null);
   const clearError = useCallback(() => setError(null), []);
   // A ref, because a second tap can arrive before the next render.

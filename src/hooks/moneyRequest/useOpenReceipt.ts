@@ -5,13 +5,18 @@ import type { RootNavigation } from '../../navigation/types';
 import { removePendingKey } from '../../services/pendingRequestStorage';
 import { invalidatePaths } from '../../services/query/queryKeys';
 
+/** The screen that shows the result of a request, given its transaction. */
+export type ReceiptRouteName = 'Receipt' | 'PlanRun';
+
 type OpenReceipt = (request: {
   idempotencyKey: string;
   transactionId: string | null;
 }) => Promise<void>;
 
 /** Replaces a finished form with its receipt, so that Back cannot return to the form. */
-export function useOpenReceipt(): OpenReceipt {
+export function useOpenReceipt(
+  routeName: ReceiptRouteName = 'Receipt',
+): OpenReceipt {
   const navigation = useNavigation<RootNavigation>();
   const queryClient = useQueryClient();
 
@@ -20,10 +25,10 @@ export function useOpenReceipt(): OpenReceipt {
       invalidatePaths(queryClient, ['/wallets', '/transactions']);
       navigation.popToTop();
       if (transactionId !== null) {
-        navigation.navigate('Receipt', { transactionId });
+        navigation.navigate(routeName, { transactionId });
       }
       await removePendingKey(idempotencyKey);
     },
-    [navigation, queryClient],
+    [navigation, queryClient, routeName],
   );
 }

@@ -7,7 +7,11 @@ export type BeneficiaryParams = {
   Beneficiaries: undefined;
   /** `returnTo` receives the saved beneficiary, and the amount of a payment request. */
   AddBeneficiary:
-    { currency?: Currency; returnTo?: 'Send' | 'Withdraw' } | undefined;
+    | {
+        currency?: Currency;
+        returnTo?: 'Send' | 'Withdraw' | 'PlanBeneficiary';
+      }
+    | undefined;
 };
 
 export const beneficiaryScreens: FlowScreens<BeneficiaryParams> = {

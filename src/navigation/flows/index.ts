@@ -6,6 +6,7 @@ import { getPaidScreens, type GetPaidParams } from './getPaid';
 import { identityScreens, type IdentityParams } from './identity';
 import { inboxScreens, type InboxParams } from './inbox';
 import { moneyScreens, type MoneyParams } from './money';
+import { planScreens, type PlanParams } from './plans';
 import { privacyScreens, type PrivacyParams } from './privacy';
 import { statementScreens, type StatementParams } from './statements';
 import { supportScreens, type SupportParams } from './support';
@@ -20,6 +21,7 @@ export type HolderParams = AccountParams &
   InboxParams &
   IdentityParams &
   MoneyParams &
+  PlanParams &
   PrivacyParams &
   StatementParams &
   SupportParams &
@@ -34,6 +36,7 @@ export const holderScreens = {
   ...inboxScreens,
   ...identityScreens,
   ...moneyScreens,
+  ...planScreens,
   ...privacyScreens,
   ...statementScreens,
   ...supportScreens,

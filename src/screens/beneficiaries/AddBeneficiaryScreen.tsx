@@ -2,6 +2,7 @@ import {
   MAX_BENEFICIARY_NAME_LENGTH,
   type Beneficiary,
 } from '@orilla/contract/beneficiaries';
+import { StackActions } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -30,10 +31,12 @@ export default function AddBeneficiaryScreen({
 
   function handleSaved(beneficiary: Beneficiary, amount?: string): void {
     if (params?.returnTo) {
-      navigation.popTo(
-        params.returnTo,
-        { beneficiary, amount },
-        { merge: true },
+      navigation.dispatch(
+        StackActions.popTo(
+          params.returnTo,
+          { beneficiary, amount },
+          { merge: true },
+        ),
       );
     } else if (amount) {
       navigation.replace('Send', { beneficiary, amount });

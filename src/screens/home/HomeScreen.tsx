@@ -13,6 +13,7 @@ import { useProfile } from '../../hooks/useProfile';
 import { useWallets } from '../../hooks/wallets/useWallets';
 import { usePreferencesStore } from '../../stores/preferencesStore';
 import InboxButton from '../inbox/InboxButton';
+import HomePlanRow from '../plans/HomePlanRow';
 import DeletionNotice from './DeletionNotice';
 import FirstDepositPrompt from './FirstDepositPrompt';
 import HomeSkeleton from './HomeSkeleton';
@@ -66,6 +67,7 @@ export default function HomeScreen(): ReactElement {
                 />
               ))}
             </ListGroup>
+            {!isNewAccount && <HomePlanRow />}
             <IdentityPrompt />
             {!isNewAccount && <RecentActivity query={transactionsQuery} />}
           </>

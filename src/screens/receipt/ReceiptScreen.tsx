@@ -12,6 +12,7 @@ import { useReceipt } from '../../hooks/activity/useReceipt';
 import { useReceiptSharing } from '../../hooks/activity/useReceiptSharing';
 import type { ScreenProps } from '../../navigation/types';
 import { spacing, useTheme } from '../../theme';
+import ReceiptActions from '../plans/ReceiptActions';
 import GetHelpRow from '../support/GetHelpRow';
 import DisputeButton from './DisputeButton';
 import ReceiptSections from './ReceiptSections';
@@ -65,6 +66,7 @@ export default function ReceiptScreen({
           {receipt => <ReceiptSections receipt={receipt} />}
         </QueryView>
       </View>
+      {query.data && <ReceiptActions receipt={query.data} />}
       {query.data && <DisputeButton receipt={query.data} />}
       {query.data && <RevokeTrackingRow receipt={query.data} />}
       {transaction && <GetHelpRow transaction={transaction} />}

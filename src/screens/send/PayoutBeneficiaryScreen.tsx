@@ -1,19 +1,17 @@
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import IconButton from '../../components/IconButton';
 import ListGroup from '../../components/ListGroup';
 import ListRow from '../../components/ListRow';
 import RoundIcon from '../../components/RoundIcon';
-import Screen from '../../components/Screen';
 import type { ScreenProps } from '../../navigation/types';
-import BeneficiaryList from '../beneficiaries/BeneficiaryList';
+import BeneficiaryPicker from '../beneficiaries/BeneficiaryPicker';
 
 /** The first step of both Send and Withdraw. */
 export default function PayoutBeneficiaryScreen({
   navigation,
   route,
 }: ScreenProps<'Send' | 'Withdraw'>): ReactElement {
-  const { t } = useTranslation(['send', 'beneficiaries', 'getPaid']);
+  const { t } = useTranslation(['send', 'getPaid']);
   const { currency: sourceCurrency, beneficiary, amount } = route.params ?? {};
   const kind = route.name === 'Send' ? 'send' : 'withdrawal';
   // A send converts, so its source wallet does not limit the choice.
@@ -31,20 +29,16 @@ export default function PayoutBeneficiaryScreen({
     }
   }, [navigation, kind, beneficiary, sourceCurrency, amount]);
 
-  function openAddScreen(): void {
-    navigation.navigate('AddBeneficiary', { currency, returnTo: route.name });
-  }
-
   return (
-    <Screen
+    <BeneficiaryPicker
       title={t(`title.${kind}`)}
-      scrollable={false}
-      headerRight={
-        <IconButton
-          icon="plus"
-          label={t('beneficiaries:add.title')}
-          onPress={openAddScreen}
-        />
+      currency={currency}
+      onSelect={selected => navigation.setParams({ beneficiary: selected })}
+      onAdd={() =>
+        navigation.navigate('AddBeneficiary', {
+          currency,
+          returnTo: route.name,
+        })
       }
     >
       {kind === 'send' && (
@@ -59,11 +53,6 @@ export default function PayoutBeneficiaryScreen({
           />
         </ListGroup>
       )}
-      <BeneficiaryList
-        currency={currency}
-        onSelect={selected => navigation.setParams({ beneficiary: selected })}
-        onAdd={openAddScreen}
-      />
-    </Screen>
+    </BeneficiaryPicker>
   );
 }

@@ -19,6 +19,7 @@ import inbox from './inbox.json';
 import live from './live.json';
 import moneyRequest from './moneyRequest.json';
 import onboarding from './onboarding.json';
+import plans from './plans.json';
 import privacy from './privacy.json';
 import quote from './quote.json';
 import rates from './rates.json';
@@ -54,6 +55,7 @@ export const en = {
   live,
   moneyRequest,
   onboarding,
+  plans,
   privacy,
   quote,
   rates,
