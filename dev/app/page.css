@@ -51,3 +51,8 @@ body,
 #root textarea {
   outline: none;
 }
+
+/* Phones keep `thumbColor` while a switch is on; react-native-web turns it teal. */
+div:has(+ input[role='switch']) {
+  background-color: #fff !important;
+}

@@ -13,7 +13,7 @@ interface ActionButtonProps {
   disabled?: boolean;
 }
 
-/** A round button with a caption. Siblings in a row share its width. */
+/** A round button with a caption. Siblings in a row share its spare width. */
 export default function ActionButton({
   icon,
   label,
@@ -38,7 +38,12 @@ export default function ActionButton({
       >
         <Icon name={icon} color={isAccent ? colors.onAccent : colors.text} />
       </View>
-      <Text variant="captionMedium" align="center" maxFontSizeMultiplier={1.2}>
+      <Text
+        variant="captionMedium"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.2}
+      >
         {label}
       </Text>
     </Touchable>
@@ -47,7 +52,8 @@ export default function ActionButton({
 
 const styles = StyleSheet.create({
   button: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     alignItems: 'center',
     justifyContent: 'flex-start',
     gap: 6,

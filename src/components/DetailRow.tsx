@@ -45,7 +45,10 @@ export default function DetailRow({
       >
         {label}
       </Text>
-      <Text variant={isTotal ? 'subheading' : 'bodyMedium'} style={styles.text}>
+      <Text
+        variant={isTotal ? 'subheading' : 'bodyMedium'}
+        style={[styles.text, !isStacked && styles.inlineValue]}
+      >
         {value}
       </Text>
     </View>
@@ -89,5 +92,7 @@ const styles = StyleSheet.create({
   },
   stacked: { flex: 1, paddingVertical: spacing.sm },
   text: { maxWidth: '100%' },
+  // Keeps a value that wraps below its label in the column of values.
+  inlineValue: { marginLeft: 'auto' },
   copyButton: { alignItems: 'center', marginRight: -layout.rowGap },
 });

@@ -68,8 +68,12 @@ export default function ListRow({
         </Text>
       )}
       {right}
-      {selected && (
-        <Icon name="check-circle" size={22} color={colors.primary} />
+      {isRadio && (
+        <Icon
+          name={selected ? 'check-circle' : 'circle-outline'}
+          size={22}
+          color={selected ? colors.primary : colors.outline}
+        />
       )}
       {hasChevron && (
         <Icon name={getChevronIcon(expanded)} size={22} color={colors.muted} />

@@ -27,6 +27,7 @@ export default function PickerField({
   onPress,
 }: PickerFieldProps): ReactElement {
   const { colors } = useTheme();
+  const text = valueLabel ?? placeholder;
 
   function handlePress(): void {
     Keyboard.dismiss();
@@ -36,13 +37,13 @@ export default function PickerField({
   return (
     <Field label={label} hint={hint} error={error}>
       <Touchable
-        aria-label={valueLabel ? `${label}, ${valueLabel}` : label}
+        aria-label={text ? `${label}, ${text}` : label}
         disabled={disabled}
         onPress={handlePress}
       >
         <InputFrame icon={icon} invalid={!!error}>
           <Text color={valueLabel ? 'text' : 'muted'} style={styles.value}>
-            {valueLabel ?? placeholder}
+            {text}
           </Text>
           <View style={styles.chevron}>
             <Icon name="chevron-down" size={22} color={colors.muted} />

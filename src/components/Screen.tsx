@@ -9,6 +9,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRefreshControl } from '../hooks/useRefreshControl';
+import { useScrollEdges } from '../hooks/useScrollEdges';
 import { contentColumn, spacing, useTheme } from '../theme';
 import LargeTitleHeader from './LargeTitleHeader';
 import ScreenHeader from './ScreenHeader';
@@ -43,6 +44,7 @@ export default function Screen({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(onRefresh);
+  const { isScrolled, isOverflowing, scrollProps } = useScrollEdges();
   const safeAreaPadding = {
     paddingTop: insets.top,
     paddingLeft: insets.left,
@@ -59,12 +61,17 @@ export default function Screen({
         <ScreenHeader title={title} onBack={onBack} right={headerRight} />
       )}
       {variant === 'large' && (
-        <LargeTitleHeader title={title} right={headerRight} />
+        <LargeTitleHeader
+          title={title}
+          right={headerRight}
+          hasDivider={scrollable && isScrolled}
+        />
       )}
       {/* Edge-to-edge Android does not resize the window, so it needs padding as iOS does. */}
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {scrollable ? (
           <ScrollView
+            {...scrollProps}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
             contentContainerStyle={[styles.content, contentStyle]}
@@ -76,7 +83,16 @@ export default function Screen({
             {children}
           </View>
         )}
-        {!!footer && <View style={styles.footer}>{footer}</View>}
+        {!!footer && (
+          <View
+            style={[
+              styles.footer,
+              scrollable && isOverflowing && { borderColor: colors.hairline },
+            ]}
+          >
+            {footer}
+          </View>
+        )}
       </KeyboardAvoidingView>
     </View>
   );
@@ -94,6 +110,8 @@ const styles = StyleSheet.create({
     ...contentColumn,
     gap: spacing.sm,
     padding: spacing.md,
-    paddingTop: spacing.sm,
+    paddingTop: spacing.sm - 1,
+    borderTopWidth: 1,
+    borderColor: 'transparent',
   },
 });

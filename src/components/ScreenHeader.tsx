@@ -41,6 +41,8 @@ export default function ScreenHeader({
             variant="subheading"
             align="center"
             numberOfLines={1}
+            adjustsFontSizeToFit
+            minimumFontScale={0.8}
             maxFontSizeMultiplier={1.3}
             style={styles.title}
           >
@@ -69,7 +71,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
   },
   // Fits a badge. Both sides take it, so that the title stays centred.
-  wideSide: { minWidth: 68 },
+  wideSide: { minWidth: 72 },
   right: { justifyContent: 'flex-end' },
   title: { flexShrink: 1 },
 });

@@ -42,6 +42,7 @@ export default function Sheet({
 
   return (
     <Modal
+      aria-label={panelProps.title}
       isVisible={isNested ? isRequested : canPresent}
       onBackdropPress={panelProps.onClose}
       onBackButtonPress={panelProps.onClose}

@@ -58,7 +58,7 @@ const styles = StyleSheet.create({
     marginHorizontal: -spacing.md,
     borderBottomWidth: 1,
   },
-  content: { flexGrow: 1, paddingHorizontal: spacing.md },
+  content: { flexGrow: 1, paddingHorizontal: spacing.sm },
   tab: {
     flexGrow: 1,
     alignItems: 'center',

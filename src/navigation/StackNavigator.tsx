@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactElement } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 import type { FlowScreens, RootStackParamList } from './types';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
@@ -15,10 +16,10 @@ export default function StackNavigator({
   screens,
   navigationKey,
 }: StackNavigatorProps): ReactElement {
+  const animation = useReducedMotion() ? 'fade' : 'slide_from_right';
+
   return (
-    <Stack.Navigator
-      screenOptions={{ headerShown: false, animation: 'slide_from_right' }}
-    >
+    <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
       <Stack.Group navigationKey={navigationKey}>
         {Object.entries(screens).map(([name, component]) => (
           <Stack.Screen

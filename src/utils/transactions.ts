@@ -16,3 +16,15 @@ export function isCardSpending({ type }: Transaction): boolean {
 export function isVoided({ status }: Transaction): boolean {
   return status === 'failed' || status === 'reversed';
 }
+
+/** The status in the holder's terms, which tell a queued deposit and a declined card apart. */
+export function getDisplayStatus({
+  status,
+  queued,
+  failureReason,
+}: Transaction): Transaction['status'] | 'queued' | 'declined' {
+  if (queued) {
+    return 'queued';
+  }
+  return failureReason === 'card_declined' ? 'declined' : status;
+}

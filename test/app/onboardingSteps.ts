@@ -1,7 +1,7 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 import { fillField, pressButton } from './actions';
 
-async function selectCountry(label: string, country: string) {
+async function selectCountry(label: RegExp, country: string) {
   await pressButton(label);
   await fireEventAsync.press(
     await screen.findByRole('radio', { name: country }),
@@ -10,10 +10,10 @@ async function selectCountry(label: string, country: string) {
 
 export async function submitDetails(birthDate = '2000-01-01') {
   await fillField('Full name', 'Iñaki D’Ejemplo-Güemes');
-  await pressButton('Date of birth');
+  await pressButton(/^Date of birth/);
   await fireEventAsync(screen.getByTestId('date-picker'), 'confirm', birthDate);
-  await selectCountry('Country of residence', 'Argentina');
-  await selectCountry('Home country', 'Peru');
+  await selectCountry(/^Country of residence/, 'Argentina');
+  await selectCountry(/^Home country/, 'Peru');
   await pressButton('Continue');
 }
 

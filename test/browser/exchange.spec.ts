@@ -17,7 +17,7 @@ test('acceptance check 4: 50 of 100 EUR become 54 USDT at 1.08 with no fee', asy
   await app.openAsNewHolder({ ...ACCOUNT, homeCountry: 'AR' });
   await expect(getVisibleText(page, /^Hi, /)).toBeVisible();
   await getButton(page, 'Exchange').click();
-  await getButton(page, /^ARS\s0\.00/).click();
+  await getButton(page, /^0\.00 Argentine pesos/).click();
   await page.getByRole('radio', { name: /^USDT/ }).click();
   await app.pressKeys('50');
 

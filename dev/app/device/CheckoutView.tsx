@@ -1,4 +1,5 @@
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import type { CheckoutViewProps } from '../../../src/services/DeviceServices';
 import { isCheckoutReturnUrl } from '../../../src/utils/isCheckoutReturnUrl';
 
@@ -19,6 +20,7 @@ export default function CheckoutView({
   onReturn,
 }: CheckoutViewProps): ReactNode {
   const frameRef = useRef<HTMLIFrameElement>(null);
+  const [isLoaded, setIsLoaded] = useState(false);
 
   useEffect(() => {
     function handleMessage({
@@ -38,6 +40,22 @@ export default function CheckoutView({
   }, [returnUrl, onReturn]);
 
   return (
-    <iframe ref={frameRef} title="Checkout" src={url} style={FRAME_STYLE} />
+    <>
+      <iframe
+        ref={frameRef}
+        title="Checkout"
+        src={url}
+        style={FRAME_STYLE}
+        onLoad={() => setIsLoaded(true)}
+      />
+      {!isLoaded && (
+        <ActivityIndicator
+          aria-label="Loading"
+          color="gray"
+          size="large"
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </>
   );
 }

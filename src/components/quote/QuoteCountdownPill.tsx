@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useRemainingSeconds } from '../../hooks/quote/useDeadline';
+import { spacing } from '../../theme';
 import type { Deadline } from '../../utils/deadline';
 import Badge from '../Badge';
 
@@ -18,7 +19,12 @@ export default function QuoteCountdownPill({
   const seconds = useRemainingSeconds(deadline);
 
   return (
-    <View accessible role="timer" aria-label={t('validFor', { seconds })}>
+    <View
+      accessible
+      role="timer"
+      aria-label={t('validFor', { seconds })}
+      style={styles.pill}
+    >
       <Badge
         icon="timer-outline"
         label={t('seconds', { seconds })}
@@ -27,3 +33,7 @@ export default function QuoteCountdownPill({
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  pill: { marginRight: spacing.sm },
+});

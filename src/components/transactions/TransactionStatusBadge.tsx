@@ -1,6 +1,7 @@
 import type { Transaction } from '@orilla/contract/transactions';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { getDisplayStatus } from '../../utils/transactions';
 import Badge from '../Badge';
 import { STATUS_ICONS } from './transactionIcons';
 
@@ -9,15 +10,14 @@ interface TransactionStatusBadgeProps {
 }
 
 export default function TransactionStatusBadge({
-  transaction: { status, queued, failureReason },
+  transaction,
 }: TransactionStatusBadgeProps): ReactElement {
   const { t } = useTranslation('activity');
-  const statusKey = failureReason === 'card_declined' ? 'declined' : status;
 
   return (
     <Badge
-      label={t(`status.${queued ? 'queued' : statusKey}`)}
-      tone={STATUS_ICONS[status].tone}
+      label={t(`status.${getDisplayStatus(transaction)}`)}
+      tone={STATUS_ICONS[transaction.status].tone}
     />
   );
 }

@@ -33,7 +33,8 @@ export function useTransactionOptions(
       : formatAmount(amount, currency, { showSign: true });
     return {
       value: id,
-      label: `${getTransactionTitle(transaction, t)} · ${amountText}`,
+      label: getTransactionTitle(transaction, t),
+      detail: amountText,
       description: formatDateTime(createdAt),
     };
   });

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import ConnectionNotice from '../../components/auth/ConnectionNotice';
 import ListGroup from '../../components/ListGroup';
 import ListRow from '../../components/ListRow';
@@ -11,6 +12,7 @@ import { useUpdateProfile } from '../../hooks/account/useUpdateProfile';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useProfile } from '../../hooks/useProfile';
 import type { ScreenProps } from '../../navigation/types';
+import { spacing } from '../../theme';
 
 export default function PrivacyScreen({
   navigation,
@@ -38,7 +40,7 @@ export default function PrivacyScreen({
           </ListGroup>
         )}
       </QueryView>
-      <Text variant="caption" color="muted">
+      <Text variant="caption" color="muted" style={styles.note}>
         {t('privacy.locationNote')}
       </Text>
       <ListGroup>
@@ -48,7 +50,7 @@ export default function PrivacyScreen({
           onPress={() => navigation.navigate('SecurityLog')}
         />
       </ListGroup>
-      <Text variant="caption" color="muted">
+      <Text variant="caption" color="muted" style={styles.note}>
         {t('privacy.activityNote')}
       </Text>
       <ListGroup>
@@ -67,3 +69,8 @@ export default function PrivacyScreen({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // Sits nearer to the group that it explains than to the next.
+  note: { marginTop: -spacing.sm, marginBottom: spacing.sm },
+});

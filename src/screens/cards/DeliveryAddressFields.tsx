@@ -14,6 +14,7 @@ const TEXT_FIELDS = [
   {
     name: 'city',
     autoComplete: 'postal-address-locality',
+    textContentType: 'addressCity',
     autoCapitalize: 'words',
   },
   {

@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import FormHeading from '../../components/auth/FormHeading';
 import Button from '../../components/Button';
-import StepCard from '../../components/identity/StepCard';
+import ListGroup from '../../components/ListGroup';
+import ListRow from '../../components/ListRow';
 import Notice from '../../components/Notice';
 import Screen from '../../components/Screen';
 
@@ -46,14 +47,16 @@ export default function IdentityIntro({
       ) : (
         <FormHeading title={t('verify')} message={t('intro.message')} />
       )}
-      {STEPS.map(({ name, icon }) => (
-        <StepCard
-          key={name}
-          icon={icon}
-          title={t(`${name}.title`)}
-          description={t(`${name}.description`)}
-        />
-      ))}
+      <ListGroup>
+        {STEPS.map(({ name, icon }) => (
+          <ListRow
+            key={name}
+            icon={icon}
+            title={t(`${name}.title`)}
+            subtitle={t(`${name}.description`)}
+          />
+        ))}
+      </ListGroup>
       <Notice tone="success" icon="lock-outline" message={t('intro.privacy')} />
     </Screen>
   );

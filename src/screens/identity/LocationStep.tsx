@@ -5,7 +5,8 @@ import IdentityStep, {
   type StepPosition,
 } from '../../components/identity/IdentityStep';
 import LocationErrorNotice from '../../components/identity/LocationErrorNotice';
-import StepCard from '../../components/identity/StepCard';
+import ListGroup from '../../components/ListGroup';
+import ListRow from '../../components/ListRow';
 import {
   useLocationCheck,
   type CheckedLocation,
@@ -44,14 +45,16 @@ export default function LocationStep({
         </>
       }
     >
-      {TERMS.map(({ name, icon }) => (
-        <StepCard
-          key={name}
-          icon={icon}
-          title={t(`location.terms.${name}.title`)}
-          description={t(`location.terms.${name}.description`)}
-        />
-      ))}
+      <ListGroup>
+        {TERMS.map(({ name, icon }) => (
+          <ListRow
+            key={name}
+            icon={icon}
+            title={t(`location.terms.${name}.title`)}
+            subtitle={t(`location.terms.${name}.description`)}
+          />
+        ))}
+      </ListGroup>
     </IdentityStep>
   );
 }

@@ -35,7 +35,10 @@ export default function CardPaymentSection({
 
   return (
     <DetailList>
-      <DetailRow label={t('receipt.merchantAmount')} value={merchantAmount} />
+      {(merchantCurrency !== walletCurrency ||
+        billingCurrency !== walletCurrency) && (
+        <DetailRow label={t('receipt.merchantAmount')} value={merchantAmount} />
+      )}
       {merchantCurrency !== billingCurrency && networkRate !== null && (
         <>
           <DetailRow

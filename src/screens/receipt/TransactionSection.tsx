@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import DetailList from '../../components/DetailList';
 import DetailRow from '../../components/DetailRow';
 import { useDateFormat } from '../../hooks/useDateFormat';
+import { getDisplayStatus } from '../../utils/transactions';
 
 function getExternalRefName({ type, currency }: Transaction) {
   if (type === 'bill' || type === 'topup') {
@@ -22,14 +23,14 @@ export default function TransactionSection({
 }: TransactionSectionProps): ReactElement {
   const { t } = useTranslation(['receipt', 'activity']);
   const { formatAbsoluteDateTime } = useDateFormat();
-  const { type, status, createdAt, reference, externalRef } = transaction;
+  const { type, createdAt, reference, externalRef } = transaction;
 
   return (
     <DetailList>
       <DetailRow label={t('rows.type')} value={t(`activity:types.${type}`)} />
       <DetailRow
         label={t('rows.status')}
-        value={t(`activity:status.${status}`)}
+        value={t(`activity:status.${getDisplayStatus(transaction)}`)}
       />
       <DetailRow
         label={t('rows.date')}

@@ -33,40 +33,38 @@ export default function WalletBalance({
           <WalletStatusBadge status={wallet.status} />
         </View>
         <Balance {...format} amount={wallet.balance} variant="display" />
-        <Divider />
       </View>
-      <DetailRow
-        label={t('available')}
-        value={
-          <Balance
-            {...format}
-            amount={wallet.availableBalance}
-            variant="bodyMedium"
-          />
-        }
-      />
       {new Decimal(wallet.heldAmount).gt('0') && (
-        <DetailRow
-          label={t('held')}
-          value={
-            <Balance
-              {...format}
-              amount={wallet.heldAmount}
-              variant="bodyMedium"
-            />
-          }
-        />
+        <>
+          <Divider />
+          <DetailRow
+            label={t('available')}
+            value={
+              <Balance
+                {...format}
+                amount={wallet.availableBalance}
+                variant="bodyMedium"
+              />
+            }
+          />
+          <DetailRow
+            label={t('held')}
+            value={
+              <Balance
+                {...format}
+                amount={wallet.heldAmount}
+                variant="bodyMedium"
+              />
+            }
+          />
+        </>
       )}
     </DetailList>
   );
 }
 
 const styles = StyleSheet.create({
-  summary: {
-    gap: spacing.sm,
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.xs,
-  },
+  summary: { gap: spacing.sm, paddingVertical: spacing.sm },
   labelRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -23,7 +23,7 @@ export default function WalletNotices({
       )}
       {wallet.status !== 'active' && (
         <Notice
-          tone="warning"
+          tone={wallet.status === 'frozen' ? 'info' : 'warning'}
           message={t(`statusExplanation.${wallet.status}`)}
           action={{
             label: t('moreInformation'),

@@ -1,0 +1,62 @@
+import { SAMPLE_ACCOUNTS } from '../../dev/samples/sampleAccounts';
+import { generateCustomerRef } from '../../dev/sandbox/bills/scenarios';
+import { test } from './support/test';
+
+test('saved bills', async ({ app, user, capture }) => {
+  await app.openAs(SAMPLE_ACCOUNTS.lucia);
+  await user.press('wallets:actions.payBills');
+  await capture('saved');
+  await user.press(/^Facultad/);
+  await capture('entered-amount');
+  await user.press('back', 'bills:saved.edit', /^Luz de mamá/);
+  await capture('edit-sheet');
+});
+
+test('a bill that needs an exchange', async ({ app, page, user, capture }) => {
+  await app.openAsNewHolder({
+    homeCountry: 'AR',
+    balances: { ARS: '1500', EUR: '100' },
+  });
+  await user.press('wallets:actions.payBills');
+  await page.getByRole('searchbox').fill('zzzz');
+  await user.waitForText('bills:search.empty.title');
+  await capture('search-empty');
+  await page.getByRole('searchbox').fill('energia');
+  await capture('search');
+  await user.press(/^Energía del Ceibo/);
+  await capture('reference');
+  await user.fillField(
+    /^Número de suministro/,
+    generateCustomerRef('severalInvoices'),
+  );
+  await user.press('continue');
+  await user.waitForText('bills:funding.exchanged');
+  await capture('invoices');
+  await user.press(/€.* (and pay|y pagar)$/);
+  await app.enterPin();
+  await user.waitForText('receipt:title');
+  await capture('receipt');
+});
+
+test('a top-up', async ({ app, user, capture }) => {
+  await app.openAsNewHolder({ homeCountry: 'AR', balances: { ARS: '10000' } });
+  await user.press('wallets:actions.payBills', 'topup:title');
+  await user.fillField('topup:phone.AR.label', '011 15-2345-6789');
+  await user.press(/^Claro/);
+  await capture('topup-number');
+  await user.press('continue');
+  await app.pressKeys('2000');
+  await capture('topup-amount');
+  await user.press('continue');
+  await capture('topup-review');
+  await user.press('bills:review.pay');
+  await app.enterPin();
+  await user.waitForText('receipt:title');
+  await capture('topup-receipt');
+});
+
+test('another home country', async ({ app, user, capture }) => {
+  await app.openAsNewHolder({ homeCountry: 'CO' });
+  await user.press('wallets:actions.payBills');
+  await capture('unsupported');
+});

@@ -1,0 +1,45 @@
+import { SAMPLE_ACCOUNTS } from '../../dev/samples/sampleAccounts';
+import { test } from './support/test';
+
+test('ordering a card', async ({ app, user, capture }) => {
+  await app.openAsNewHolder({ kycStatus: 'approved' });
+  await user.press('tabs:Cards');
+  await capture('offers');
+  await user.pressRow('cards:programs.EU_VISA.name');
+  await capture('offer-ineligible');
+  await user.press('back');
+  await user.pressRow('cards:programs.AR_VISA.name');
+  await user.press('cards:offers.order');
+  await user.fillField('cards:address.line1.label', 'Calle del Ejemplo 12');
+  await user.fillField('cards:address.city.label', 'Madrid');
+  await user.fillField('cards:address.postalCode.label', '28004');
+  await capture('order');
+  await user.press('cards:order.submit');
+  await app.enterPin();
+  await user.waitForText('cards:delivery.ordered');
+  await capture('ordered');
+});
+
+test('an active card', async ({ app, user, capture }) => {
+  await app.openAs(SAMPLE_ACCOUNTS.lucia);
+  await user.press('tabs:Cards');
+  await capture('active');
+  for (const secret of ['details', 'pin']) {
+    await user.press(`cards:${secret}.action`);
+    await app.enterPin();
+    await user.waitForText(`cards:${secret}.title`);
+    await capture(`${secret}-sheet`);
+    await user.press('close');
+  }
+  await user.press('cards:limits.title');
+  await capture('limits');
+  await user.pressRow('cards:limits.monthly');
+  await capture('limit-sheet');
+  await user.press('close', 'back', 'cards:activity.seeAll');
+  await capture('activity');
+  await user.press(/^Mercado/, 'cards:dispute.action');
+  await capture('dispute');
+  await user.press('back', 'back', 'back');
+  await user.pressRow('cards:report.action');
+  await capture('report-sheet');
+});

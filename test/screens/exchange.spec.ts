@@ -1,0 +1,20 @@
+import { test } from './support/test';
+
+test('an exchange', async ({ app, user, capture }) => {
+  await app.openAsNewHolder({
+    homeCountry: 'AR',
+    balances: { EUR: '1240.50' },
+  });
+  await user.press('wallets:actions.exchange');
+  await capture('empty');
+  await user.press(/ARS/);
+  await capture('wallet-sheet');
+  await user.press('close');
+  await app.pressKeys('2000');
+  await capture('insufficient-balance');
+  await user.press('keypad.delete');
+  await capture('quote');
+  await user.press('exchange:confirm');
+  await user.waitForText('receipt:title');
+  await capture('receipt');
+});
