@@ -8,8 +8,8 @@ import { parseAppLink } from './parseAppLink';
 const ID = '019b9d5e-7c00-7000-8000-000000000001';
 
 async function openLink(url: string) {
-  const [, listener] = jest.mocked(Linking.addEventListener).mock.lastCall!;
-  await act(async () => listener({ url }));
+  const { calls } = jest.mocked(Linking.addEventListener).mock;
+  await act(async () => calls.forEach(([, listener]) => listener({ url })));
 }
 
 function setLaunchLink(url: string) {
