@@ -13,6 +13,7 @@ import {
 } from './common';
 import { currencySchema } from './currency';
 import { defineRoute, idempotencyKeySchema } from './route';
+import { recipientSchema } from './usernames';
 
 export const transactionTypeSchema = z.enum([
   'deposit',
@@ -102,7 +103,11 @@ export const receiptSchema = transactionSchema.extend({
   topup: topupDetailsSchema.optional(),
   /** On the sender's side. `creditedAt` is null while the money is queued for the recipient. */
   instantTransfer: z
-    .object({ creditedAt: timestampSchema.nullable() })
+    .object({
+      creditedAt: timestampSchema.nullable(),
+      /** Absent once the username is released. */
+      recipient: recipientSchema.optional(),
+    })
     .optional(),
   hasTrackingLink: z.boolean().optional(),
 });

@@ -1,6 +1,7 @@
 import type { Receipt } from '@orilla/contract/transactions';
 import type { Database } from '../database/tables';
 import type { TransactionRow } from '../ledger/tables';
+import { findRecipients } from '../usernames/recipients';
 
 export async function getInstantTransferSection(
   database: Database,
@@ -12,14 +13,17 @@ export async function getInstantTransferSection(
   const credit = await database
     .selectFrom('instantTransfers')
     .innerJoin('transactions', 'transactions.id', 'creditTransactionId')
-    .select('completedAt')
+    .select(['completedAt', 'usernameId'])
     .where('instantTransfers.id', '=', id)
     .executeTakeFirst();
-  return (
-    credit && {
-      instantTransfer: {
-        creditedAt: credit.completedAt?.toISOString() ?? null,
-      },
-    }
-  );
+  if (!credit) {
+    return undefined;
+  }
+  const [match] = await findRecipients(database, 'id', [credit.usernameId]);
+  return {
+    instantTransfer: {
+      creditedAt: credit.completedAt?.toISOString() ?? null,
+      recipient: match?.recipient,
+    },
+  };
 }

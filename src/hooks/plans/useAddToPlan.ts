@@ -13,7 +13,7 @@ import type { RepeatablePayment } from './useRepeatablePayment';
 
 /** The function opens the plan's editor with `payment` in the draft. */
 export function useAddToPlan(): (
-  payment: RepeatablePayment,
+  payment: Exclude<RepeatablePayment, { kind: 'instantTransfer' }>,
   currency: PlanCurrency,
 ) => void {
   const { navigate } = useNavigation();

@@ -14,7 +14,11 @@ export type GetPaidParams = {
   NewPaymentRequest: undefined;
   PaymentRequest: { requestId: string };
   FindRecipient: { currency?: Currency };
-  InstantAmount: { recipient: Recipient; currency?: Currency };
+  InstantAmount: {
+    recipient: Recipient;
+    currency?: Currency;
+    initialTerms?: ConversionTerms;
+  };
   InstantReview: { recipient: Recipient; terms: ConversionTerms };
 };
 

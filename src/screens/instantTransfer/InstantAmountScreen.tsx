@@ -23,12 +23,14 @@ export default function InstantAmountScreen({
   const wallets = useWallets().data?.items ?? [];
   const { recipient, currency = getDefaultSource(wallets, 'EUR') } =
     route.params;
-  const form = useConversionForm({
-    from: currency,
-    to: currency,
-    exactSide: 'from',
-    amount: null,
-  });
+  const form = useConversionForm(
+    route.params.initialTerms ?? {
+      from: currency,
+      to: currency,
+      exactSide: 'from',
+      amount: null,
+    },
+  );
   const check = useOutflowCheck(form);
   const [isChoosingTarget, setIsChoosingTarget] = useState(false);
   const { from, to, exactSide, amount } = form;

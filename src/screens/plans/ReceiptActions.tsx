@@ -23,14 +23,25 @@ export default function ReceiptActions({
   const payment = useRepeatablePayment(receipt);
   const addToPlan = useAddToPlan();
   const { type, currency, conversion } = receipt;
+  const sourceCurrency = conversion?.from ?? currency;
 
   function repeatPayment(): void {
     switch (payment?.kind) {
       case 'payout':
         return navigate(type === 'withdrawal' ? 'Withdraw' : 'Send', {
-          currency: conversion?.from ?? currency,
+          currency: sourceCurrency,
           beneficiary: payment.beneficiary,
           amount: payment.amount,
+        });
+      case 'instantTransfer':
+        return navigate('InstantAmount', {
+          recipient: payment.recipient,
+          initialTerms: {
+            from: sourceCurrency,
+            to: currency,
+            exactSide: conversion ? 'to' : 'from',
+            amount: payment.amount,
+          },
         });
       case 'bill':
         return payment.bill.biller.amountMode === 'fetched'
@@ -52,7 +63,7 @@ export default function ReceiptActions({
         disabled={!isOnline}
         onPress={repeatPayment}
       />
-      {isPlanCurrency(currency) && (
+      {isPlanCurrency(currency) && payment.kind !== 'instantTransfer' && (
         <ListRow
           icon="calendar-plus"
           title={t('receipt.addToPlan')}
