@@ -26,7 +26,7 @@ export function createRunnerOptions(
         (payload: unknown) => handler.run(context, payload),
       ]),
     ),
-    // Only batched results are retried after a connection error and awaited on stop.
+    // An unbatched result is not awaited on stop, and a connection error in it ends the process.
     preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
   };
 }

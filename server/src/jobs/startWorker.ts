@@ -1,59 +1,48 @@
-import { EventEmitter } from 'node:events';
-import {
-  parseCronItems,
-  run,
-  type CronItem,
-  type WorkerEvents,
-  type WorkerPool,
-} from 'graphile-worker';
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { ServerContext } from '../context';
 import type { Feature } from '../Feature';
 import { FEATURES } from '../features';
-import { createRunnerOptions } from './createRunnerOptions';
-import type { JobHandler } from './job';
-import { recordHeartbeat } from './recordHeartbeat';
+import { startRunner } from './startRunner';
 
 export interface Worker {
   stop(): Promise<void>;
 }
 
-const HEARTBEAT_INTERVAL_MS = 5000;
+const RESTART_DELAY_MS = 1000;
 
-function toCronItems({ job }: JobHandler): CronItem[] {
-  if (!job.schedule) {
-    return [];
-  }
-  // The key keeps runs from piling up while the job is failing.
-  const options = { backfillPeriod: 0, jobKey: `schedule:${job.name}` };
-  return [{ task: job.name, match: job.schedule, options }];
-}
-
-function startHeartbeat(
-  { database, logger }: ServerContext,
-  workerPool: WorkerPool,
-): void {
-  const timer = setInterval(() => {
-    recordHeartbeat(database, workerPool.id).catch(error =>
-      logger.error(error, 'Failed to record the worker heartbeat'),
-    );
-  }, HEARTBEAT_INTERVAL_MS);
-  const stopHeartbeat = (): void => clearInterval(timer);
-  workerPool.then(stopHeartbeat, stopHeartbeat);
-}
-
+/** A runner ends for good when it cannot record a job's result, so each one that ends is replaced. */
 export async function startWorker(
   context: ServerContext,
   features: Feature[] = FEATURES,
 ): Promise<Worker> {
+  const { logger } = context;
   const handlers = features.flatMap(feature => feature.jobHandlers ?? []);
-  const events: WorkerEvents = new EventEmitter();
-  events.once('pool:create', ({ workerPool }) =>
-    startHeartbeat(context, workerPool),
-  );
-  return run({
-    ...createRunnerOptions(context, handlers),
-    events,
-    concurrency: context.settings.WORKER_CONCURRENCY,
-    parsedCronItems: parseCronItems(handlers.flatMap(toCronItems)),
-  });
+  let runner = await startRunner(context, handlers);
+  let isStopping = false;
+
+  // `stop` rejects for a runner that has already ended.
+  const stopRunner = (): Promise<unknown> =>
+    Promise.allSettled([runner.stop()]);
+
+  async function replaceEndedRunners(): Promise<void> {
+    await runner.promise;
+    while (!isStopping) {
+      logger.warn('Restarting the job runner');
+      await sleep(RESTART_DELAY_MS);
+      try {
+        runner = await startRunner(context, handlers);
+        await (isStopping ? stopRunner() : runner.promise);
+      } catch (error) {
+        logger.error(error, 'Failed to restart the job runner');
+      }
+    }
+  }
+
+  const supervision = replaceEndedRunners();
+  return {
+    async stop() {
+      isStopping = true;
+      await Promise.all([stopRunner(), supervision]);
+    },
+  };
 }
