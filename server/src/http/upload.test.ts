@@ -80,3 +80,15 @@ test('the OpenAPI document describes the form', async () => {
     body: { required: ['location', 'locationConsent'] },
   });
 });
+
+test('a finished upload no longer counts towards the memory limit', async () => {
+  const file = new Blob([Buffer.alloc(MAX_UPLOAD_FILE_BYTES)]);
+
+  for (let index = 0; index < 3; index++) {
+    const form = buildUploadForm(buildReading(), {
+      passport: file,
+      selfie: file,
+    });
+    expect(await postUpload(form)).toMatchObject({ code: 'image_invalid' });
+  }
+});
