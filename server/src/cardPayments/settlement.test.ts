@@ -2,10 +2,12 @@ import { cardRoutes } from '@orilla/contract/cards';
 import { noticeRoutes } from '@orilla/contract/notices/inbox';
 import { ticketRoutes } from '@orilla/contract/tickets';
 import { describe, expect, test } from 'vitest';
+import { signPartnerEvent } from '../../../dev/sandbox/partner/signPartnerEvent';
 import {
   createCardTestServer,
   createPurchase,
   MERCHANT,
+  WEBHOOK_SECRET,
 } from '../../../test/server/createCardTestServer';
 import {
   fetchTransactions,
@@ -193,5 +195,20 @@ describe('a dispute', () => {
     await expect(
       otherHolder.request(cardRoutes.disputePayment, request),
     ).rejects.toMatchObject({ code: 'not_found' });
+  });
+});
+
+test('a clearing that would overflow the debt is refused', async () => {
+  const { card } = await server.createActiveCard();
+  const buildClearing = () => createPurchase(card)('clearing', '999999999999');
+  await server.sendEvent(buildClearing());
+
+  const response = await server.postEvent(
+    signPartnerEvent(WEBHOOK_SECRET, buildClearing()),
+  );
+
+  expect(response.json()).toEqual({
+    code: 'amount_too_large',
+    message: 'The resulting amount is too large to store',
   });
 });

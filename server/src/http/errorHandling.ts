@@ -15,6 +15,9 @@ const OUTAGE_CODE_PATTERN = /^(ECONN|EPIPE|ETIMEDOUT|08|53|57)/;
 const OUTAGE_MESSAGE_PATTERN =
   /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error)/;
 
+/** The SQLSTATE of a sum that exceeds its column, as after repeated forced debits. */
+const NUMERIC_OVERFLOW_CODE = '22003';
+
 type RequestError = Error & Partial<FastifyError>;
 
 function toValidationBody({
@@ -46,6 +49,12 @@ function toErrorBody(error: RequestError): ErrorBody {
   }
   if (error.statusCode && error.statusCode < 500) {
     return { code: 'invalid_request', message: error.message };
+  }
+  if (error.code === NUMERIC_OVERFLOW_CODE) {
+    return {
+      code: 'amount_too_large',
+      message: 'The resulting amount is too large to store',
+    };
   }
   if (
     OUTAGE_CODE_PATTERN.test(error.code ?? '') ||

@@ -15,7 +15,8 @@ const DECIMAL_PATTERN = new RegExp(
 const DATE_LENGTH = 'YYYY-MM-DD'.length;
 /** The schemas allow 35 characters, which not every bank observes. */
 const MAX_IDENTIFIER_LENGTH = 140;
-const dateSchema = z.iso.date();
+// PostgreSQL has no year zero.
+const dateSchema = z.iso.date().refine(date => !date.startsWith('0000'));
 
 export interface Money {
   currency: string;

@@ -1,3 +1,4 @@
+import { ApiError } from '@orilla/contract/errors';
 import type { FileOutcome } from '@orilla/contract/staff/bankFiles';
 import type { ServerContext } from '../../../context';
 import type { Database } from '../../../database/tables';
@@ -53,6 +54,18 @@ async function saveClosingBalance(
     .execute();
 }
 
+/** An entry that the ledger refuses must not keep those after it from being booked. */
+function skipRefusedEntry(
+  error: unknown,
+  problems: Set<string>,
+): FileOutcome[] {
+  if (!(error instanceof ApiError)) {
+    throw error;
+  }
+  problems.add(`An entry was not fully booked: ${error.message}.`);
+  return ['skipped'];
+}
+
 /** Books the statements of the collection account. Money on any other account is not Orilla's. */
 export async function applyAccountReport(
   context: ServerContext,
@@ -80,7 +93,11 @@ export async function applyAccountReport(
           'Entries in another currency or with fractions of a cent were not booked.',
         );
       } else if (entry.amount !== '0') {
-        entryOutcomes.push(await applyEntry(context, entry));
+        entryOutcomes.push(
+          await applyEntry(context, entry).catch(error =>
+            skipRefusedEntry(error, problems),
+          ),
+        );
       }
     }
     if (!isBalanced(statement)) {
