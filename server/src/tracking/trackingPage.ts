@@ -27,8 +27,10 @@ const sendPage = compilePage(`
     <h1><%= it.heading %></h1>
     <p class="amount"><%= it.amount %></p>
     <p class="badge <%= it.tone %>" role="status"><%= text.statuses[it.status] %></p>
+    <% if (it.expectedTime) { %>
+      <p class="muted caption"><%= it.isDelayed ? text.delayed : text.formatEstimate(it.expectedTime) %></p>
+    <% } %>
   </div>
-  <% if (it.isDelayed) { %><p class="notice warning"><%= text.delayed %></p><% } %>
   <ol class="card timeline">
     <% for (const { name, time } of it.steps) { %>
       <li class="<%= time ? name : 'upcoming' %>">
@@ -76,7 +78,6 @@ async function loadPageData(
   const rows = {
     destination: maskDestination(receipt),
     bank: receipt.beneficiary?.bankName,
-    expectedAt: expectedAt && formatDateTime(expectedAt),
     reference: receipt.reference,
   };
   return {
@@ -86,6 +87,7 @@ async function loadPageData(
     amount: formatAmount(negateAmount(receipt.amount), receipt.currency),
     status,
     tone: STATUS_TONES[status],
+    expectedTime: expectedAt && formatDateTime(expectedAt),
     isDelayed: expectedAt !== null && new Date(expectedAt) < clock.now(),
     steps: steps.map(({ name, occurredAt }) => ({
       name,
