@@ -1,6 +1,7 @@
 import { BANK_HISTORY } from './bankHistory';
 import { BILL_HISTORY } from './billHistory';
 import { CARD_HISTORY } from './cardHistory';
+import { GET_PAID_HISTORY } from './getPaidHistory';
 import { MONEY_HISTORY } from './moneyHistory';
 import { OPERATIONS_HISTORY } from './operationsHistory';
 import { PLAN_HISTORY } from './planHistory';
@@ -16,6 +17,7 @@ export const SAMPLE_HISTORIES: SampleHistory[] = [
   SUPPORT_HISTORY,
   CARD_HISTORY,
   BANK_HISTORY,
+  GET_PAID_HISTORY,
   OPERATIONS_HISTORY,
   PLAN_HISTORY,
 ];

@@ -21,8 +21,12 @@ export function getTransactionNotice({
   type,
   status,
   queued,
+  createdAt,
+  completedAt,
 }: Transaction): TransactionNotice | null {
-  if (CARD_TYPES.includes(type)) {
+  const isInstantTransfer =
+    type === 'transfer_out' && completedAt === createdAt;
+  if (isInstantTransfer || CARD_TYPES.includes(type)) {
     return null;
   }
   if (status === 'failed' || status === 'reversed') {
