@@ -2,7 +2,7 @@
 
 -- Lower-case words without accents. Stored text and search text both pass through it.
 create function split_search_words(input text) returns text[]
-language sql immutable parallel safe
+language sql immutable
 return array_remove(
   regexp_split_to_array(
     lower(regexp_replace(normalize(left(input, 400), nfd), '[\u0300-\u036f]', '', 'g')),
@@ -16,7 +16,7 @@ return array_remove(
 create function build_search_terms(
   profile_id uuid, counterparty text, external_ref text, amount numeric
 ) returns tsvector
-language sql immutable parallel safe cost 10000
+language sql immutable
 return array_to_tsvector(array(
   select profile_id::text || left(term, 100)
   from unnest(

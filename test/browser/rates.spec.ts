@@ -35,3 +35,22 @@ test('a holder reads the chart, sets an alert and is told when it fires', async 
   ).toBeVisible();
   await expect(getVisibleText(page, /^Name the rate/)).toBeVisible();
 });
+
+test('Exchange fits a 320 by 568 screen with the chart button', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.openAsNewHolder({ balances: { EUR: '100' } });
+  await getButton(page, 'Exchange').click();
+  await app.pressKeys('50');
+  await expect(getButton(page, 'Confirm exchange')).toBeEnabled();
+
+  for (const control of [
+    getButton(page, 'Rate history and alerts'),
+    page.getByRole('radiogroup'),
+    getButton(page, '0'),
+  ]) {
+    await expect(control).toBeInViewport({ ratio: 1 });
+  }
+});

@@ -17,12 +17,12 @@ import type { StatementWallet } from './openStatement';
 import type { StatementLine } from './readLines';
 import { STATEMENT_TEXT } from './statementText';
 
-const DESCRIPTION_WIDTH = 187;
+const DESCRIPTION_WIDTH = 181;
 const LINE_COLUMNS: Column[] = [
-  { width: 68 },
+  { width: 74 },
   { width: DESCRIPTION_WIDTH },
-  { width: 84, isNumeric: true },
   { width: 72, isNumeric: true },
+  { width: 84, isNumeric: true },
   { width: 88, isNumeric: true },
 ];
 const SUMMARY_COLUMNS = Array<Column>(4).fill({ width: 121, isNumeric: true });
@@ -46,6 +46,14 @@ function sumAmounts(lines: StatementLine[]): string {
   return lines
     .reduce((total, line) => total.plus(line.amount), new Decimal('0'))
     .toFixed();
+}
+
+function formatCaption({
+  type,
+  description,
+  reference,
+}: StatementLine): string {
+  return type === description ? reference : `${type} · ${reference}`;
 }
 
 function drawSummary(
@@ -82,14 +90,15 @@ async function drawLines(
   { currency, lines }: WalletSection,
 ): Promise<void> {
   const { formatAmount, formatShortDate } = formatter;
+  const hasEuroColumn = currency !== 'EUR';
   const text = STATEMENT_TEXT[locale];
   const header: Row = {
     style: 'caption',
     cells: [
       text.date,
       text.description,
+      hasEuroColumn ? DOCUMENT_TEXT[locale].euroValue : '',
       `${text.amount} (${currency})`,
-      DOCUMENT_TEXT[locale].euroValue,
       `${text.balance} (${currency})`,
     ],
   };
@@ -109,14 +118,16 @@ async function drawLines(
       cells: [
         formatShortDate(line.bookedAt),
         line.description,
+        hasEuroColumn
+          ? formatAmount(line.euroValue, 'EUR', { showSign: true })
+          : '',
         formatAmount(line.amount, currency, {
           showUnit: false,
           showSign: true,
         }),
-        formatAmount(line.euroValue, 'EUR', { showSign: true }),
         formatAmount(line.balance, currency, { showUnit: false }),
       ],
-      captions: ['', `${line.type} · ${line.reference}`],
+      captions: ['', formatCaption(line)],
     });
   }
 }

@@ -85,5 +85,5 @@ export default function MonthlyOverview({
 
 const styles = StyleSheet.create({
   stepper: { flexDirection: 'row', alignItems: 'center' },
-  month: { flex: 1 },
+  month: { flex: 1, textTransform: 'capitalize' },
 });

@@ -47,7 +47,7 @@ function RateChart({
           })}
           data={data}
           xKey="time"
-          yKey="value"
+          series={[{ yKey: 'value', strokeWidth: 2 }]}
           yDomain={{ includeZero: false, nice: true }}
           area
           areaFill={{
