@@ -1,8 +1,7 @@
 create table balance_letters (
   id uuid primary key,
   profile_id uuid not null references profiles,
-  -- The secret part of the public page's address.
-  token text not null unique,
+  token_hash bytea not null unique,
   locale text not null,
   time_zone text not null,
   iban text,

@@ -83,6 +83,6 @@ test("a balance letter's page confirms it until the holder revokes it", async ({
   await expect(getVisibleText(page, /^Letters that you create/)).toBeVisible();
   await publicPage.reload();
   await expect(publicPage.getByRole('heading')).toHaveText(
-    'We can’t confirm this letter',
+    'This link isn’t available',
   );
 });

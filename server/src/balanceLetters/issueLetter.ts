@@ -1,4 +1,3 @@
-import { randomBytes } from 'node:crypto';
 import { toAmountString } from '@orilla/contract/amount';
 import {
   LETTER_VALIDITY_DAYS,
@@ -17,6 +16,7 @@ import {
   getAvailableBalance,
   type Account,
 } from '../ledger/account';
+import { computeTokenHash } from '../publicPages/linkTokens';
 import {
   getEuroValue,
   getLastKnownPrices,
@@ -24,8 +24,6 @@ import {
 } from '../rates/getPrices';
 import { toBalanceLetter } from './letterRecords';
 import type { StatedBalance } from './tables';
-
-const TOKEN_BYTES = 16;
 
 /** The euro wallet and every other that is not at zero, so that no debt is left out. */
 function listStatedBalances(account: Account, prices: Prices): StatedBalance[] {
@@ -71,13 +69,14 @@ export async function issueLetter(
 
   const prices = await getLastKnownPrices(database);
   const activeIban = await getActiveIban(database, profileId);
+  const id = uuidv7();
   const row = await database
     .insertInto('balanceLetters')
     .values({
       ...request,
-      id: uuidv7(),
+      id,
       profileId,
-      token: randomBytes(TOKEN_BYTES).toString('hex'),
+      tokenHash: computeTokenHash(settings, id),
       iban: activeIban?.iban,
       balances: JSON.stringify(listStatedBalances(account, prices)),
       createdAt: now,

@@ -2,46 +2,36 @@ import type { FastifyInstance } from 'fastify';
 import type { ServerContext } from '../context';
 import { DOCUMENT_TEXT } from '../documents/documentText';
 import { compilePage } from '../publicPages/compilePage';
-import { getPageLocale } from '../publicPages/getPageLocale';
+import { registerLinkPage } from '../publicPages/registerLinkPage';
 import { formatLetter } from './formatLetter';
-import { findLetterByToken, LETTER_PAGE_PATH } from './letterRecords';
+import { findLetterByTokenHash, LETTER_PAGE_PATH } from './letterRecords';
 import { LETTER_TEXT } from './letterText';
 
-const sendConfirmedPage = compilePage(`
+const sendPage = compilePage(`
   <h1><%= it.title %></h1>
   <p class="notice success"><%= it.message %></p>
   <% for (const fields of it.cards) { %>
-    <dl class="card field">
+    <dl class="card copyable-rows">
       <% for (const [label, value] of fields) { %>
-        <div>
-          <dt class="muted caption"><%= label %></dt>
-          <dd><strong><%= value %></strong></dd>
-        </div>
+        <div><dt><%= label %></dt><dd><%= value %></dd></div>
       <% } %>
     </dl>
   <% } %>
   <p class="muted caption"><%= it.note %></p>`);
 
-const sendMissingPage = compilePage(`
-  <h1><%= it.title %></h1>
-  <p class="notice warning"><%= it.message %></p>`);
-
 export function registerLetterPage(
   api: FastifyInstance,
   context: ServerContext,
 ): void {
-  api.get<{ Params: { token: string } }>(
-    `${LETTER_PAGE_PATH}/:token`,
-    { schema: { hide: true } },
-    async (request, reply) => {
-      const locale = getPageLocale(request);
-      const text = { ...DOCUMENT_TEXT[locale], ...LETTER_TEXT[locale] };
-      // The address may have been typed from paper.
-      const token = request.params.token.toLowerCase().replace(/\W/g, '');
-      const row = await findLetterByToken(context, token);
+  registerLinkPage(api, {
+    path: LETTER_PAGE_PATH,
+    sendPage,
+    async loadData(tokenHash, locale) {
+      const row = await findLetterByTokenHash(context, tokenHash);
       if (!row) {
-        return sendMissingPage(reply.status(404), text.missingPage);
+        return undefined;
       }
+      const text = { ...DOCUMENT_TEXT[locale], ...LETTER_TEXT[locale] };
       const letter = await formatLetter(context.database, row, locale);
       const details = [
         [text.holder, letter.name],
@@ -52,10 +42,7 @@ export function registerLetterPage(
         ...letter.balances.map(({ wallet, amount }) => [wallet, amount]),
         [text.total, letter.total],
       ];
-      return sendConfirmedPage(reply, {
-        ...text.confirmedPage,
-        cards: [details, balances],
-      });
+      return { ...text.page, cards: [details, balances] };
     },
-  );
+  });
 }

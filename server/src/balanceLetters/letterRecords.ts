@@ -5,6 +5,7 @@ import type { SelectQueryBuilder } from 'kysely';
 import type { ServerContext } from '../context';
 import { selectPageById } from '../database/pagination';
 import type { Database, Tables } from '../database/tables';
+import { buildLinkUrl } from '../publicPages/linkTokens';
 import type { Settings } from '../settings';
 import { toReference } from '../transactions/reference';
 import type { BalanceLetterRow } from './tables';
@@ -12,14 +13,14 @@ import type { BalanceLetterRow } from './tables';
 export const LETTER_PAGE_PATH = '/letters';
 
 export function toBalanceLetter(
-  { PUBLIC_URL }: Settings,
+  settings: Settings,
   row: BalanceLetterRow,
 ): BalanceLetter {
   return {
     id: row.id,
     reference: toReference(row.id),
     locale: row.locale,
-    url: new URL(`${LETTER_PAGE_PATH}/${row.token}`, PUBLIC_URL).href,
+    url: buildLinkUrl(settings, LETTER_PAGE_PATH, row.id),
     createdAt: row.createdAt.toISOString(),
     expiresAt: row.expiresAt.toISOString(),
   };
@@ -68,12 +69,12 @@ export function getLetterRow(
     );
 }
 
-export function findLetterByToken(
+export function findLetterByTokenHash(
   context: ServerContext,
-  token: string,
+  tokenHash: Buffer,
 ): Promise<BalanceLetterRow | undefined> {
   return selectValidLetters(context)
-    .where('token', '=', token)
+    .where('tokenHash', '=', tokenHash)
     .executeTakeFirst();
 }
 

@@ -19,16 +19,11 @@ const en = {
   verifyHeading: 'Check that this letter is genuine',
   formatVerifyMessage: (expiryDate: string) =>
     `Scan the code or open the address below by ${expiryDate}. Orilla’s page must show the same name, reference and balances.`,
-  confirmedPage: {
+  page: {
     title: 'Orilla issued this letter',
     message:
       'The letter is genuine if its name, reference and balances match the ones below.',
     note: 'These are the available balances at the time of issue. They may have changed since.',
-  },
-  missingPage: {
-    title: 'We can’t confirm this letter',
-    message:
-      'It has expired, its holder has revoked it, or Orilla never issued it. Check the address, or ask the holder for a new letter.',
   },
 };
 
@@ -47,16 +42,11 @@ export const LETTER_TEXT: Record<Locale, typeof en> = {
     verifyHeading: 'Cómo comprobar que este certificado es auténtico',
     formatVerifyMessage: expiryDate =>
       `Hasta el ${expiryDate}, el código y la dirección siguiente abren una página de Orilla, que debe mostrar el mismo nombre, la misma referencia y los mismos saldos.`,
-    confirmedPage: {
+    page: {
       title: 'Orilla emitió este certificado',
       message:
         'El certificado es auténtico si su nombre, su referencia y sus saldos coinciden con los de abajo.',
       note: 'Son los saldos disponibles en el momento de la emisión. Pueden haber cambiado desde entonces.',
-    },
-    missingPage: {
-      title: 'No podemos confirmar este certificado',
-      message:
-        'Venció, su titular lo anuló u Orilla nunca lo emitió. Revisa la dirección o pide a su titular un certificado nuevo.',
     },
   },
 };

@@ -11,7 +11,7 @@ export interface StatedBalance {
 interface BalanceLettersTable {
   id: string;
   profileId: string;
-  token: string;
+  tokenHash: Buffer;
   locale: Locale;
   timeZone: string;
   iban: string | null;
