@@ -1,10 +1,13 @@
 import { randomInt, randomUUID } from 'node:crypto';
+import { arrivalRuleRoutes } from '@orilla/contract/arrivalRules';
 import { beneficiaryRoutes } from '@orilla/contract/beneficiaries';
 import { billRoutes } from '@orilla/contract/bills';
 import { cardRoutes } from '@orilla/contract/cards';
 import { depositRoutes } from '@orilla/contract/deposits';
+import { paymentRequestRoutes } from '@orilla/contract/paymentRequests';
 import { payoutRoutes } from '@orilla/contract/payouts';
 import { topupRoutes } from '@orilla/contract/topups';
+import { trackingRoutes } from '@orilla/contract/tracking';
 import { deriveIban } from '../../dev/sandbox/accountNumbers';
 import { SAMPLE_ADDRESS } from '../../dev/sandbox/cards/createActiveCard';
 import { insertActiveIban } from '../../dev/sandbox/ibans/insertActiveIban';
@@ -20,6 +23,10 @@ import type { PrivacyTestServer } from './createPrivacyTestServer';
 import { createRecoveryRequests } from './createRecoveryRequests';
 import type { TestHolder } from './createTestHolder';
 import { submitIdentityCheck } from './identityRequests';
+import {
+  createRecipient,
+  requestInstantTransfer,
+} from './instantTransferRequests';
 import { resolveSuspenseItem } from './resolveSuspenseItem';
 import { createLockCode, requestPinReset } from './securityRequests';
 import { createTicket } from './ticketRequests';
@@ -125,6 +132,32 @@ async function payServices(holder: TestHolder) {
   });
 }
 
+async function receiveAndReturnPayment(
+  server: PrivacyTestServer,
+  holder: TestHolder,
+) {
+  const funding = { currency: 'USDC', amount: '10' } as const;
+  const payer = await server.createHolder({ balances: { USDC: '10' } });
+  await holder.request(arrivalRuleRoutes.setArrivalRule, {
+    params: { currency: 'USDT' },
+    body: { targetCurrency: 'EUR', percent: 100 },
+  });
+  await holder.request(paymentRequestRoutes.createPaymentRequest, {
+    body: { currency: 'EUR', amount: '10', note: holder.profile.fullName },
+  });
+  await requestInstantTransfer(
+    payer,
+    await createRecipient(payer, holder),
+    funding,
+  );
+  const { id } = await requestInstantTransfer(
+    holder,
+    await createRecipient(holder, payer),
+    funding,
+  );
+  await holder.request(trackingRoutes.ensureTrackingLink, { params: { id } });
+}
+
 /**
  * Creates a holder who has put their own name or contacts into every feature that stores text.
  * The account ends up empty, with messages to the holder still queued.
@@ -158,6 +191,7 @@ export async function createHolderWithHistory(
   await payServices(holder);
   await payByCard(server, holder);
   await withdrawToOwnAccount(server, holder);
+  await receiveAndReturnPayment(server, holder);
   await createTicket(holder, { message: `This is ${fullName}` });
   await withLedger(context, [profileId], ledger =>
     startRestriction(ledger, {
