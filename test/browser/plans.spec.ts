@@ -1,7 +1,9 @@
 import { beneficiaryRoutes } from '@orilla/contract/beneficiaries';
 import { billerRoutes } from '@orilla/contract/billers';
 import { billRoutes } from '@orilla/contract/bills';
+import { instantTransferRoutes } from '@orilla/contract/instantTransfers';
 import { planRoutes } from '@orilla/contract/plans';
+import { usernameRoutes } from '@orilla/contract/usernames';
 import { buildSamplePayee } from '../../dev/samples/buildSamplePayee';
 import { generateCustomerRef } from '../../dev/sandbox/bills/scenarios';
 import { planCalls } from '../../dev/sandbox/plans/contract';
@@ -218,4 +220,33 @@ test.describe('the receipt of a payment', () => {
     await expect(getVisibleText(page, 'Nothing owed')).toBeVisible();
     await expect(getButton(page, 'Pay now')).toBeDisabled();
   });
+});
+
+test('the receipt of a transfer to an @name repeats it', async ({
+  app,
+  page,
+  sandbox,
+}) => {
+  const body = { username: `user_${Date.now()}` };
+  const payee = await sandbox.createHolder({});
+  await payee.request(usernameRoutes.setUsername, { body });
+  const sender = await sandbox.createHolder({ balances: { EUR: '100' } });
+  const recipient = await sender.request(usernameRoutes.lookUpRecipient, {
+    body,
+  });
+  await sender.request(instantTransferRoutes.createInstantTransfer, {
+    body: {
+      recipientId: recipient.id,
+      funding: { currency: 'EUR', amount: '12.50' },
+      confirmation: { pin: sender.pin },
+    },
+  });
+  await app.openAs(sender);
+
+  await getButton(page, /^@user_/).click();
+  await getButton(page, 'Repeat').click();
+  await getButton(page, 'Continue').click();
+
+  await expect(page.getByRole('heading', { name: 'Review' })).toBeVisible();
+  await expect(getVisibleText(page, '€12.50')).toBeVisible();
 });

@@ -23,13 +23,13 @@ export default function ReceiptActions({
   const payment = useRepeatablePayment(receipt);
   const addToPlan = useAddToPlan();
   const { type, currency, conversion } = receipt;
-  const sourceCurrency = conversion?.from ?? currency;
 
   function repeatPayment(): void {
     switch (payment?.kind) {
       case 'payout':
         return navigate(type === 'withdrawal' ? 'Withdraw' : 'Send', {
-          currency: sourceCurrency,
+          // Without a conversion, Send chooses a wallet that covers the amount.
+          currency: conversion?.from,
           beneficiary: payment.beneficiary,
           amount: payment.amount,
         });
@@ -37,7 +37,7 @@ export default function ReceiptActions({
         return navigate('InstantAmount', {
           recipient: payment.recipient,
           initialTerms: {
-            from: sourceCurrency,
+            from: conversion?.from ?? currency,
             to: currency,
             exactSide: conversion ? 'to' : 'from',
             amount: payment.amount,
