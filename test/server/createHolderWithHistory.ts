@@ -14,6 +14,8 @@ import { insertActiveIban } from '../../dev/sandbox/ibans/insertActiveIban';
 import { createSession } from '../../server/src/auth/createSession';
 import { withLedger } from '../../server/src/ledger/withLedger';
 import { settleOutgoingPayment } from '../../server/src/outgoing/settleOutgoingPayment';
+import { attemptScheduledRun } from '../../server/src/plans/attemptScheduledRun';
+import { getPlanRow } from '../../server/src/plans/planRecords';
 import { holdInSuspense } from '../../server/src/suspense/holdInSuspense';
 import { listItems } from '../../server/src/suspense/listItems';
 import { startRestriction } from '../../server/src/wallets/restrictions';
@@ -27,6 +29,7 @@ import {
   createRecipient,
   requestInstantTransfer,
 } from './instantTransferRequests';
+import { PLAN_PARAMS, savePlan } from './planRequests';
 import { resolveSuspenseItem } from './resolveSuspenseItem';
 import { createLockCode, requestPinReset } from './securityRequests';
 import { createTicket } from './ticketRequests';
@@ -158,6 +161,21 @@ async function receiveAndReturnPayment(
   await holder.request(trackingRoutes.ensureTrackingLink, { params: { id } });
 }
 
+/** The cap stops the run, so no money moves. */
+async function attemptPlan({ context }: PrivacyTestServer, holder: TestHolder) {
+  const { profileId, profile } = holder;
+  await savePlan(holder, {
+    items: [
+      { kind: 'topup', phone: profile.phone, carrier: 'Claro', amount: '2000' },
+    ],
+    fundingCurrency: 'ARS',
+    costCap: '1',
+    schedule: { frequency: 'weekly', day: 1, timeZone: 'Europe/Madrid' },
+  });
+  const key = { profileId, ...PLAN_PARAMS };
+  await attemptScheduledRun(context, await getPlanRow(context.database, key));
+}
+
 /**
  * Creates a holder who has put their own name or contacts into every feature that stores text.
  * The account ends up empty, with messages to the holder still queued.
@@ -189,6 +207,7 @@ export async function createHolderWithHistory(
   }
   await depositFromSuspense(server, holder);
   await payServices(holder);
+  await attemptPlan(server, holder);
   await payByCard(server, holder);
   await withdrawToOwnAccount(server, holder);
   await receiveAndReturnPayment(server, holder);

@@ -189,6 +189,7 @@ test("a transfer is queued until the recipient's maintenance ends", async () => 
   const { id } = await requestInstantTransfer(sender, recipient, TEN_EUROS);
   expect((await fetchReceipt(sender, id)).instantTransfer).toEqual({
     creditedAt: null,
+    recipient,
   });
   expect(await fetchEuroBalances(sender, receiver)).toEqual([
     '90.00',
