@@ -8,6 +8,7 @@ import { replacePin } from '../auth/replacePin';
 import type { ServerContext } from '../context';
 import type { Job } from '../jobs/job';
 import type { Ledger } from '../ledger/withLedger';
+import { pauseAllPlans } from '../plans/scheduling';
 import { isEmailTaken, replaceContacts } from '../profiles/replaceContacts';
 import { deleteLockCode } from '../security/lockCodes';
 import { cancelPinReset } from '../security/pinReset';
@@ -46,6 +47,8 @@ async function completeRecovery(
   await replaceContacts(ledger, profileId, { email, phone });
   await replacePin(database, profileId, pinHash);
   await deleteLockCode(database, profileId);
+  // Whoever had the previous PIN may have scheduled a payment to themselves.
+  await pauseAllPlans(ledger, profileId);
   await database
     .updateTable('profiles')
     .set({ lockedAt: null })

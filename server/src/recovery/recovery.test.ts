@@ -10,7 +10,11 @@ import { countOutcomes } from '../../../test/server/countOutcomes';
 import { createMoneyTestServer } from '../../../test/server/createMoneyTestServer';
 import { createRecoveryRequests } from '../../../test/server/createRecoveryRequests';
 import { submitIdentityCheck } from '../../../test/server/identityRequests';
-import { requestWithdrawal } from '../../../test/server/moneyRequests';
+import {
+  addBeneficiary,
+  requestWithdrawal,
+} from '../../../test/server/moneyRequests';
+import { fetchPlan, savePlan } from '../../../test/server/planRequests';
 import {
   createLockCode,
   generatePhone,
@@ -276,5 +280,24 @@ describe('an approved recovery', () => {
     await expect(
       approveRecovery(await createRecovery(holder.email)),
     ).rejects.toMatchObject({ code: 'conflict' });
+  });
+});
+
+test('a completed recovery pauses a plan that was scheduled before it', async () => {
+  const { holder, recovery } = await createApprovedRecovery();
+  const { id: beneficiaryId } = await addBeneficiary(holder, 'ARS');
+  await savePlan(holder, {
+    items: [{ kind: 'transfer', beneficiaryId, amount: '1500' }],
+    fundingCurrency: 'EUR',
+    costCap: '10',
+    schedule: { frequency: 'weekly', day: 1, timeZone: 'Europe/Madrid' },
+  });
+
+  await runJobAfter();
+
+  const session = await signInWithPin(server, recovery.email, NEW_PIN);
+  expect(await fetchPlan(session)).toMatchObject({
+    isPaused: true,
+    nextRunAt: null,
   });
 });

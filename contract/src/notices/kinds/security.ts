@@ -147,11 +147,11 @@ export const securityNotices = {
   recovery_completed: defineSecurityNotice('success', {
     en: () => ({
       title: 'Your account was recovered',
-      body: 'Sign in with the email and PIN you chose. Then create a new lock code and unfreeze the cards you still have.',
+      body: 'Sign in with the email and PIN you chose. Then create a new lock code and unfreeze the cards you still have. Any home plan is paused until you resume it.',
     }),
     es: () => ({
       title: 'Se recuperó tu cuenta',
-      body: 'Entra con el correo y el PIN que elegiste. Luego crea otro código de bloqueo y descongela las tarjetas que conserves.',
+      body: 'Entra con el correo y el PIN que elegiste. Luego crea otro código de bloqueo y descongela las tarjetas que conserves. Si tienes un plan para casa, queda en pausa hasta que lo reanudes.',
     }),
   }),
 };
