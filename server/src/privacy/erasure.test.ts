@@ -154,6 +154,8 @@ describe('the console', () => {
     );
 
     expect(receipts.map(receipt => receipt.type)).toEqual([
+      'transfer_out',
+      'transfer_in',
       'withdrawal',
       'card_payment',
       'topup',
