@@ -14,6 +14,8 @@ export default defineConfig({
         test: {
           name: 'server',
           include: ['{server,dev,test/server}/**/*.test.ts'],
+          // Each file has its own server and database, so a worker imports the modules once.
+          isolate: false,
           testTimeout: 60_000,
           hookTimeout: 60_000,
         },
