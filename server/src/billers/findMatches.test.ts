@@ -46,7 +46,7 @@ test('does not correct a word that has matches', () => {
   ]);
 });
 
-test('finds a category by its everyday name', () => {
+test('finds a category by a keyword', () => {
   expect(listDistinct(searchIndex('luz'), 'category')).toEqual(['electricity']);
 });
 

@@ -97,7 +97,7 @@ describe('blockers', () => {
   });
 });
 
-describe('a request that does not go ahead is still recorded', () => {
+describe('an incomplete request is still recorded', () => {
   test.each([
     ['blocked', { EUR: '1' }, { confirmation: { pin: '482915' } }],
     ['a wrong PIN', {}, { confirmation: { pin: '000000' } }],

@@ -36,7 +36,10 @@ async function createDeposit() {
   return { holder, deposit };
 }
 
-function restrict({ profileId, currency }, status = 'maintenance') {
+function restrictDepositWallet(
+  { profileId, currency },
+  status = 'maintenance',
+) {
   return restrictWallet(context, { profileId, currency, status });
 }
 
@@ -119,7 +122,7 @@ test('a recall takes a wallet below zero', async () => {
 
 test('a deposit stays queued during maintenance', async () => {
   const { holder, deposit } = await createDeposit();
-  await restrict(deposit);
+  await restrictDepositWallet(deposit);
 
   await completeDeposit(context, deposit);
   await dropDeposit(context, deposit);
@@ -133,7 +136,10 @@ test('a deposit stays queued during maintenance', async () => {
 
 test('ending maintenance posts a queued deposit', async () => {
   const { holder, deposit } = await createDeposit();
-  const endMaintenance = await restrict({ ...deposit, profileId: null });
+  const endMaintenance = await restrictDepositWallet({
+    ...deposit,
+    profileId: null,
+  });
   await completeDeposit(context, deposit);
 
   await endMaintenance();
@@ -146,7 +152,7 @@ test('ending maintenance posts a queued deposit', async () => {
 
 test('two workers and a repeated report post a queued deposit once', async () => {
   const { holder, deposit } = await createDeposit();
-  const endMaintenance = await restrict(deposit);
+  const endMaintenance = await restrictDepositWallet(deposit);
   await completeDeposit(context, deposit);
   await endMaintenance();
 
@@ -161,8 +167,8 @@ test('two workers and a repeated report post a queued deposit once', async () =>
 
 test('a freeze keeps a deposit queued after maintenance ends', async () => {
   const { holder, deposit } = await createDeposit();
-  const endMaintenance = await restrict(deposit);
-  await restrict(deposit, 'frozen');
+  const endMaintenance = await restrictDepositWallet(deposit);
+  await restrictDepositWallet(deposit, 'frozen');
   await completeDeposit(context, deposit);
 
   await endMaintenance();
@@ -173,7 +179,7 @@ test('a freeze keeps a deposit queued after maintenance ends', async () => {
 
 test('a deposit recalled while queued never posts', async () => {
   const { holder, deposit } = await createDeposit();
-  const endMaintenance = await restrict(deposit);
+  const endMaintenance = await restrictDepositWallet(deposit);
   await completeDeposit(context, deposit);
   await recallDeposit(context, deposit);
 

@@ -151,7 +151,7 @@ describe('submission', () => {
   });
 });
 
-describe('a silent rail', () => {
+describe('an unresponsive rail', () => {
   test('keeps the hold and alerts agents once after 25 hours', async () => {
     const withdrawal = await startWithdrawal();
     payoutRail.enquire.mockRejectedValue(new Error('timeout'));

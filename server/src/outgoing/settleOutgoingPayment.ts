@@ -74,7 +74,7 @@ export async function applyPaymentOutcome(
 }
 
 /**
- * Applies a rail's final word on a payment; reports may repeat and arrive in any order.
+ * Applies the outcome that a rail reports for a payment; reports may repeat and arrive in any order.
  * Returns false if no payment has the id `paymentId`.
  */
 export async function settleOutgoingPayment(

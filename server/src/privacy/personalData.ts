@@ -33,7 +33,7 @@ const PERSONAL_DATA: Policies = {
     exported: ['id', 'type', 'deviceName', 'createdAt'],
     erasure: 'delete',
   },
-  // The contacts and photos of a recovery request may be a stranger's.
+  // The contacts and photos of a recovery request may be a third party's.
   recoveries: { exported: ['id', 'status', 'createdAt'], erasure: 'delete' },
   pins: INTERNAL,
   pinResets: INTERNAL,

@@ -44,7 +44,7 @@ export async function submitRecovery(
   const phone = requireMobilePhone(request.phone);
   assertContactProof(context, getEmailTarget(email), request.emailProof);
   assertContactProof(context, getPhoneTarget(email, phone), request.phoneProof);
-  // A limit by `accountEmail` would let a stranger exhaust the holder's requests.
+  // A limit by `accountEmail` would let a third party exhaust the holder's requests.
   for (const subject of [email, phone]) {
     await consumeRateLimit(context, {
       name: 'recoveries per contact',

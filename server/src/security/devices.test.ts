@@ -81,9 +81,9 @@ test('signing out all others keeps the current device', async () => {
 
 test("another holder's device cannot be signed out", async () => {
   const holder = await server.createHolder();
-  const stranger = await server.createHolder();
+  const otherHolder = await server.createHolder();
 
-  await stranger.request(securityRoutes.signOutDevice, {
+  await otherHolder.request(securityRoutes.signOutDevice, {
     params: { id: holder.session.id },
   });
 

@@ -17,7 +17,7 @@ function consumeHourlyLimit(
 ): Promise<void> {
   return consumeRateLimit(context, {
     name,
-    // Someone with only the mailbox must not use up the holder's allowance.
+    // Someone with only the mailbox must not exhaust the holder's rate limit.
     subject: unprovedSessionId ? `${profileId}:unproved` : profileId,
     maxCount: HOURLY_LIMITS[name],
     windowSeconds: secondsInHour,

@@ -49,8 +49,8 @@ test.each([
 });
 
 test.each([
-  { cursor: 'garbage' },
-  { cursor: 'garbage', type: 'deposit' },
+  { cursor: 'malformed' },
+  { cursor: 'malformed', type: 'deposit' },
   { currency: 'GBP' },
   { limit: 201 },
 ])('refuses the query %j', async query => {

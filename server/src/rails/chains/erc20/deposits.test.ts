@@ -145,7 +145,7 @@ test('counts a deposit once when two workers scan its block', async () => {
   expect(usdtHolding.unsweptBalance).toBe('5.000000');
 });
 
-test('ignores a zero-value transfer that a stranger sends from the hot wallet', async () => {
+test('ignores a zero-value transfer that a third party sends from the hot wallet', async () => {
   await anvil.client.writeContract({
     address: ERC20_CONTRACTS.USDT,
     abi: TEST_TOKEN_ABI,

@@ -3,8 +3,10 @@ import type { Ethereum } from './Ethereum';
 
 const NO_PRICES = { maxFeePerGas: 0n, maxPriorityFeePerGas: 0n };
 
-const max = (left: bigint, right: bigint) => (left > right ? left : right);
-const min = (left: bigint, right: bigint) => (left < right ? left : right);
+const getMaximum = (left: bigint, right: bigint) =>
+  left > right ? left : right;
+const getMinimum = (left: bigint, right: bigint) =>
+  left < right ? left : right;
 
 /** Nodes accept a replacement only if both of its prices are at least 10% higher. */
 function bumpPrice(price: bigint): bigint {
@@ -24,15 +26,18 @@ export async function chooseGasPrices(
     client.estimateMaxPriorityFeePerGas(),
   ]);
   const baseFee = block.baseFeePerGas ?? 0n;
-  const tip = max(marketTip, bumpPrice(replaced.maxPriorityFeePerGas));
-  const lowestPrice = max(baseFee + tip, bumpPrice(replaced.maxFeePerGas));
+  const tip = getMaximum(marketTip, bumpPrice(replaced.maxPriorityFeePerGas));
+  const lowestPrice = getMaximum(
+    baseFee + tip,
+    bumpPrice(replaced.maxFeePerGas),
+  );
   if (lowestPrice > maxGasPrice) {
     return undefined;
   }
   // Twice the base fee outlasts five full blocks, and what is not needed is not charged.
-  const preferredPrice = max(lowestPrice, 2n * baseFee + tip);
+  const preferredPrice = getMaximum(lowestPrice, 2n * baseFee + tip);
   return {
-    maxFeePerGas: min(preferredPrice, maxGasPrice),
+    maxFeePerGas: getMinimum(preferredPrice, maxGasPrice),
     maxPriorityFeePerGas: tip,
   };
 }

@@ -130,22 +130,22 @@ test('pays each withdrawal once when workers run at the same time', async () => 
 });
 
 describe('an interrupted worker', () => {
-  const afterSigning = (node, suspend) => ({
+  const afterSigning = (node, suspendPass) => ({
     async prepareTransaction(order) {
       const prepared = await node.prepareTransaction(order);
       return {
         ...prepared,
-        sign: (...args) => prepared.sign(...args).finally(suspend),
+        sign: (...args) => prepared.sign(...args).finally(suspendPass),
       };
     },
   });
-  const afterRecording = (node, suspend) => ({
+  const afterRecording = (node, suspendPass) => ({
     broadcastTransaction: serialized =>
-      suspend().then(() => node.broadcastTransaction(serialized)),
+      suspendPass().then(() => node.broadcastTransaction(serialized)),
   });
-  const afterBroadcasting = (node, suspend) => ({
+  const afterBroadcasting = (node, suspendPass) => ({
     broadcastTransaction: serialized =>
-      node.broadcastTransaction(serialized).finally(suspend),
+      node.broadcastTransaction(serialized).finally(suspendPass),
   });
   const INTERRUPTIONS = [
     ['between signing and recording', afterSigning],
@@ -156,9 +156,9 @@ describe('an interrupted worker', () => {
   /** Runs a pass up to `interruption`. Unless it is resumed, none of its code runs again. */
   function interruptWorker(interruption) {
     return new Promise(onSuspended => {
-      const suspend = () =>
+      const suspendPass = () =>
         new Promise(resume => onSuspended({ resume, pass }));
-      const pass = server.syncChain(node => interruption(node, suspend));
+      const pass = server.syncChain(node => interruption(node, suspendPass));
     });
   }
 

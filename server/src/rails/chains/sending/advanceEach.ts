@@ -2,7 +2,7 @@ import type { ChainContext } from '../ChainContext';
 import { describeError } from '../describeError';
 import type { ChainTransferRow } from '../tables';
 
-/** An error leaves its transfer to the next pass, and does not hold up the others. */
+/** An error leaves its transfer to the next pass, and does not block the others. */
 export async function advanceEach(
   { logger, network }: ChainContext,
   transfers: ChainTransferRow[],

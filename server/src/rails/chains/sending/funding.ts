@@ -3,7 +3,7 @@ import type { Asset } from '../ChainNode';
 import type { ChainTransferRow } from '../tables';
 import { queueTransfer } from './transferRecords';
 
-/** Fees can rise while the gas is on its way. */
+/** Fees can rise before the gas transfer is mined. */
 const GAS_FUNDING_PERCENT = 125n;
 
 function getCost(

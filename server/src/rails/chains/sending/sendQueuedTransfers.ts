@@ -52,7 +52,7 @@ export async function sendQueuedTransfers(
         ),
       ),
     )
-    // Payouts that wait for tokens must not crowd out the sweeps that bring them.
+    // Payouts that wait for tokens must not starve the sweeps that supply them.
     .orderBy(eb => eb('purpose', '=', 'payout'))
     .orderBy('id')
     .limit(MAX_TRANSFERS_PER_PASS)

@@ -10,7 +10,7 @@ import { sendAttempt } from './sendAttempt';
 import { queueTransfer, toTransferOrder } from './transferRecords';
 
 const MAX_SWEEPS_PER_PASS = 5;
-/** Bounds what a failing sweep can burn, and keeps a frozen address from blocking the others. */
+/** Bounds the fees of a failing sweep, and keeps a frozen address from blocking the others. */
 const SWEEP_INTERVAL_HOURS = 1;
 
 /** A sweep has a second fee cap: a share of what it moves, at one dollar a token. */

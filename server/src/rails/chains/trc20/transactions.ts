@@ -68,7 +68,7 @@ export function buildTrxTransfer({
   };
 }
 
-/** Builds the transaction locally, so that the node has no say in what is signed. */
+/** Builds the transaction locally, so that the node cannot alter what is signed. */
 export function signContract(
   { type, value }: TronContract,
   { referenceBlockId, timestamp, expiration, feeLimit }: TransactionTerms,
