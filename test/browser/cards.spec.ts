@@ -3,11 +3,8 @@ import type { Page } from '@playwright/test';
 import { deriveCardSecrets } from '../../dev/sandbox/cards/cardSecrets';
 import { cardCalls } from '../../dev/sandbox/cards/contract';
 import { createActiveCard } from '../../dev/sandbox/cards/createActiveCard';
+import { getButton } from './support/moneySteps';
 import { expect, test } from './support/test';
-
-function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 function openCardsTab(page: Page): Promise<void> {
   return page.getByRole('tab', { name: 'Cards' }).click();
@@ -19,12 +16,12 @@ test('an unmet condition disables ordering and leads to its fix', async ({
 }) => {
   await app.openAsNewHolder({ kycStatus: 'approved' });
   await openCardsTab(page);
-  await pressButton(page, /^VISA Europe/);
+  await getButton(page, /^VISA Europe/).click();
   await expect(
     page.getByRole('button', { name: 'Order this card' }),
   ).toBeDisabled();
 
-  await pressButton(page, 'Activate your IBAN');
+  await getButton(page, 'Activate your IBAN').click();
 
   await expect(
     page.getByRole('heading', { name: /IBAN/ }).first(),
@@ -38,14 +35,14 @@ test('a card is ordered, shipped and activated', async ({
 }) => {
   const { email } = await app.openAsNewHolder({ kycStatus: 'approved' });
   await openCardsTab(page);
-  await pressButton(page, /^VISA Argentina/);
-  await pressButton(page, 'Order this card');
+  await getButton(page, /^VISA Argentina/).click();
+  await getButton(page, 'Order this card').click();
   await page
     .getByRole('textbox', { name: 'Street, number and flat' })
     .fill('Calle del Ejemplo 12');
   await page.getByRole('textbox', { name: 'City' }).fill('Madrid');
   await page.getByRole('textbox', { name: 'Postal code' }).fill('28004');
-  await pressButton(page, 'Order card');
+  await getButton(page, 'Order card').click();
   await app.enterPin();
   await expect(
     page.getByText('Calle del Ejemplo 12, 28004 Madrid, Spain'),
@@ -55,7 +52,7 @@ test('a card is ordered, shipped and activated', async ({
     query: { email },
   });
   await sandbox.request(cardCalls.shipCard, { params: { id: items[0]!.id } });
-  await pressButton(page, 'Activate card');
+  await getButton(page, 'Activate card').click();
   await app.enterPin();
 
   await expect(page.getByText('No payments yet')).toBeVisible();
@@ -78,7 +75,7 @@ test.describe('an active card', () => {
     page,
     sandbox,
   }) => {
-    await pressButton(page, 'Freeze');
+    await getButton(page, 'Freeze').click();
     await expect(page.getByText('Frozen', { exact: true })).toBeVisible();
 
     const { outcome } = await sandbox.request(cardCalls.sendEvent, {
@@ -98,7 +95,7 @@ test.describe('an active card', () => {
   }) => {
     const { number } = deriveCardSecrets(card);
 
-    await pressButton(page, 'Details');
+    await getButton(page, 'Details').click();
     await app.enterPin();
 
     await expect(
@@ -117,20 +114,20 @@ test.describe('an active card', () => {
       params: { id: card.id },
       body: { merchantId: 'cevicheria', amount: '86' },
     } as const;
-    await pressButton(page, 'Limits');
-    await pressButton(page, /^Monthly limit/);
+    await getButton(page, 'Limits').click();
+    await getButton(page, /^Monthly limit/).click();
     await page.getByRole('textbox', { name: 'New limit in PEN' }).fill('80,50');
-    await pressButton(page, 'Save limit');
+    await getButton(page, 'Save limit').click();
     await expect(
       page.getByRole('button', { name: /^Monthly limit/ }),
     ).toContainText('80.50');
-    await pressButton(page, 'Back');
+    await getButton(page, 'Back').click();
     await sandbox.request(cardCalls.sendEvent, purchase);
 
-    await pressButton(page, /^Cevichería Muestra/);
-    await pressButton(page, 'Open Limits');
-    await pressButton(page, /^Monthly limit/);
-    await pressButton(page, 'Remove limit');
+    await getButton(page, /^Cevichería Muestra/).click();
+    await getButton(page, 'Open Limits').click();
+    await getButton(page, /^Monthly limit/).click();
+    await getButton(page, 'Remove limit').click();
     await expect(
       page.getByRole('heading', { name: 'Enter your PIN' }),
     ).toBeVisible();
@@ -150,13 +147,13 @@ test.describe('an active card', () => {
       params: { id: card.id },
       body: { merchantId: 'ramen', amount: '4800' },
     });
-    await pressButton(page, /^Sample Ramen Tokyo/);
+    await getButton(page, /^Sample Ramen Tokyo/).click();
     await expect(page.getByText(/^JPY\s4,800$/).last()).toBeVisible();
     await expect(page.getByText(/^1 EUR = [\d.]+ PEN$/)).toBeVisible();
 
-    await pressButton(page, 'Dispute this payment');
+    await getButton(page, 'Dispute this payment').click();
     await page.getByRole('radio', { name: 'I was charged twice' }).click();
-    await pressButton(page, 'Send dispute');
+    await getButton(page, 'Send dispute').click();
 
     await expect(
       page.getByText(
@@ -166,9 +163,9 @@ test.describe('an active card', () => {
   });
 
   test('is reported lost and replaced', async ({ app, page }) => {
-    await pressButton(page, /^Report lost and replace/);
-    await pressButton(page, 'Freeze and continue');
-    await pressButton(page, 'Order replacement');
+    await getButton(page, /^Report lost and replace/).click();
+    await getButton(page, 'Freeze and continue').click();
+    await getButton(page, 'Order replacement').click();
     await app.enterPin();
 
     await expect(page.getByText('Order received')).toBeVisible();
@@ -183,7 +180,7 @@ test.describe('an active card', () => {
     await page.getByText('Pay with the card').click();
     const purchases = page.getByRole('list', { name: 'Latest purchases' });
 
-    await pressButton(page, 'Tap card');
+    await getButton(page, 'Tap card').click();
     await expect(purchases).toContainText('approved');
     await purchases.getByRole('button', { name: 'Apply' }).click();
 
@@ -191,8 +188,8 @@ test.describe('an active card', () => {
   });
 
   test('is cancelled', async ({ page }) => {
-    await pressButton(page, 'Cancel card');
-    await pressButton(page, 'Cancel it for good');
+    await getButton(page, 'Cancel card').click();
+    await getButton(page, 'Cancel it for good').click();
 
     await expect(page.getByText('Pay like a local, anywhere')).toBeVisible();
   });

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
-import type { SandboxDriver } from './support/createSandboxDriver';
+import { selectCountry, signInByEmail } from './support/signUpSteps';
 import { expect, test } from './support/test';
 
 const NEW_PIN = '482913';
@@ -13,37 +13,13 @@ async function pressButton(page: Page, name: string) {
   await page.getByRole('button', { name }).click();
 }
 
-async function signInByEmail(
-  page: Page,
-  sandbox: SandboxDriver,
-  email: string,
-) {
-  await page.goto('/');
-  await pressButton(page, 'Continue with email');
-  await page.getByRole('textbox', { name: 'Email' }).fill(email);
-  await pressButton(page, 'Send code');
-  await page
-    .getByRole('textbox', { name: 'Verification code' })
-    .fill(await sandbox.readCode(email));
-}
-
-async function selectCountry(page: Page, label: string, country: string) {
-  await pressButton(page, label);
-  await page
-    .getByRole('dialog')
-    .getByLabel('Search', { exact: true })
-    .fill(country);
-  await page.getByRole('radio', { name: country }).click();
-  await expect(page.getByRole('dialog')).toBeHidden();
-}
-
 async function fillPersonalDetails(page: Page) {
   await page.getByLabel('Full name').fill('Iñaki D’Ejemplo-Güemes');
   await pressButton(page, 'Date of birth');
   await page.locator('input[type=date]').fill('2000-01-01');
   await pressButton(page, 'OK');
-  await selectCountry(page, 'Country of residence', 'Spain');
-  await selectCountry(page, 'Home country', 'Peru');
+  await selectCountry(page, /^Country of residence/, 'Spain');
+  await selectCountry(page, /^Home country/, 'Peru');
 }
 
 test('acceptance check 1: a new holder onboards and sees five empty wallets', async ({

@@ -13,7 +13,11 @@ interface NewHolder {
   homeCountryName: string;
 }
 
-async function selectCountry(page: Page, label: RegExp, countryName: string) {
+export async function selectCountry(
+  page: Page,
+  label: RegExp,
+  countryName: string,
+) {
   const sheet = page.getByRole('dialog');
   await getButton(page, label).click();
   await sheet.getByLabel('Search', { exact: true }).fill(countryName);
