@@ -1,6 +1,5 @@
 import { useDevice } from '../contexts/DeviceContext';
-import { getErrorMessage } from '../i18n/getErrorMessage';
-import { showToast } from '../utils/showToast';
+import { showErrorToast } from '../utils/showErrorToast';
 
 /** Opens the system's share sheet, and shows a toast if that fails. */
 export function useShareText(): (text: string) => Promise<void> {
@@ -10,7 +9,7 @@ export function useShareText(): (text: string) => Promise<void> {
     try {
       await sharing.shareText(text);
     } catch (error) {
-      showToast({ tone: 'error', title: getErrorMessage(error) });
+      showErrorToast(error);
     }
   };
 }

@@ -7,7 +7,7 @@ import type { ReactElement } from 'react';
 import { FileInput, TextField } from 'react-admin';
 import { useNavigate } from 'react-router-dom';
 import { sendRequest } from '../api/sendRequest';
-import ActionButton from '../components/ActionButton';
+import RequestApprovalButton from '../approvals/RequestApprovalButton';
 
 interface ChosenFile {
   rawFile: File;
@@ -38,13 +38,11 @@ export default function UploadButton(): ReactElement {
   }
 
   return (
-    <ActionButton<{ file: ChosenFile }>
+    <RequestApprovalButton<{ file: ChosenFile }>
       variant="primary"
       label="Upload a file"
       title="Upload a bank file"
       description="A camt.053 statement, camt.054 notification or pain.002 status report, as the bank sent it. Payments that are already booked are not booked again."
-      confirmLabel="Request approval"
-      successMessage="Sent to a second staff member for approval"
       onSubmit={({ file }) => uploadFile(file)}
     >
       <FileInput
@@ -62,6 +60,6 @@ export default function UploadButton(): ReactElement {
       >
         <TextField source="rawFile.name" />
       </FileInput>
-    </ActionButton>
+    </RequestApprovalButton>
   );
 }

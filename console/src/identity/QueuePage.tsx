@@ -7,7 +7,7 @@ import Page from '../components/Page';
 import CheckTable from './CheckTable';
 import { useOpenNextCheck } from './useOpenNextCheck';
 
-const REFETCH_INTERVAL_MS = 15_000;
+const POLL_INTERVAL_MS = 15_000;
 
 export default function QueuePage(): ReactElement {
   const nextCheck = useOpenNextCheck();
@@ -35,7 +35,7 @@ export default function QueuePage(): ReactElement {
             values={kycCheckSchema.shape.status.options}
           />
         }
-        refetchInterval={REFETCH_INTERVAL_MS}
+        refetchInterval={POLL_INTERVAL_MS}
       />
     </Page>
   );

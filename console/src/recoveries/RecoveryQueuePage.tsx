@@ -11,7 +11,7 @@ import RecordLink from '../components/RecordLink';
 import Timestamp from '../components/Timestamp';
 import RecoveryStatusBadge from './RecoveryStatusBadge';
 
-const REFETCH_INTERVAL_MS = 15_000;
+const POLL_INTERVAL_MS = 15_000;
 
 const Column = DataTable.Col<RecoverySummary>;
 
@@ -26,7 +26,7 @@ export default function RecoveryQueuePage(): ReactElement {
         filterInputs={
           <ChoiceFilter source="status" values={recoveryStatusSchema.options} />
         }
-        refetchInterval={REFETCH_INTERVAL_MS}
+        refetchInterval={POLL_INTERVAL_MS}
         emptyMessage="There are no such requests."
         rowClick="show"
       >

@@ -13,14 +13,14 @@ import TicketSidebar from './TicketSidebar';
 import TicketStatusBadge from './TicketStatusBadge';
 import { TOPIC_LABELS } from './topicLabels';
 
-const REFETCH_INTERVAL_MS = 3000;
+const POLL_INTERVAL_MS = 3000;
 
 export default function TicketPage(): ReactElement {
   const { id = '' } = useParams();
   const query = useRouteQuery(
     staffTicketRoutes.getTicket,
     { params: { id } },
-    { refetchInterval: REFETCH_INTERVAL_MS },
+    { refetchInterval: POLL_INTERVAL_MS },
   );
 
   return (

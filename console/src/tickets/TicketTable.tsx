@@ -14,7 +14,7 @@ import Timestamp from '../components/Timestamp';
 import TicketStatusBadge from './TicketStatusBadge';
 import { TOPIC_LABELS } from './topicLabels';
 
-const REFETCH_INTERVAL_MS = 15_000;
+const POLL_INTERVAL_MS = 15_000;
 const QUEUE_FILTER = { status: 'open' };
 
 const Column = DataTable.Col<StaffTicketSummary>;
@@ -42,7 +42,7 @@ export default function TicketTable({
           />
         </>
       }
-      refetchInterval={REFETCH_INTERVAL_MS}
+      refetchInterval={POLL_INTERVAL_MS}
       rowClick="show"
       emptyMessage="No tickets to show."
     >

@@ -3,9 +3,8 @@ import type { RouteInput } from '@orilla/contract/route';
 import { walletRoutes } from '@orilla/contract/wallets';
 import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { getErrorMessage } from '../../i18n/getErrorMessage';
 import { getQueryKey } from '../../services/query/queryKeys';
-import { showToast } from '../../utils/showToast';
+import { showErrorToast } from '../../utils/showErrorToast';
 import { useApiMutation } from '../useApiMutation';
 
 interface ProfileUpdate {
@@ -25,12 +24,7 @@ export function useUpdateProfile(): ProfileUpdate {
         getQueryKey(profileRoutes.getProfile, {}),
         profile,
       ),
-    onError: error =>
-      showToast({
-        tone: 'error',
-        title: t('unchanged'),
-        message: getErrorMessage(error),
-      }),
+    onError: error => showErrorToast(error, t('unchanged')),
   });
 
   return { updateProfile: body => mutate({ body }), isSaving: isPending };

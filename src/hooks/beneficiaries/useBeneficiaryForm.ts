@@ -51,7 +51,7 @@ interface BeneficiaryForm {
   error: Error | null;
   setCurrency(currency: Currency): void;
   suggestName(name: string): void;
-  submit(): void;
+  submitForm(): void;
 }
 
 function acceptsTaxId(parsed: ParsedAccount): boolean {
@@ -112,6 +112,6 @@ export function useBeneficiaryForm({
         setValue('name', name, { shouldValidate: true });
       }
     },
-    submit: handleSubmit(saveBeneficiary),
+    submitForm: handleSubmit(saveBeneficiary),
   };
 }

@@ -1,9 +1,8 @@
 import type { Confirmation } from '@orilla/contract/auth';
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
-import { getErrorMessage } from '../../i18n/getErrorMessage';
 import { createDeadline, type Deadline } from '../../utils/deadline';
-import { showToast } from '../../utils/showToast';
+import { showErrorToast } from '../../utils/showErrorToast';
 import { useAppState } from '../useAppState';
 import { useConfirmation } from '../useConfirmation';
 
@@ -50,7 +49,7 @@ export function useCardSecret<Secret>(
         setReveal({ secret, deadline: createDeadline(REVEAL_DURATION_MS) });
       }
     } catch (error) {
-      showToast({ tone: 'error', title: getErrorMessage(error) });
+      showErrorToast(error);
     }
   }
 

@@ -2,8 +2,7 @@ import { deletionRoutes, type BalanceBlocker } from '@orilla/contract/deletion';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
-import { getErrorMessage } from '../../i18n/getErrorMessage';
-import { showToast } from '../../utils/showToast';
+import { showErrorToast } from '../../utils/showErrorToast';
 import { useAmountFormat } from '../useAmountFormat';
 import { useApiMutation } from '../useApiMutation';
 import { useConfirmation } from '../useConfirmation';
@@ -33,7 +32,6 @@ export function useForfeitRemainder({
           }),
         { title },
       ),
-    onError: error =>
-      showToast({ tone: 'error', title: getErrorMessage(error) }),
+    onError: error => showErrorToast(error),
   });
 }

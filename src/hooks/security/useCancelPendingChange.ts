@@ -3,7 +3,7 @@ import { recoveryRoutes } from '@orilla/contract/recovery';
 import { securityRoutes } from '@orilla/contract/security';
 import { useTranslation } from 'react-i18next';
 import { usePinPrompt } from '../../contexts/PinPromptContext';
-import { getErrorMessage } from '../../i18n/getErrorMessage';
+import { showErrorToast } from '../../utils/showErrorToast';
 import { showToast } from '../../utils/showToast';
 import { useApiMutation } from '../useApiMutation';
 
@@ -31,11 +31,7 @@ export function useCancelPendingChange(
         t('pending.pinPrompt'),
       );
     } catch (error) {
-      showToast({
-        tone: 'error',
-        title: t('pending.notCancelled'),
-        message: getErrorMessage(error),
-      });
+      showErrorToast(error, t('pending.notCancelled'));
     }
   };
 }

@@ -1,7 +1,6 @@
 import { securityRoutes } from '@orilla/contract/security';
 import { useTranslation } from 'react-i18next';
-import { getErrorMessage } from '../../i18n/getErrorMessage';
-import { showToast } from '../../utils/showToast';
+import { showErrorToast } from '../../utils/showErrorToast';
 import { useApiMutation } from '../useApiMutation';
 import { useConfirmation } from '../useConfirmation';
 
@@ -26,11 +25,7 @@ export function useCreateLockCode(): LockCodeCreation {
     try {
       await confirm(confirmation => mutateAsync({ body: { confirmation } }));
     } catch (error) {
-      showToast({
-        tone: 'error',
-        title: t('lockCode.failed'),
-        message: getErrorMessage(error),
-      });
+      showErrorToast(error, t('lockCode.failed'));
     }
   }
 

@@ -29,7 +29,7 @@ export function useMessageForm(ticketId: string): MessageForm {
     api.request(ticketRoutes.sendMessage, { params: { id: ticketId }, body }),
   );
 
-  /** Keeps whatever was typed while `sentText` was on its way. */
+  /** Keeps whatever was typed while `sentText` was being sent. */
   function removeSentText(sentText: string): void {
     reset({ message: getValues('message').replace(sentText, '').trimStart() });
   }

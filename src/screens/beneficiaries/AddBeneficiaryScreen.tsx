@@ -57,7 +57,7 @@ export default function AddBeneficiaryScreen({
           <Button
             label={t('add.save')}
             loading={form.isSaving}
-            onPress={form.submit}
+            onPress={form.submitForm}
           />
         </>
       }

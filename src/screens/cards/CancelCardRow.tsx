@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import ConfirmSheet from '../../components/ConfirmSheet';
 import ListRow from '../../components/ListRow';
 import { useApiMutation } from '../../hooks/useApiMutation';
-import { getErrorMessage } from '../../i18n/getErrorMessage';
+import { showErrorToast } from '../../utils/showErrorToast';
 import { showToast } from '../../utils/showToast';
 
 interface CancelCardRowProps {
@@ -23,12 +23,7 @@ export default function CancelCardRow({
   const cancellation = useApiMutation(cardRoutes.cancelCard, {
     invalidates: [cardRoutes.listCards.path],
     onSuccess: () => showToast({ title: t('cancel.done') }),
-    onError: error =>
-      showToast({
-        tone: 'error',
-        title: t('cancel.failed'),
-        message: getErrorMessage(error),
-      }),
+    onError: error => showErrorToast(error, t('cancel.failed')),
   });
 
   // Cancelling unmounts this row, so the request waits until the sheet has closed.

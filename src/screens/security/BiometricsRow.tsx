@@ -7,8 +7,7 @@ import { usePinPrompt } from '../../contexts/PinPromptContext';
 import { useBiometrics } from '../../hooks/auth/useBiometrics';
 import { useBiometricSensor } from '../../hooks/auth/useBiometricSensor';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { getErrorMessage } from '../../i18n/getErrorMessage';
-import { showToast } from '../../utils/showToast';
+import { showErrorToast } from '../../utils/showErrorToast';
 
 export default function BiometricsRow(): ReactElement {
   const { t } = useTranslation(['account', 'auth']);
@@ -21,12 +20,7 @@ export default function BiometricsRow(): ReactElement {
       shouldEnable
         ? promptPin(enableBiometrics, t('auth:confirmIdentity'))
         : disableBiometrics(),
-    onError: error =>
-      showToast({
-        tone: 'error',
-        title: t('unchanged'),
-        message: getErrorMessage(error),
-      }),
+    onError: error => showErrorToast(error, t('unchanged')),
   });
 
   if (!sensor) {

@@ -8,9 +8,8 @@ import Logo from '../../components/Logo';
 import Text from '../../components/Text';
 import { useDevice } from '../../contexts/DeviceContext';
 import { useCopyToClipboard } from '../../hooks/useCopyToClipboard';
-import { getErrorMessage } from '../../i18n/getErrorMessage';
 import { spacing } from '../../theme';
-import { showToast } from '../../utils/showToast';
+import { showErrorToast } from '../../utils/showErrorToast';
 
 interface LockCodeCardProps {
   lockCode: string;
@@ -29,9 +28,7 @@ export default function LockCodeCard({
   function shareCard(): void {
     sharing
       .shareViewAsImage(cardRef, 'orilla-lock-code')
-      .catch(error =>
-        showToast({ tone: 'error', title: getErrorMessage(error) }),
-      );
+      .catch(error => showErrorToast(error));
   }
 
   return (
