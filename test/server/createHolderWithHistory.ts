@@ -1,11 +1,13 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { arrivalRuleRoutes } from '@orilla/contract/arrivalRules';
+import { balanceLetterRoutes } from '@orilla/contract/balanceLetters';
 import { beneficiaryRoutes } from '@orilla/contract/beneficiaries';
 import { billRoutes } from '@orilla/contract/bills';
 import { cardRoutes } from '@orilla/contract/cards';
 import { depositRoutes } from '@orilla/contract/deposits';
 import { paymentRequestRoutes } from '@orilla/contract/paymentRequests';
 import { payoutRoutes } from '@orilla/contract/payouts';
+import { rateAlertRoutes } from '@orilla/contract/rateAlerts';
 import { topupRoutes } from '@orilla/contract/topups';
 import { trackingRoutes } from '@orilla/contract/tracking';
 import { deriveIban } from '../../dev/sandbox/accountNumbers';
@@ -211,6 +213,12 @@ export async function createHolderWithHistory(
   await payByCard(server, holder);
   await withdrawToOwnAccount(server, holder);
   await receiveAndReturnPayment(server, holder);
+  await holder.request(balanceLetterRoutes.createLetter, {
+    body: { locale: 'en', timeZone: 'Europe/Madrid' },
+  });
+  await holder.request(rateAlertRoutes.createAlert, {
+    body: { base: 'EUR', counter: 'ARS', targetRate: '3000' },
+  });
   await createTicket(holder, { message: `This is ${fullName}` });
   await withLedger(context, [profileId], ledger =>
     startRestriction(ledger, {
