@@ -59,8 +59,8 @@ const styles = StyleSheet.create({
     gap: 6,
   },
   circle: {
-    width: 52,
-    height: 52,
+    width: 50,
+    height: 50,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.pill,

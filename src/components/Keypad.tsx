@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useIsCompactHeight } from '../hooks/amountEntry/useIsCompactHeight';
 import { useAmountFormat } from '../hooks/useAmountFormat';
 import { layout, spacing } from '../theme';
 import type { Action } from '../types/Action';
@@ -33,6 +34,8 @@ export default function Keypad({
   extraKey,
   disabled,
 }: KeypadProps): ReactElement {
+  const height = useIsCompactHeight() ? layout.touchTarget : layout.keyHeight;
+  const rowStyle = [styles.row, { height }];
   const { t } = useTranslation('common');
   const { separators } = useAmountFormat();
 
@@ -68,11 +71,11 @@ export default function Keypad({
   return (
     <View style={styles.keypad}>
       {DIGIT_ROWS.map(digits => (
-        <View key={digits[0]} style={styles.row}>
+        <View key={digits[0]} style={rowStyle}>
           {digits.map(renderDigitKey)}
         </View>
       ))}
-      <View style={styles.row}>
+      <View style={rowStyle}>
         {renderBottomLeftKey()}
         {renderDigitKey('0')}
         <KeypadKey
@@ -89,7 +92,7 @@ export default function Keypad({
 
 const styles = StyleSheet.create({
   keypad: { gap: spacing.sm },
-  row: { height: layout.keyHeight, flexDirection: 'row', gap: spacing.sm },
+  row: { flexDirection: 'row', gap: spacing.sm },
   // The padding equals a key's border, so that the columns align.
   spacer: { flex: 1, padding: 1 },
 });

@@ -11,6 +11,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRefreshControl } from '../hooks/useRefreshControl';
 import { useScrollEdges } from '../hooks/useScrollEdges';
 import { contentColumn, spacing, useTheme } from '../theme';
+import Footer from './Footer';
 import LargeTitleHeader from './LargeTitleHeader';
 import ScreenHeader from './ScreenHeader';
 
@@ -84,14 +85,7 @@ export default function Screen({
           </View>
         )}
         {!!footer && (
-          <View
-            style={[
-              styles.footer,
-              scrollable && isOverflowing && { borderColor: colors.hairline },
-            ]}
-          >
-            {footer}
-          </View>
+          <Footer hasDivider={scrollable && isOverflowing}>{footer}</Footer>
         )}
       </KeyboardAvoidingView>
     </View>
@@ -105,13 +99,5 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     gap: spacing.md,
     padding: spacing.md,
-  },
-  footer: {
-    ...contentColumn,
-    gap: spacing.sm,
-    padding: spacing.md,
-    paddingTop: spacing.sm - 1,
-    borderTopWidth: 1,
-    borderColor: 'transparent',
   },
 });

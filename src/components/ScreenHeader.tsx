@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { contentColumn, layout, spacing, useTheme } from '../theme';
@@ -21,12 +21,12 @@ export default function ScreenHeader({
   const { t } = useTranslation('common');
   const { colors } = useTheme();
   const navigation = useNavigation();
-  const sideStyle = [styles.side, !!right && styles.wideSide];
+  const [rightWidth, setRightWidth] = useState(layout.touchTarget);
 
   return (
     <View style={[styles.header, { borderColor: colors.hairline }]}>
       <View style={styles.row}>
-        <View style={sideStyle}>
+        <View style={styles.side}>
           {(onBack || navigation.canGoBack()) && (
             <IconButton
               icon="arrow-left"
@@ -49,7 +49,16 @@ export default function ScreenHeader({
             {title}
           </Text>
         )}
-        <View style={[sideStyle, styles.right]}>{right}</View>
+        <View style={[styles.side, styles.right, { minWidth: rightWidth }]}>
+          <View
+            onLayout={({ nativeEvent }) =>
+              setRightWidth(nativeEvent.layout.width)
+            }
+            style={styles.actions}
+          >
+            {right}
+          </View>
+        </View>
       </View>
     </View>
   );
@@ -64,14 +73,14 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingHorizontal: spacing.sm,
   },
+  // Equal shares centre the title; a long title takes what the sides don't need.
   side: {
     flex: 1,
     minWidth: layout.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
   },
-  // Fits a badge. Both sides take it, so that the title stays centred.
-  wideSide: { minWidth: 72 },
   right: { justifyContent: 'flex-end' },
-  title: { flexShrink: 1 },
+  actions: { flexDirection: 'row', alignItems: 'center' },
+  title: { flexShrink: 1, marginHorizontal: spacing.xs },
 });

@@ -14,8 +14,6 @@ const MIN_SEARCHABLE_OPTION_COUNT = 10;
 export interface SelectOption<Value> extends Option<Value> {
   description?: string;
   left?: ReactNode;
-  /** Shown at the end of the row. */
-  detail?: string;
   disabled?: boolean;
 }
 
@@ -41,8 +39,8 @@ export default function SelectSheet<Value extends string>({
   const [searchText, setSearchText] = useState('');
   const isSearchable = options.length >= MIN_SEARCHABLE_OPTION_COUNT;
   const matchingOptions = searchText
-    ? options.filter(({ label, description = '', detail = '' }) =>
-        matchesSearch(`${label} ${description} ${detail}`, searchText),
+    ? options.filter(({ label, description = '' }) =>
+        matchesSearch(`${label} ${description}`, searchText),
       )
     : options;
 
@@ -80,7 +78,6 @@ export default function SelectSheet<Value extends string>({
           <ListRow
             title={item.label}
             subtitle={item.description}
-            value={item.detail}
             left={item.left}
             disabled={item.disabled}
             selected={item.value === value}

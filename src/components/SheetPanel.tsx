@@ -9,7 +9,9 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDragToDismiss } from '../hooks/useDragToDismiss';
+import { useScrollEdges } from '../hooks/useScrollEdges';
 import { contentColumn, radius, spacing, useTheme } from '../theme';
+import Footer from './Footer';
 import IconButton from './IconButton';
 import Text from './Text';
 
@@ -36,6 +38,7 @@ export default function SheetPanel({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { translateY, panHandlers } = useDragToDismiss(onClose);
+  const { isOverflowing, scrollProps } = useScrollEdges();
 
   return (
     <KeyboardAvoidingView
@@ -69,6 +72,7 @@ export default function SheetPanel({
         </View>
         {scrollable ? (
           <ScrollView
+            {...scrollProps}
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
@@ -78,7 +82,9 @@ export default function SheetPanel({
         ) : (
           <View style={[styles.content, styles.fixedContent]}>{children}</View>
         )}
-        {!!footer && <View style={styles.footer}>{footer}</View>}
+        {!!footer && (
+          <Footer hasDivider={scrollable && isOverflowing}>{footer}</Footer>
+        )}
       </Animated.View>
     </KeyboardAvoidingView>
   );
@@ -111,5 +117,4 @@ const styles = StyleSheet.create({
   title: { flex: 1, paddingVertical: spacing.sm },
   content: { gap: spacing.md, padding: spacing.md, paddingTop: spacing.xs },
   fixedContent: { flexGrow: 1, flexShrink: 1 },
-  footer: { gap: spacing.sm, padding: spacing.md, paddingTop: spacing.xs },
 });

@@ -3,6 +3,7 @@ import type { Transaction } from '@orilla/contract/transactions';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useAmountFormat } from '../hooks/useAmountFormat';
+import { useIsRouteOpen } from '../hooks/useIsRouteOpen';
 import { usePreferencesStore } from '../stores/preferencesStore';
 import type { Tone } from '../theme';
 import { showToast } from '../utils/showToast';
@@ -23,15 +24,17 @@ const NOTICE_TONES: Record<TransactionNotice, Tone> = {
 export function useTransactionToast(): (transaction: Transaction) => void {
   const { t } = useTranslation('live');
   const navigation = useNavigation();
+  const isRouteOpen = useIsRouteOpen();
   const { formatAmount } = useAmountFormat();
   const hideBalances = usePreferencesStore(state => state.hideBalances);
 
   return transaction => {
     const notice = getTransactionNotice(transaction);
-    if (!notice) {
+    const { id, amount, currency, counterparty } = transaction;
+    const params = { transactionId: id };
+    if (!notice || isRouteOpen({ name: 'Receipt', params })) {
       return;
     }
-    const { id, amount, currency, counterparty } = transaction;
     const amountText = hideBalances
       ? currency
       : formatAmount(new Decimal(amount).abs().toFixed(), currency, {
@@ -41,7 +44,7 @@ export function useTransactionToast(): (transaction: Transaction) => void {
       tone: NOTICE_TONES[notice],
       title: t(notice),
       message: counterparty ? `${amountText} · ${counterparty}` : amountText,
-      onPress: () => navigation.navigate('Receipt', { transactionId: id }),
+      onPress: () => navigation.navigate('Receipt', params),
     });
   };
 }

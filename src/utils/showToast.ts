@@ -1,5 +1,6 @@
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
+import { getSpokenText } from '../i18n/getSpokenText';
 import type { Tone } from '../theme';
 
 export interface ToastContent {
@@ -15,7 +16,9 @@ export function showToast(content: ToastContent): void {
     props: content,
     onShow: () =>
       AccessibilityInfo.announceForAccessibility(
-        [content.title, content.message].filter(Boolean).join('. '),
+        getSpokenText(
+          [content.title, content.message].filter(Boolean).join('. '),
+        ),
       ),
   });
 }

@@ -51,7 +51,7 @@ test('a top-up', async ({ app, user, capture }) => {
   await capture('topup-review');
   await user.press('bills:review.pay');
   await app.enterPin();
-  await user.waitForText('receipt:title');
+  await user.waitForText('receipt:rows.confirmationCode');
   await capture('topup-receipt');
 });
 

@@ -1,4 +1,5 @@
 import { SAMPLE_ACCOUNTS } from '../../dev/samples/sampleAccounts';
+import { createActiveCard } from '../../dev/sandbox/cards/createActiveCard';
 import { test } from './support/test';
 
 test('ordering a card', async ({ app, user, capture }) => {
@@ -18,6 +19,8 @@ test('ordering a card', async ({ app, user, capture }) => {
   await app.enterPin();
   await user.waitForText('cards:delivery.ordered');
   await capture('ordered');
+  await user.press('cards:offers.title');
+  await capture('more-offers');
 });
 
 test('an active card', async ({ app, user, capture }) => {
@@ -39,7 +42,17 @@ test('an active card', async ({ app, user, capture }) => {
   await capture('activity');
   await user.press(/^Mercado/, 'cards:dispute.action');
   await capture('dispute');
-  await user.press('back', 'back', 'back');
-  await user.pressRow('cards:report.action');
+});
+
+test('a lost card', async ({ app, sandbox, user, capture }) => {
+  const holder = await sandbox.createHolder({ kycStatus: 'approved' });
+  await createActiveCard(sandbox, holder, 'PE_MC', 'EUR');
+  await app.openAs(holder);
+  await user.pressRow('tabs:Cards', 'cards:report.action');
   await capture('report-sheet');
+  await user.press('cards:report.confirm');
+  await user.waitForText('cards:replace.submit');
+  await capture('replace');
+  await user.press('back');
+  await capture('frozen');
 });

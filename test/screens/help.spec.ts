@@ -5,9 +5,11 @@ test('Help and tickets', async ({ app, page, user, capture }) => {
   await app.openAs(SAMPLE_ACCOUNTS.lucia);
   await user.pressRow('tabs:Account', 'help:title');
   await capture('help');
+  await user.press('help:seeAllTickets');
+  await capture('tickets');
   await user.pressRow('support:topics.payment');
   await capture('thread');
-  await user.press('back');
+  await user.press('back', 'back');
   await page.getByRole('searchbox').fill('IBAN');
   await capture('search');
   await user.press('support:contact');

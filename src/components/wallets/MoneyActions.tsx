@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { spacing } from '../../theme';
 import ActionButton from '../ActionButton';
 
 interface MoneyActionsProps {
@@ -64,5 +65,5 @@ export default function MoneyActions({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row' },
+  row: { flexDirection: 'row', marginHorizontal: -spacing.sm },
 });

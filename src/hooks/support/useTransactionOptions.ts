@@ -34,8 +34,7 @@ export function useTransactionOptions(
     return {
       value: id,
       label: getTransactionTitle(transaction, t),
-      detail: amountText,
-      description: formatDateTime(createdAt),
+      description: `${amountText} · ${formatDateTime(createdAt)}`,
     };
   });
 }

@@ -66,16 +66,16 @@ export default function CardPaymentSection({
         />
       )}
       <DetailRow
-        label={t('receipt:rows.fee')}
-        value={formatAmount('0', walletCurrency)}
-      />
-      <DetailRow
         label={t('receipt.card')}
         value={`${t(`programs.${payment.program}.name`)} ···· ${payment.last4 ?? ''}`}
       />
       <DetailRow
         label={t('receipt.place')}
         value={`${t(`receipt.channels.${payment.channel}`)} · ${getCountryName(payment.merchant.country, language)}`}
+      />
+      <DetailRow
+        label={t('receipt:rows.fee')}
+        value={formatAmount('0', walletCurrency)}
       />
       {holdExpiresAt !== null && (
         <DetailRow

@@ -1,9 +1,11 @@
 import { isTrackable } from '@orilla/contract/tracking';
+import type { Receipt } from '@orilla/contract/transactions';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../components/Button';
 import IconButton from '../../components/IconButton';
+import ListGroup from '../../components/ListGroup';
 import QueryView from '../../components/QueryView';
 import Screen from '../../components/Screen';
 import StaleDataNotice from '../../components/StaleDataNotice';
@@ -12,13 +14,21 @@ import { useReceipt } from '../../hooks/activity/useReceipt';
 import { useReceiptSharing } from '../../hooks/activity/useReceiptSharing';
 import type { ScreenProps } from '../../navigation/types';
 import { spacing, useTheme } from '../../theme';
+import { isOutgoing, isVoided } from '../../utils/transactions';
 import ReceiptActions from '../plans/ReceiptActions';
 import GetHelpRow from '../support/GetHelpRow';
-import DisputeButton from './DisputeButton';
+import DisputeRow from './DisputeRow';
 import ReceiptSections from './ReceiptSections';
 import ReceiptSummary from './ReceiptSummary';
 import RevokeTrackingRow from './RevokeTrackingRow';
 import ShareTrackingButton from './ShareTrackingButton';
+
+function hasDisputeRow(receipt: Receipt): boolean {
+  return (
+    !!receipt.cardPayment?.disputeTicketId ||
+    (isOutgoing(receipt) && !isVoided(receipt))
+  );
+}
 
 export default function ReceiptScreen({
   route,
@@ -67,9 +77,18 @@ export default function ReceiptScreen({
         </QueryView>
       </View>
       {query.data && <ReceiptActions receipt={query.data} />}
-      {query.data && <DisputeButton receipt={query.data} />}
       {query.data && <RevokeTrackingRow receipt={query.data} />}
-      {transaction && <GetHelpRow transaction={transaction} />}
+      {transaction && (
+        <ListGroup>
+          {query.data?.cardPayment && hasDisputeRow(query.data) && (
+            <DisputeRow
+              transactionId={transactionId}
+              payment={query.data.cardPayment}
+            />
+          )}
+          <GetHelpRow transaction={transaction} />
+        </ListGroup>
+      )}
     </Screen>
   );
 }

@@ -6,7 +6,6 @@ import type {
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import ListGroup from '../../components/ListGroup';
 import ListRow from '../../components/ListRow';
 
 const TOPICS_BY_TYPE: Record<TransactionType, TicketTopic> = {
@@ -35,17 +34,15 @@ export default function GetHelpRow({
   const navigation = useNavigation();
 
   return (
-    <ListGroup>
-      <ListRow
-        icon="lifebuoy"
-        title={t('getHelp')}
-        onPress={() =>
-          navigation.navigate('NewTicket', {
-            topic: TOPICS_BY_TYPE[transaction.type],
-            transactionId: transaction.id,
-          })
-        }
-      />
-    </ListGroup>
+    <ListRow
+      icon="lifebuoy"
+      title={t('getHelp')}
+      onPress={() =>
+        navigation.navigate('NewTicket', {
+          topic: TOPICS_BY_TYPE[transaction.type],
+          transactionId: transaction.id,
+        })
+      }
+    />
   );
 }

@@ -32,9 +32,7 @@ function waitForLayout(page: Page): Promise<void> {
 function setFontScale(page: Page, fontScale: number): Promise<void> {
   return page.evaluate(zoom => {
     const sheet = new CSSStyleSheet();
-    sheet.replaceSync(
-      `div[dir=auto]:not([aria-hidden], a *) { zoom: ${zoom} }`,
-    );
+    sheet.replaceSync(`[dir=auto]:not([aria-hidden], a *) { zoom: ${zoom} }`);
     document.adoptedStyleSheets = [sheet];
   }, fontScale);
 }

@@ -1,0 +1,40 @@
+import { SAMPLE_ACCOUNTS } from '../../dev/samples/sampleAccounts';
+import { test } from './support/test';
+
+test('requests and the @name', async ({ app, user, capture }) => {
+  await app.openAs(SAMPLE_ACCOUNTS.lucia);
+  await user.pressRow('tabs:Account', 'getPaid:title');
+  await capture('overview');
+  await user.press(/^@lucia/);
+  await capture('username-sheet');
+  await user.press('close', /^Cena/);
+  await capture('request');
+  await user.press('back', 'getPaid:form.title');
+  await app.pressKeys('42');
+  await capture('request-amount');
+  await user.press('continue');
+  await capture('request-note-sheet');
+});
+
+test('a transfer to an @name', async ({ app, user, capture }) => {
+  await app.openAs(SAMPLE_ACCOUNTS.lucia);
+  await user.press('wallets:actions.send');
+  await capture('recipients');
+  await user.pressRow('getPaid:transfer.title');
+  await user.fillField('getPaid:transfer.username', 'mateo');
+  await capture('find-recipient');
+  await user.press('continue');
+  await app.pressKeys('25');
+  await capture('transfer-amount');
+  await user.press('continue');
+  await capture('transfer-review');
+});
+
+test('an arrival rule', async ({ app, user, capture }) => {
+  await app.openAsNewHolder();
+  await user.press('wallets:actions.deposit');
+  await user.waitForText('deposit:chooseCurrency');
+  await user.pressRow('currencies.USDT', 'getPaid:arrival.label');
+  await user.press(/^EUR/);
+  await capture('arrival-rule-sheet');
+});

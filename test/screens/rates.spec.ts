@@ -1,0 +1,13 @@
+import { SAMPLE_ACCOUNTS } from '../../dev/samples/sampleAccounts';
+import { test } from './support/test';
+
+test('rate history and alerts', async ({ app, user, capture }) => {
+  await app.openAs(SAMPLE_ACCOUNTS.lucia);
+  await user.press('wallets:actions.exchange');
+  await app.pressKeys('400');
+  await capture('quote');
+  await user.press('rates:open');
+  await capture('history');
+  await user.press('rates:newAlert.title');
+  await capture('alert-sheet');
+});
