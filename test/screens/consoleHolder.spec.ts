@@ -10,6 +10,7 @@ test('a holder’s tabs, a dialog and a receipt', async ({
   const admin = await openConsole({ role: 'admin', path: '/holders' });
   const capture = createPageCapture(admin, CONSOLE_TARGET);
   await admin.getByLabel('Search holders').fill(email);
+  await admin.locator('tbody tr:only-child').waitFor();
   await capture('search');
   await admin.getByRole('link', { name: fullName }).click();
   for (const name of [

@@ -15,13 +15,13 @@ export default function BeneficiaryRow({
   onPress,
 }: BeneficiaryRowProps): ReactElement {
   const { name, currency, bankName } = beneficiary;
-  const description = bankName ? `${currency} · ${bankName}` : currency;
+  const lines = [bankName, maskAccount(beneficiary)].filter(Boolean);
 
   return (
     <ListGroup>
       <ListRow
         title={name}
-        subtitle={`${description}\n${maskAccount(beneficiary)}`}
+        subtitle={`${currency} · ${lines.join('\n')}`}
         left={<CurrencyIcon currency={currency} />}
         onPress={onPress}
       />
