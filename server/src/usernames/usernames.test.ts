@@ -23,7 +23,7 @@ async function createReleasedUsername(username) {
 }
 
 test('a look-up ignores the @, case and accents, and shows only a short name', async () => {
-  const owner = await server.createHolder({ fullName: 'Lucía Ejemplo Díaz' });
+  const owner = await server.createHolder({ fullName: 'Lucía Paz de Díaz' });
   await requestUsername(owner, 'Lucia_94');
 
   const recipient = await lookUpRecipient(
@@ -34,7 +34,7 @@ test('a look-up ignores the @, case and accents, and shows only a short name', a
   expect(recipient).toEqual({
     id: expect.any(String),
     username: 'lucia_94',
-    shortName: 'Lucía E. D.',
+    shortName: 'Lucía P. D.',
     isVerified: false,
   });
 });
