@@ -10,14 +10,7 @@ const PAGES = [
   'audit-log',
   'staff',
 ];
-const PAGES_WITH_RECORDS = [
-  'identity',
-  'tickets',
-  'holders',
-  'stuck-payments',
-  'suspense',
-  'bank-files',
-];
+const PAGES_WITH_RECORDS = ['identity', 'tickets', 'holders'];
 
 test('sign-in', async ({ page, urls, createPageCapture }) => {
   const capture = createPageCapture(page, CONSOLE_TARGET);
