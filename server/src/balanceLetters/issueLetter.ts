@@ -10,7 +10,7 @@ import { addDays } from 'date-fns/addDays';
 import { v7 as uuidv7 } from 'uuid';
 import type { ServerContext } from '../context';
 import { consumeDocumentLimit } from '../documents/consumeDocumentLimit';
-import { getActiveIban } from '../iban/getActiveIban';
+import { findActiveIban } from '../iban/findActiveIban';
 import {
   getAccount,
   getAvailableBalance,
@@ -68,7 +68,7 @@ export async function issueLetter(
   await consumeDocumentLimit(context, profileId);
 
   const prices = await getLastKnownPrices(database);
-  const activeIban = await getActiveIban(database, profileId);
+  const activeIban = await findActiveIban(database, profileId);
   const id = uuidv7();
   const row = await database
     .insertInto('balanceLetters')

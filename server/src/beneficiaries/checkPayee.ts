@@ -21,7 +21,7 @@ export async function checkPayee(
   }
 
   await consumeRateLimit(context, {
-    name: 'payee-check',
+    name: 'payee checks per holder',
     subject: profileId,
     maxCount: PAYEE_CHECKS_PER_HOUR,
     windowSeconds: 3600,

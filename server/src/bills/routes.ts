@@ -29,7 +29,7 @@ async function enquireForHolder(
 ): Promise<EnquiredBill> {
   await requireHomeCountry(context.database, profileId);
   await consumeRateLimit(context, {
-    name: 'bill-enquiries',
+    name: 'bill enquiries per holder',
     subject: profileId,
     maxCount: MAX_ENQUIRIES_PER_HOUR,
     windowSeconds: secondsInHour,

@@ -5,7 +5,7 @@ import type {
   PurchaseEventKind,
   PurchaseMessage,
 } from '@orilla/contract/partner/cards';
-import { post } from '../ledger/posting';
+import { postRows } from '../ledger/posting';
 import type { Ledger } from '../ledger/withLedger';
 import { sendDebtNotice } from '../notices/moneyNotices';
 import { sendNotice } from '../notices/sendNotice';
@@ -56,7 +56,7 @@ async function postPayment(
   profileId: string,
   { posting, notice }: PaymentPlan,
 ): Promise<void> {
-  await post(ledger, posting);
+  await postRows(ledger, posting);
   await sendNotice(ledger, profileId, notice);
 }
 
@@ -141,6 +141,6 @@ export async function applyPurchaseEvent(
       await updatePurchase(ledger, purchase, summary);
     }
   }
-  await post(ledger, { cardEvents: [event] });
+  await postRows(ledger, { cardEvents: [event] });
   return event;
 }

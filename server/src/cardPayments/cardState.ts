@@ -4,7 +4,7 @@ import type { PurchaseMessage } from '@orilla/contract/partner/cards';
 import { CompiledQuery } from 'kysely';
 import {
   ACCOUNT_JSON_SQL,
-  parseAccount,
+  parseAccountJson,
   type Account,
   type AccountJson,
 } from '../ledger/account';
@@ -77,7 +77,7 @@ export const SELECT_CARD_STATES = `
 export function parseCardState(json: CardStateJson, now: Date): CardState {
   return {
     ...json,
-    account: parseAccount(json.account, now),
+    account: parseAccountJson(json.account, now),
     prices: json.prices.map(price => ({
       ...price,
       recordedAt: new Date(price.recordedAt),

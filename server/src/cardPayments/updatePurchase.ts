@@ -1,5 +1,5 @@
 import { Decimal } from '@orilla/contract/amount';
-import { post, updateTransaction } from '../ledger/posting';
+import { postRows, updateTransaction } from '../ledger/posting';
 import type { TransactionRow } from '../ledger/tables';
 import type { Ledger } from '../ledger/withLedger';
 import { sendNotice } from '../notices/sendNotice';
@@ -36,7 +36,7 @@ export async function updatePurchase(
     .where('id', '=', transaction.id)
     .returningAll()
     .executeTakeFirstOrThrow();
-  await post(ledger, {
+  await postRows(ledger, {
     journalEntries: buildCardJournal(
       { transaction, payment },
       previous,

@@ -5,14 +5,14 @@ import {
 } from '@orilla/contract/cardPrograms';
 import type { CardOffer } from '@orilla/contract/cards';
 import type { Database } from '../database/tables';
-import { getActiveIban } from '../iban/getActiveIban';
+import { findActiveIban } from '../iban/findActiveIban';
 import type { Account } from '../ledger/account';
 
 export async function listOffers(
   database: Database,
   account: Account,
 ): Promise<CardOffer[]> {
-  const iban = await getActiveIban(database, account.profileId);
+  const iban = await findActiveIban(database, account.profileId);
   return cardProgramSchema.options.map(program => {
     const { conditions, currency } = CARD_PROGRAMS[program];
     const isMet: Record<CardCondition, boolean> = {

@@ -7,7 +7,7 @@ import { ApiError } from '@orilla/contract/errors';
 import { subDays } from 'date-fns/subDays';
 import { v7 as uuidv7 } from 'uuid';
 import { getAccount, type Account } from '../ledger/account';
-import { post } from '../ledger/posting';
+import { postRows } from '../ledger/posting';
 import type { Ledger } from '../ledger/withLedger';
 import { requireRail } from '../rails/requireRail';
 import {
@@ -93,7 +93,7 @@ export async function orderCard(
     createdAt: ledger.now,
     shippedAt: null,
   };
-  await post(ledger, { cards: [card] });
+  await postRows(ledger, { cards: [card] });
   await enqueueCardSync(ledger.database, card);
   publishCardChange(ledger, profileId);
   return card;

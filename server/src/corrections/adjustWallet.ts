@@ -2,7 +2,7 @@ import { Decimal } from '@orilla/contract/amount';
 import type { Currency } from '@orilla/contract/currency';
 import { getAccount } from '../ledger/account';
 import { assertStorableAmount } from '../ledger/amounts';
-import { buildTransaction, post, postJournal } from '../ledger/posting';
+import { buildTransaction, postRows, postJournal } from '../ledger/posting';
 import type { HouseAccount } from '../ledger/tables';
 import type { Ledger } from '../ledger/withLedger';
 import { sendDebtNotice, sendTransactionNotice } from '../notices/moneyNotices';
@@ -27,7 +27,7 @@ export async function adjustWallet(
     { type: 'adjustment', status: 'completed', amount },
     ledger.now,
   );
-  await post(ledger, { transactions: [transaction] });
+  await postRows(ledger, { transactions: [transaction] });
   await postJournal(ledger, {
     from: houseAccount,
     to: transaction,

@@ -22,7 +22,7 @@ import {
   submitLockCode,
 } from '../../../test/server/securityRequests';
 import { listCardRows } from '../cards/cardRecords';
-import { getLatestIban } from '../iban/getLatestIban';
+import { findLatestIban } from '../iban/findLatestIban';
 import { getProfileRow } from '../profiles/getProfile';
 import { eraseDueHoldersJob } from './eraseDueHolders';
 
@@ -135,7 +135,7 @@ describe('a confirmed request', () => {
     await confirmDeletion(holder);
     await server.runJobs();
 
-    const iban = await getLatestIban(database, holder.profileId);
+    const iban = await findLatestIban(database, holder.profileId);
     expect(iban.status).toBe('closed');
     expect(server.ibanRail.closeIban).toHaveBeenCalledWith(iban.id);
   });

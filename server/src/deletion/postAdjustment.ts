@@ -1,6 +1,6 @@
 import type { WalletState } from '../ledger/account';
 import { negateAmount } from '../ledger/journal';
-import { buildTransaction, post, postJournal } from '../ledger/posting';
+import { buildTransaction, postRows, postJournal } from '../ledger/posting';
 import type { HouseAccount, TransactionRow } from '../ledger/tables';
 import type { Ledger } from '../ledger/withLedger';
 
@@ -19,7 +19,7 @@ export async function postAdjustment(
     { type: 'adjustment', status: 'completed', amount: negateAmount(amount) },
     ledger.now,
   );
-  await post(ledger, { transactions: [transaction] });
+  await postRows(ledger, { transactions: [transaction] });
   await postJournal(ledger, {
     from: transaction,
     to,

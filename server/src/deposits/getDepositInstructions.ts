@@ -8,7 +8,7 @@ import {
 import type { DepositInstructions } from '@orilla/contract/deposits';
 import { ApiError } from '@orilla/contract/errors';
 import type { ServerContext } from '../context';
-import { getActiveIban } from '../iban/getActiveIban';
+import { findActiveIban } from '../iban/findActiveIban';
 import { getProfile } from '../profiles/getProfile';
 import { requireRail } from '../rails/requireRail';
 import { ensureDepositAddress } from './depositAddresses';
@@ -35,7 +35,7 @@ async function getEuroInstructions(
   { database, rails }: ServerContext,
   profileId: string,
 ): Promise<DepositInstructions> {
-  const ownIban = await getActiveIban(database, profileId);
+  const ownIban = await findActiveIban(database, profileId);
   if (ownIban) {
     const { fullName } = await getProfile(database, profileId);
     return { kind: 'iban', ...ownIban, holderName: fullName, reference: null };

@@ -9,7 +9,7 @@ export function consumeDocumentLimit(
   profileId: string,
 ): Promise<void> {
   return consumeRateLimit(context, {
-    name: 'documents',
+    name: 'documents per holder',
     subject: profileId,
     maxCount: DOCUMENTS_PER_HOUR,
     windowSeconds: secondsInHour,

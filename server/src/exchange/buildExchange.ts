@@ -2,7 +2,7 @@ import { Decimal, toAmountString } from '@orilla/contract/amount';
 import { ApiError } from '@orilla/contract/errors';
 import type { Exchange } from '@orilla/contract/exchange';
 import type { Conversion } from '@orilla/contract/transactions';
-import { parseAccount, type Account } from '../ledger/account';
+import { parseAccountJson, type Account } from '../ledger/account';
 import { assertExchangeAllowed } from '../ledger/guards';
 import { buildJournal, negateAmount } from '../ledger/journal';
 import { buildTransaction, type Posting } from '../ledger/posting';
@@ -79,7 +79,7 @@ export function buildExchange(
   const { now } = scope;
   const { quote } = state;
   assertExecutable(quote, now);
-  const account = parseAccount(state.account, now);
+  const account = parseAccountJson(state.account, now);
   const conversion = toConversion(quote);
   const dailyVolume = new Decimal(state.dailyVolume).plus(quote.euroValue);
   assertExchangeAllowed(scope, account, conversion, dailyVolume);

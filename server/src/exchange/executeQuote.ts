@@ -1,6 +1,6 @@
 import assert from 'node:assert';
 import { CompiledQuery } from 'kysely';
-import { post } from '../ledger/posting';
+import { postRows } from '../ledger/posting';
 import type { Ledger } from '../ledger/withLedger';
 import { buildExchange, type ExchangeResult } from './buildExchange';
 import {
@@ -27,6 +27,6 @@ export async function executeQuote(
   const [state] = rows;
   assert(state);
   const { posting, ...result } = buildExchange(ledger, state);
-  await post(ledger, posting);
+  await postRows(ledger, posting);
   return result;
 }

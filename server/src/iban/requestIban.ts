@@ -11,7 +11,7 @@ import { withLedger } from '../ledger/withLedger';
 import { checkLocation } from '../location/checkLocation';
 import { getProfile } from '../profiles/getProfile';
 import { requireRail } from '../rails/requireRail';
-import { getLatestIban, toIban } from './getLatestIban';
+import { findLatestIban, toIban } from './findLatestIban';
 import { submitIbanJob } from './submitIban';
 
 function assertEligible(profile: Profile, locationCountry: string): void {
@@ -39,7 +39,7 @@ export async function requestIban(
   const locationCountry = await checkLocation(context, profileId, reading);
 
   return withLedger(context, [profileId], async ({ database, live, now }) => {
-    const latestIban = await getLatestIban(database, profileId);
+    const latestIban = await findLatestIban(database, profileId);
     if (latestIban && latestIban.status !== 'closed') {
       return latestIban;
     }

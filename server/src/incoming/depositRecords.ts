@@ -7,7 +7,7 @@ import { assertValidPrecision } from '../ledger/amounts';
 import {
   buildTransaction,
   getTransactionRow,
-  post,
+  postRows,
   updateTransaction,
 } from '../ledger/posting';
 import type { TransactionRow } from '../ledger/tables';
@@ -89,7 +89,7 @@ export async function saveDeposit(
       transactionId: created.id,
     })
   ) {
-    await post(ledger, { transactions: [created] });
+    await postRows(ledger, { transactions: [created] });
     return created;
   }
 

@@ -6,7 +6,7 @@ import { executeQuote } from '../exchange/executeQuote';
 import { receiveDeposit } from '../incoming/deposits';
 import { authorizeOutflow } from '../ledger/guards';
 import { negateAmount } from '../ledger/journal';
-import { buildTransaction, post, postJournal } from '../ledger/posting';
+import { buildTransaction, postRows, postJournal } from '../ledger/posting';
 import type { TransactionRow } from '../ledger/tables';
 import type { Ledger } from '../ledger/withLedger';
 import { getProfile } from '../profiles/getProfile';
@@ -66,7 +66,7 @@ async function debitSender(
     },
     ledger.now,
   );
-  await post(ledger, { transactions: [debit] });
+  await postRows(ledger, { transactions: [debit] });
   await postJournal(ledger, {
     from: debit,
     to: `rail:${INSTANT_RAIL}`,

@@ -75,7 +75,7 @@ export const ACCOUNT_JSON_SQL = `json_build_object(
   )
 )`;
 
-export function parseAccount(json: AccountJson, now: Date): Account {
+export function parseAccountJson(json: AccountJson, now: Date): Account {
   const { profileId } = json;
   const restrictions = json.restrictions
     .map(restriction => ({
@@ -119,7 +119,7 @@ export async function getAccount(
     .select(sql.raw<AccountJson>(ACCOUNT_JSON_SQL).as('account'))
     .where('id', '=', profileId)
     .executeTakeFirstOrThrow();
-  return parseAccount(account, now);
+  return parseAccountJson(account, now);
 }
 
 export function getAvailableBalance(wallet: WalletState): Decimal {

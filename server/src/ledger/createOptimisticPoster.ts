@@ -59,7 +59,7 @@ function buildStatement(tableNames: string[]): string {
 }
 
 /**
- * The alternative to `withLedger` and `post` for a hot route: the concurrent postings of distinct
+ * The alternative to `withLedger` and `postRows` for a hot route: the concurrent postings of distinct
  * holders to `tables` share one prepared statement and one commit.
  */
 export function createOptimisticPoster<Table extends keyof Posting>(

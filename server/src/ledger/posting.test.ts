@@ -11,7 +11,7 @@ import { createOptimisticPoster } from './createOptimisticPoster';
 import { buildJournal } from './journal';
 import {
   buildTransaction,
-  post,
+  postRows,
   postJournal,
   updateTransaction,
 } from './posting';
@@ -72,7 +72,7 @@ describe('withLedger', () => {
   test('refuses to post for a holder who is not locked', async () => {
     const { account } = await createAccount();
     await expect(
-      withLedger(context, [], ledger => post(ledger, buildDebit(account))),
+      withLedger(context, [], ledger => postRows(ledger, buildDebit(account))),
     ).rejects.toThrow('was not passed to withLedger');
   });
 
@@ -89,7 +89,7 @@ describe('withLedger', () => {
             `-${amount}`,
           );
           const to = buildCompleted(recipient.account, 'transfer_in', amount);
-          await post(ledger, { transactions: [from, to] });
+          await postRows(ledger, { transactions: [from, to] });
           await postJournal(ledger, { from, to, currency: 'EUR', amount });
         },
       );
@@ -121,7 +121,7 @@ describe('withLedger', () => {
         details,
         ledger.now,
       );
-      await post(ledger, { transactions: [payment] });
+      await postRows(ledger, { transactions: [payment] });
       for (const heldAmount of ['35', '5', '0']) {
         await updateTransaction(ledger, payment, { heldAmount });
         heldAmounts.push(

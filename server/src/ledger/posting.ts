@@ -75,7 +75,10 @@ export function publishTransactions(
 }
 
 /** Inserts the tables of `posting` in their order. It applies no guard, so it can force a debit. */
-export async function post(ledger: Ledger, posting: Posting): Promise<void> {
+export async function postRows(
+  ledger: Ledger,
+  posting: Posting,
+): Promise<void> {
   for (const [table, rows] of Object.entries(posting)) {
     for (const { profileId } of rows) {
       if (profileId) {
@@ -96,7 +99,9 @@ export function postJournal(
   ledger: Ledger,
   ...movements: Movement[]
 ): Promise<void> {
-  return post(ledger, { journalEntries: buildJournal(movements, ledger.now) });
+  return postRows(ledger, {
+    journalEntries: buildJournal(movements, ledger.now),
+  });
 }
 
 /** A new `heldAmount` grows, shrinks or releases the hold. Only a journal changes the balance. */

@@ -1,7 +1,11 @@
 import { addMinutes } from 'date-fns/addMinutes';
 import { authorizeOutflow, type Outflow } from '../ledger/guards';
 import { negateAmount } from '../ledger/journal';
-import { buildTransaction, post, type NewTransaction } from '../ledger/posting';
+import {
+  buildTransaction,
+  postRows,
+  type NewTransaction,
+} from '../ledger/posting';
 import type { TransactionRow } from '../ledger/tables';
 import type { Ledger } from '../ledger/withLedger';
 import { assertOutgoingNotPaused } from '../restore/pause';
@@ -45,7 +49,7 @@ export async function startOutgoingPayment(
     },
     now,
   );
-  await post(ledger, { transactions: [transaction] });
+  await postRows(ledger, { transactions: [transaction] });
   await database
     .insertInto('outgoingPayments')
     .values({

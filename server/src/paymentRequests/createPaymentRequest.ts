@@ -21,7 +21,7 @@ export async function createPaymentRequest(
   const { currency, amount, note } = request;
   assertValidPrecision(amount, currency);
   await consumeRateLimit(context, {
-    name: 'payment-requests',
+    name: 'payment requests per holder',
     subject: profileId,
     maxCount: REQUESTS_PER_HOUR,
     windowSeconds: 3600,

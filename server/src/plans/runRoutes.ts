@@ -26,7 +26,7 @@ async function enquireForHolder(
   plan: PlanRow,
 ): Promise<DueBillPayments> {
   await consumeRateLimit(context, {
-    name: 'plan-enquiries',
+    name: 'plan enquiries per holder',
     subject: plan.profileId,
     maxCount: MAX_ENQUIRIES_PER_HOUR,
     windowSeconds: secondsInHour,

@@ -8,7 +8,7 @@ import { createDocumentFormatter } from '../documents/createDocumentFormatter';
 import { DOCUMENT_TEXT } from '../documents/documentText';
 import { drawFields, drawParagraph, ensureSpace } from '../documents/pdfBlocks';
 import { renderPdf } from '../documents/renderPdf';
-import { getActiveIban } from '../iban/getActiveIban';
+import { findActiveIban } from '../iban/findActiveIban';
 import { getProfileRow } from '../profiles/getProfile';
 import { drawWalletSection, type WalletSection } from './drawWalletSection';
 import type { Statement } from './openStatement';
@@ -47,7 +47,7 @@ export async function renderStatementPdf(
   const { profileId, locale, from, to, issuedAt } = statement;
   const sections = await readSections(database, statement);
   const profile = await getProfileRow(database, profileId);
-  const iban = await getActiveIban(database, profileId);
+  const iban = await findActiveIban(database, profileId);
   const text = { ...DOCUMENT_TEXT[locale], ...STATEMENT_TEXT[locale] };
   const formatter = createDocumentFormatter(
     statement,

@@ -1,7 +1,7 @@
 import { Decimal } from '@orilla/contract/amount';
 import { receiveDeposit } from '../incoming/deposits';
 import { getAccount } from '../ledger/account';
-import { buildTransaction, post } from '../ledger/posting';
+import { buildTransaction, postRows } from '../ledger/posting';
 import type { Ledger } from '../ledger/withLedger';
 import { sendDebtNotice } from '../notices/moneyNotices';
 import { closeItem, updateItem } from './suspenseRecords';
@@ -41,7 +41,7 @@ async function debitHolder(
     },
     ledger.now,
   );
-  await post(ledger, { transactions: [transaction] });
+  await postRows(ledger, { transactions: [transaction] });
   await closeItem(ledger, item, 'assigned', transaction);
   await sendDebtNotice(ledger, transaction);
 }

@@ -15,7 +15,7 @@ function consumeLookupLimit(
   profileId: string,
 ): Promise<void> {
   return consumeRateLimit(context, {
-    name: 'username-lookups',
+    name: 'username lookups per holder',
     subject: profileId,
     maxCount: LOOKUPS_PER_HOUR,
     windowSeconds: 3600,

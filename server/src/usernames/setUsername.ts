@@ -3,7 +3,7 @@ import { v7 as uuidv7 } from 'uuid';
 import type { Ledger } from '../ledger/withLedger';
 import { releaseUsername } from './usernameRecords';
 
-/** Counts the current username and the reserved ones, so that nobody can hoard them. */
+/** Counts the current username and the reserved ones, so that one holder cannot reserve many. */
 const MAX_USERNAMES_PER_HOLDER = 4;
 
 /** Usernames with which a holder could impersonate the operator. */

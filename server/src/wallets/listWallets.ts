@@ -2,7 +2,7 @@ import type { WalletList } from '@orilla/contract/wallets';
 import type { ServerContext } from '../context';
 import {
   ACCOUNT_JSON_SQL,
-  parseAccount,
+  parseAccountJson,
   type AccountJson,
 } from '../ledger/account';
 import { PRICES_JSON_SQL, type Prices } from '../rates/getPrices';
@@ -27,6 +27,6 @@ export async function listWallets(
   });
   const now = clock.now();
   return rows.map(({ account, prices }) =>
-    toWalletList(parseAccount(account, now), prices),
+    toWalletList(parseAccountJson(account, now), prices),
   );
 }

@@ -59,7 +59,7 @@ export function useServicePayment({
   send,
 }: ServicePayment): ServicePaymentReview {
   const moneyRequest = useMoneyRequest();
-  const { submit, isSubmitting } = moneyRequest;
+  const { submitRequest, isSubmitting } = moneyRequest;
   const [selectedSource, selectSource] = useState<Currency>();
   const wallets = useWalletSnapshot(isSubmitting);
   const payingWallet = wallets.find(wallet => wallet.currency === currency);
@@ -83,7 +83,7 @@ export function useServicePayment({
   function confirmPayment(): void {
     // The request keeps this quote even if it expires while the PIN is typed.
     const quoteId = conversion.liveQuote.quote?.id;
-    submit({
+    submitRequest({
       confirmationTitle,
       sendConfirmed: async (idempotencyKey, confirmation) =>
         (await send(idempotencyKey, { quoteId, confirmation })).id,

@@ -25,7 +25,7 @@ export function useCardSecret<Secret>(
   fetchSecret: (confirmation: Confirmation) => Promise<Secret>,
   confirmationTitle: string,
 ): CardSecret<Secret> {
-  const confirm = useConfirmation();
+  const runConfirmed = useConfirmation();
   const appState = useAppState();
   const isFocused = useIsFocused();
   const [reveal, setReveal] = useState<Reveal<Secret> | null>(null);
@@ -44,7 +44,9 @@ export function useCardSecret<Secret>(
 
   async function revealSecret(): Promise<void> {
     try {
-      const secret = await confirm(fetchSecret, { title: confirmationTitle });
+      const secret = await runConfirmed(fetchSecret, {
+        title: confirmationTitle,
+      });
       if (secret) {
         setReveal({ secret, deadline: createDeadline(REVEAL_DURATION_MS) });
       }

@@ -17,7 +17,7 @@ export function useUpdateCard(
 ): UseMutationResult<Card | null, Error, CardChanges> {
   const { t } = useTranslation('cards');
   const api = useApi();
-  const confirm = useConfirmation();
+  const runConfirmed = useConfirmation();
 
   return useCardMutation((changes: CardChanges) => {
     const sendChanges = (confirmation?: Confirmation): Promise<Card> =>
@@ -26,7 +26,7 @@ export function useUpdateCard(
         body: { ...changes, confirmation },
       });
     return isLooseningControls(card, changes)
-      ? confirm(sendChanges, { title: t('limits.confirm') })
+      ? runConfirmed(sendChanges, { title: t('limits.confirm') })
       : sendChanges();
   });
 }

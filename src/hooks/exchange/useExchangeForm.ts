@@ -44,7 +44,7 @@ export function useExchangeForm(
     },
     moneyRequest,
   );
-  const { submit, isSubmitting, error, clearError } = moneyRequest;
+  const { submitRequest, isSubmitting, error, clearError } = moneyRequest;
   const check = useOutflowCheck(form, { isSubmitting });
   const { from, to, amount } = form;
   const { quote } = form.liveQuote;
@@ -69,7 +69,7 @@ export function useExchangeForm(
     if (!quote) {
       return;
     }
-    submit({
+    submitRequest({
       async send(idempotencyKey) {
         const exchange = await api.request(exchangeRoutes.createExchange, {
           body: { quoteId: quote.id },

@@ -26,7 +26,7 @@ export type MoneyRequest =
     };
 
 export interface MoneyRequestState {
-  submit(request: MoneyRequest): void;
+  submitRequest(request: MoneyRequest): void;
   isSubmitting: boolean;
   /** Set only when it is certain that no money moved. */
   error: Error | null;
@@ -41,7 +41,7 @@ export function useMoneyRequest(
   receiptRouteName?: ReceiptRouteName,
 ): MoneyRequestState {
   const navigation = useNavigation();
-  const confirm = useConfirmation();
+  const runConfirmed = useConfirmation();
   const openReceipt = useOpenReceipt(receiptRouteName);
   const [error, setError] = useState<Error | null>(null);
   const clearError = useCallback(() => setError(null), []);
@@ -61,7 +61,7 @@ export function useMoneyRequest(
     if ('send' in request) {
       return sendIdempotentRequest(request.send, signal);
     }
-    return confirm(
+    return runConfirmed(
       confirmation =>
         sendIdempotentRequest(
           key => request.sendConfirmed(key, confirmation),
@@ -101,7 +101,7 @@ export function useMoneyRequest(
     }
   }
 
-  function submit(request: MoneyRequest): void {
+  function submitRequest(request: MoneyRequest): void {
     if (activeController.current) {
       return;
     }
@@ -118,5 +118,5 @@ export function useMoneyRequest(
     );
   }
 
-  return { submit, isSubmitting: isPending, error, clearError };
+  return { submitRequest, isSubmitting: isPending, error, clearError };
 }

@@ -26,7 +26,7 @@ interface PlanForm {
   removeItem(item: PlanItem): void;
   setFundingCurrency(currency: Currency): void;
   setSchedule(schedule: PlanSchedule | null): void;
-  submit(): void;
+  submitForm(): void;
 }
 
 /** Appends `item`, or replaces the item that has the same payee. */
@@ -45,7 +45,7 @@ export function usePlanForm(
   const { t } = useTranslation('plans');
   const navigation = useNavigation<ScreenProps<'PlanEdit'>['navigation']>();
   const api = useApi();
-  const confirm = useConfirmation();
+  const runConfirmed = useConfirmation();
   const wallets = useWallets().data?.items ?? [];
   const [initialDraft] = useState<PlanDraft>({
     items: plan?.items ?? [],
@@ -68,7 +68,7 @@ export function usePlanForm(
   const saving = usePlanMutation(() => {
     const params = { currency };
     return requiresConfirmation(plan ?? undefined, draft)
-      ? confirm(
+      ? runConfirmed(
           confirmation =>
             api.request(planRoutes.savePlan, {
               params,
@@ -110,7 +110,7 @@ export function usePlanForm(
     setSchedule(schedule) {
       setDraft({ ...draft, schedule, costCap: schedule && draft.costCap });
     },
-    submit() {
+    submitForm() {
       saving.mutate(undefined, {
         onSuccess: savedPlan =>
           savedPlan && navigation.popTo('Plan', { currency }),

@@ -72,7 +72,7 @@ export function usePlanReview({
   }, [error, navigation, queryClient, t]);
 
   function confirmRun(): void {
-    moneyRequest.submit({
+    moneyRequest.submitRequest({
       confirmationTitle: t('review.confirmationTitle'),
       async sendConfirmed(idempotencyKey, confirmation) {
         const firstTransaction = await api.request(planRoutes.createRun, {

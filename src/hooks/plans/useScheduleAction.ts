@@ -17,7 +17,7 @@ export function useScheduleAction(
 ): UseMutationResult<Plan | null, Error, ScheduleAction> {
   const { t } = useTranslation('plans');
   const api = useApi();
-  const confirm = useConfirmation();
+  const runConfirmed = useConfirmation();
   const params = { currency };
 
   return usePlanMutation((action: ScheduleAction) => {
@@ -30,7 +30,7 @@ export function useScheduleAction(
           body: { nextRunAt: action.nextRunAt },
         });
       case 'resume':
-        return confirm(
+        return runConfirmed(
           confirmation =>
             api.request(planRoutes.resumePlan, {
               params,

@@ -18,13 +18,13 @@ interface DataExport {
 export function useDataExport(): DataExport {
   const { t } = useTranslation('privacy');
   const api = useApi();
-  const confirm = useConfirmation();
+  const runConfirmed = useConfirmation();
   const { downloadAndShare, ...download } = useFileDownload(
     dataExportRoutes.downloadExport,
   );
   const { mutate, isPending, error } = useMutation({
     async mutationFn() {
-      const grant = await confirm(
+      const grant = await runConfirmed(
         confirmation =>
           api.request(dataExportRoutes.requestExport, {
             body: { confirmation },

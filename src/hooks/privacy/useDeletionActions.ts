@@ -24,7 +24,7 @@ export function useDeletionActions(): DeletionActions {
   const api = useApi();
   const queryClient = useQueryClient();
   const navigation = useNavigation();
-  const confirm = useConfirmation();
+  const runConfirmed = useConfirmation();
   const endSession = useSession(state => state.endSession);
 
   async function requestDeletion(): Promise<void> {
@@ -32,7 +32,7 @@ export function useDeletionActions(): DeletionActions {
   }
 
   async function confirmDeletion(): Promise<void> {
-    const deletion = await confirm(
+    const deletion = await runConfirmed(
       confirmation =>
         api.request(deletionRoutes.requestDeletion, { body: { confirmation } }),
       { title: t('deletion.prompt') },

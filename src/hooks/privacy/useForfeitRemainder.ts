@@ -14,7 +14,7 @@ export function useForfeitRemainder({
 }: BalanceBlocker): UseMutationResult<unknown, Error, void> {
   const { t } = useTranslation('privacy');
   const { formatAmount } = useAmountFormat();
-  const confirm = useConfirmation();
+  const runConfirmed = useConfirmation();
   const { mutateAsync } = useApiMutation(deletionRoutes.forfeitRemainder, {
     invalidates: [deletionRoutes.getDeletion.path, '/wallets', '/transactions'],
   });
@@ -24,7 +24,7 @@ export function useForfeitRemainder({
 
   return useMutation({
     mutationFn: () =>
-      confirm(
+      runConfirmed(
         confirmation =>
           mutateAsync({
             body: { currency, amount, confirmation },

@@ -13,7 +13,7 @@ interface LockCodeCreation {
 
 export function useCreateLockCode(): LockCodeCreation {
   const { t } = useTranslation('security');
-  const confirm = useConfirmation();
+  const runConfirmed = useConfirmation();
   const { mutateAsync, data, isPending } = useApiMutation(
     securityRoutes.createLockCode,
     {
@@ -23,7 +23,9 @@ export function useCreateLockCode(): LockCodeCreation {
 
   async function createLockCode(): Promise<void> {
     try {
-      await confirm(confirmation => mutateAsync({ body: { confirmation } }));
+      await runConfirmed(confirmation =>
+        mutateAsync({ body: { confirmation } }),
+      );
     } catch (error) {
       showErrorToast(error, t('lockCode.failed'));
     }

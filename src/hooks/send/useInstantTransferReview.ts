@@ -36,7 +36,7 @@ export function useInstantTransferReview(
     const funding = liveQuote.quote
       ? { quoteId: liveQuote.quote.id }
       : { currency, amount };
-    moneyRequest.submit({
+    moneyRequest.submitRequest({
       confirmationTitle: t('confirmation.send', {
         amount: formatAmount(amount, currency),
         name: `@${recipient.username}`,

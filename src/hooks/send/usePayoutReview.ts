@@ -25,7 +25,7 @@ export function usePayoutReview({
   const api = useApi();
   const { formatAmount } = useAmountFormat();
   const moneyRequest = useMoneyRequest();
-  const { submit, isSubmitting } = moneyRequest;
+  const { submitRequest, isSubmitting } = moneyRequest;
   const conversion = useConversion(terms, moneyRequest);
   const check = usePayoutCheck(beneficiary, conversion, { isSubmitting });
   const payeeCheck = usePayeeCheck(beneficiary);
@@ -45,7 +45,7 @@ export function usePayoutReview({
     const funding = liveQuote.quote
       ? { quoteId: liveQuote.quote.id }
       : { amount };
-    submit({
+    submitRequest({
       confirmationTitle: t(`confirmation.${kind}`, {
         amount: formatAmount(amount, currency),
         name,

@@ -21,13 +21,13 @@ export default function CardActions({ card }: CardActionsProps): ReactElement {
   const { t } = useTranslation('cards');
   const { navigate } = useNavigation();
   const api = useApi();
-  const confirm = useConfirmation();
+  const runConfirmed = useConfirmation();
   const isOnline = useIsOnline();
   const params = { id: card.id };
   const isFrozen = card.status === 'frozen';
   const freezeToggle = useCardMutation(() =>
     isFrozen
-      ? confirm(
+      ? runConfirmed(
           confirmation =>
             api.request(cardRoutes.unfreezeCard, {
               params,

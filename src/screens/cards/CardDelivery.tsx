@@ -22,13 +22,13 @@ export default function CardDelivery({
 }: CardDeliveryProps): ReactElement {
   const { t } = useTranslation('cards');
   const api = useApi();
-  const confirm = useConfirmation();
+  const runConfirmed = useConfirmation();
   const isOnline = useIsOnline();
   const language = useLanguage();
   const { formatDay } = useDateFormat();
   const { line1, postalCode, city, country } = deliveryAddress;
   const activation = useCardMutation(() =>
-    confirm(
+    runConfirmed(
       confirmation =>
         api.request(cardRoutes.activateCard, {
           params: { id },

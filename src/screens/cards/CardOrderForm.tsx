@@ -42,7 +42,7 @@ export default function CardOrderForm({
   children,
 }: CardOrderFormProps): ReactElement {
   const { t } = useTranslation('cards');
-  const confirm = useConfirmation();
+  const runConfirmed = useConfirmation();
   const openCard = useOpenCard();
   // A retry after a lost response returns the card that was ordered.
   const [idempotencyKey] = useState(() => createUuid());
@@ -51,7 +51,7 @@ export default function CardOrderForm({
     defaultValues: initialAddress,
   });
   const order = useCardMutation((deliveryAddress: DeliveryAddress) =>
-    confirm(
+    runConfirmed(
       confirmation =>
         sendOrder({ body: { deliveryAddress, confirmation }, idempotencyKey }),
       { title: t('order.confirm') },

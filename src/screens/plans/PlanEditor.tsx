@@ -63,7 +63,7 @@ export default function PlanEditor({
             label={t(isCapMissing ? 'edit.setCap' : 'edit.save')}
             disabled={items.length === 0 || hasTooManyItems}
             loading={form.isSaving}
-            onPress={isCapMissing ? openCapScreen : form.submit}
+            onPress={isCapMissing ? openCapScreen : form.submitForm}
           />
         </>
       }

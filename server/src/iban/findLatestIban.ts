@@ -13,7 +13,7 @@ export function toIban(row: IbansTable): Iban {
   };
 }
 
-export async function getLatestIban(
+export async function findLatestIban(
   database: Database,
   profileId: string,
 ): Promise<Iban | null> {

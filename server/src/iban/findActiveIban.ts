@@ -6,7 +6,7 @@ export interface ActiveIban {
   bic: string;
 }
 
-export function getActiveIban(
+export function findActiveIban(
   database: Database,
   profileId: string,
 ): Promise<ActiveIban | undefined> {
