@@ -35,3 +35,10 @@ export function toAmountString(
 ): string {
   return new Decimal(value).toFixed(DECIMAL_PLACES[currency]);
 }
+
+export function sumDecimals(values: (string | Decimal)[]): Decimal {
+  return values.reduce<Decimal>(
+    (sum, value) => sum.plus(value),
+    new Decimal('0'),
+  );
+}

@@ -1,4 +1,4 @@
-import { Decimal, toAmountString } from './amount';
+import { Decimal, sumDecimals, toAmountString } from './amount';
 import type { Beneficiary } from './beneficiaries';
 import { amountBoundsSchema } from './billers';
 import type { SavedBill } from './bills';
@@ -70,10 +70,7 @@ export function sumAmounts(
   entries: { amount: string | null }[],
   currency: Currency,
 ): string {
-  const total = entries.reduce(
-    (sum, { amount }) => sum.plus(amount ?? '0'),
-    new Decimal('0'),
-  );
+  const total = sumDecimals(entries.map(({ amount }) => amount ?? '0'));
   return toAmountString(total, currency);
 }
 

@@ -2,7 +2,7 @@ import type { Page } from '@orilla/contract/common';
 import type { Approval, ApprovalQuery } from '@orilla/contract/staff/approvals';
 import { sql, type RawBuilder } from 'kysely';
 import type { ServerContext } from '../context';
-import { selectPageById } from '../database/pagination';
+import { mapPage, selectPageById } from '../database/pagination';
 import { countRows } from '../overview/countRows';
 import { getApprovalKind } from './kinds';
 
@@ -28,15 +28,12 @@ export async function listApprovals(
     ])
     .where(({ not }) => (state === 'pending' ? isPending : not(isPending)));
   const page = await selectPageById(query, 'approvals.id', pageQuery);
-  return {
-    ...page,
-    items: page.items.map(row => ({
-      ...row,
-      summary: getApprovalKind(row.kind).getSummary(row.payload),
-      status: state === 'pending' ? state : (row.decision ?? 'expired'),
-      createdAt: row.createdAt.toISOString(),
-    })),
-  };
+  return mapPage(page, row => ({
+    ...row,
+    summary: getApprovalKind(row.kind).getSummary(row.payload),
+    status: state === 'pending' ? state : (row.decision ?? 'expired'),
+    createdAt: row.createdAt.toISOString(),
+  }));
 }
 
 export function countPendingApprovals({

@@ -1,6 +1,6 @@
 import type { Page, PageQuery } from '@orilla/contract/common';
 import type { AuditEntry } from '@orilla/contract/staff/audit';
-import { selectPageById } from '../database/pagination';
+import { mapPage, selectPageById } from '../database/pagination';
 import type { Database } from '../database/tables';
 
 export async function listAuditEntries(
@@ -24,11 +24,8 @@ export async function listAuditEntries(
     ])
     .where(({ and }) => and({ staffId, profileId }));
   const page = await selectPageById(query, 'entry.id', pageQuery);
-  return {
-    ...page,
-    items: page.items.map(row => ({
-      ...row,
-      createdAt: row.createdAt.toISOString(),
-    })),
-  };
+  return mapPage(page, row => ({
+    ...row,
+    createdAt: row.createdAt.toISOString(),
+  }));
 }

@@ -1,11 +1,11 @@
-import { z } from 'zod';
+import { emptySchema } from '@orilla/contract/common';
 import type { ServerContext } from '../context';
 import type { Job } from '../jobs/job';
 import { getIdleCutoff } from './refreshSession';
 
-export const deleteExpiredCredentialsJob: Job<object> = {
+export const deleteExpiredCredentialsJob: Job = {
   name: 'delete_expired_credentials',
-  payloadSchema: z.object({}),
+  payloadSchema: emptySchema,
   schedule: '17 * * * *',
 };
 

@@ -1,4 +1,4 @@
-import { Decimal } from '@orilla/contract/amount';
+import { sumDecimals } from '@orilla/contract/amount';
 import type { Locale } from '@orilla/contract/common';
 import { getCountryName } from '@orilla/contract/countryNames';
 import type { Database } from '../database/tables';
@@ -31,10 +31,7 @@ export async function formatLetter(
     { locale, timeZone: letter.timeZone },
     profile.residenceCountry,
   );
-  const total = letter.balances.reduce(
-    (subtotal, { euroValue }) => subtotal.plus(euroValue),
-    new Decimal('0'),
-  );
+  const total = sumDecimals(letter.balances.map(balance => balance.euroValue));
   return {
     name: profile.fullName,
     birthDate: formatter.formatCalendarDate(profile.birthDate),

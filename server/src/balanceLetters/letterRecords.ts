@@ -3,7 +3,7 @@ import type { Page, PageQuery } from '@orilla/contract/common';
 import { ApiError } from '@orilla/contract/errors';
 import type { SelectQueryBuilder } from 'kysely';
 import type { ServerContext } from '../context';
-import { selectPageById } from '../database/pagination';
+import { mapPage, selectPageById } from '../database/pagination';
 import type { Database, Tables } from '../database/tables';
 import { buildLinkUrl } from '../publicPages/linkTokens';
 import type { Settings } from '../settings';
@@ -50,10 +50,7 @@ export async function listLetters(
     'id',
     query,
   );
-  return {
-    ...page,
-    items: page.items.map(row => toBalanceLetter(context.settings, row)),
-  };
+  return mapPage(page, row => toBalanceLetter(context.settings, row));
 }
 
 export function getLetterRow(

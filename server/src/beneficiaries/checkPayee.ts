@@ -1,4 +1,5 @@
 import type { Beneficiary, PayeeCheck } from '@orilla/contract/beneficiaries';
+import { secondsInHour } from 'date-fns/constants';
 import { consumeRateLimit } from '../auth/consumeRateLimit';
 import type { ServerContext } from '../context';
 
@@ -24,7 +25,7 @@ export async function checkPayee(
     name: 'payee checks per holder',
     subject: profileId,
     maxCount: PAYEE_CHECKS_PER_HOUR,
-    windowSeconds: 3600,
+    windowSeconds: secondsInHour,
   });
   try {
     const check = await rail.checkPayeeName({ kind, accountRef, name, taxId });

@@ -3,11 +3,15 @@ import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { millisecondsInDay } from 'date-fns/constants';
 import { max } from 'date-fns/max';
 
+export function toUtcDate(time: Date): string {
+  return time.toISOString().slice(0, 10);
+}
+
 /** `date` and the result are `YYYY-MM-DD`. */
 export function addCalendarDays(date: string, dayCount: number): string {
-  return addMilliseconds(new Date(date), dayCount * millisecondsInDay)
-    .toISOString()
-    .slice(0, 10);
+  return toUtcDate(
+    addMilliseconds(new Date(date), dayCount * millisecondsInDay),
+  );
 }
 
 /** Returns the first instant of `date` in `timeZone`, also where clocks change at midnight. */

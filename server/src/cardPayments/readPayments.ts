@@ -6,7 +6,7 @@ import { getQuoteRate } from '@orilla/contract/exchangeMath';
 import type { Receipt } from '@orilla/contract/transactions';
 import { getCardRow } from '../cards/cardRecords';
 import type { CardRow } from '../cards/tables';
-import { selectPageById } from '../database/pagination';
+import { mapPage, selectPageById } from '../database/pagination';
 import type { Database } from '../database/tables';
 import type { TransactionRow } from '../ledger/tables';
 import { toTransaction } from '../transactions/toTransaction';
@@ -65,11 +65,10 @@ export async function listCardTransactions(
     'cardPayments.id',
     query,
   );
-  const items = page.items.map(row => ({
+  return mapPage(page, row => ({
     ...toTransaction(row),
     cardPayment: toCardPayment(row, row, card),
   }));
-  return { ...page, items };
 }
 
 export async function getCardPaymentSection(

@@ -1,4 +1,4 @@
-import { Decimal } from '@orilla/contract/amount';
+import { Decimal, sumDecimals } from '@orilla/contract/amount';
 import type { PurchaseEventKind } from '@orilla/contract/partner/cards';
 import type { TransactionRow } from '../ledger/tables';
 import type { CardEventRow } from './tables';
@@ -44,9 +44,7 @@ function sumField(
   const places = Math.max(
     ...operands.map(operand => operand.split('.')[1]?.length ?? 0),
   );
-  return operands
-    .reduce((sum, operand) => sum.plus(operand), new Decimal('0'))
-    .toFixed(places);
+  return sumDecimals(operands).toFixed(places);
 }
 
 function sumAmounts(added: Amounts[], subtracted: Amounts[] = []): Amounts {

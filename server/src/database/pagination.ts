@@ -35,6 +35,13 @@ export function buildPage<Row>(
   return { items, nextCursor: Buffer.from(sortKey).toString('base64url') };
 }
 
+export function mapPage<Row, Item>(
+  { items, nextCursor }: Page<Row>,
+  toItem: (row: Row) => Item,
+): Page<Item> {
+  return { items: items.map(toItem), nextCursor };
+}
+
 /** Reads one page of `query` in the order of a UUID v7 column, which is the order of creation. */
 export async function selectPageById<
   Schema,

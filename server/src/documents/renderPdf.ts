@@ -1,13 +1,11 @@
 import { buffer } from 'node:stream/consumers';
 import type { Locale } from '@orilla/contract/common';
 import PDFDocument from 'pdfkit';
+import { SHORE_PATH, SUN_PATH } from '../logoPaths';
 import { DOCUMENT_TEXT } from './documentText';
 import { drawRule } from './pdfBlocks';
 import { COLORS, PAGE, setTextStyle, type Pdf } from './pdfStyle';
 
-const SUN_PATH = 'M9 27a15 15 0 0 1 30 0z';
-const SHORE_PATH =
-  'M3 33q5.25-3.5 10.5 0t10.5 0 10.5 0 10.5 0M13.5 40q5.25 3.5 10.5 0t10.5 0';
 const FOOTER_TOP = 782;
 const PAGE_NUMBER_WIDTH = 90;
 

@@ -2,13 +2,14 @@ import { Decimal, toAmountString } from '@orilla/contract/amount';
 import { ApiError } from '@orilla/contract/errors';
 import type { Exchange } from '@orilla/contract/exchange';
 import type { Conversion } from '@orilla/contract/transactions';
+import { toUtcDate } from '../calendar/calendarDates';
 import { parseAccountJson, type Account } from '../ledger/account';
 import { assertExchangeAllowed } from '../ledger/guards';
 import { buildJournal, negateAmount } from '../ledger/journal';
 import { buildTransaction, type Posting } from '../ledger/posting';
 import type { TransactionRow } from '../ledger/tables';
 import type { Ledger } from '../ledger/withLedger';
-import { toUtcDate, type ExchangeState } from './exchangeState';
+import type { ExchangeState } from './exchangeState';
 import { toConversion } from './toConversion';
 
 export interface ExchangeResult {

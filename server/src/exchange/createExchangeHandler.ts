@@ -1,5 +1,6 @@
 import { ApiError } from '@orilla/contract/errors';
 import { exchangeRoutes, type Exchange } from '@orilla/contract/exchange';
+import { toUtcDate } from '../calendar/calendarDates';
 import type { ServerContext } from '../context';
 import { createBatchLoader } from '../database/createBatchLoader';
 import type { HandlerInput } from '../http/registerRoute';
@@ -12,7 +13,6 @@ import { createOptimisticPoster } from '../ledger/createOptimisticPoster';
 import { buildExchange, type ExchangeResult } from './buildExchange';
 import {
   SELECT_EXCHANGE_STATES,
-  toUtcDate,
   type ExchangeLookup,
   type ExchangeState,
 } from './exchangeState';

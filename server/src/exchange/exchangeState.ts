@@ -52,7 +52,3 @@ export const SELECT_EXCHANGE_STATES = `
     json_to_recordset($1) as ("profileId" uuid, "quoteId" uuid, "utcDate" date, "idempotencyKey" text)
   ) with ordinality as lookup
   order by ordinality`;
-
-export function toUtcDate(time: Date): string {
-  return time.toISOString().slice(0, 10);
-}

@@ -1,11 +1,11 @@
 import assert from 'node:assert';
 import { CompiledQuery } from 'kysely';
+import { toUtcDate } from '../calendar/calendarDates';
 import { postRows } from '../ledger/posting';
 import type { Ledger } from '../ledger/withLedger';
 import { buildExchange, type ExchangeResult } from './buildExchange';
 import {
   SELECT_EXCHANGE_STATES,
-  toUtcDate,
   type ExchangeLookup,
   type ExchangeState,
 } from './exchangeState';

@@ -11,6 +11,7 @@ import { z } from 'zod';
 import {
   buildPage,
   decodeCursor,
+  mapPage,
   selectPageById,
 } from '../database/pagination';
 import type { Database } from '../database/tables';
@@ -64,7 +65,7 @@ async function searchByTerms(
     .orderBy('profileId')
     .execute();
   const page = buildPage(rows, limit, row => [row.term, row.id]);
-  return { ...page, items: page.items.map(toProfile) };
+  return mapPage(page, toProfile);
 }
 
 export async function searchHolders(
@@ -77,7 +78,7 @@ export async function searchHolders(
       'id',
       pageQuery,
     );
-    return { ...page, items: page.items.map(toProfile) };
+    return mapPage(page, toProfile);
   }
   const page = await searchByTerms(database, parseSearchText(text), pageQuery);
   if (page.items.length > 0) {

@@ -3,7 +3,7 @@ import { ApiError } from '@orilla/contract/errors';
 import type { KycCheckQuery, StaffKycCheck } from '@orilla/contract/staff/kyc';
 import { sql } from 'kysely';
 import type { ServerContext } from '../context';
-import { selectPageById } from '../database/pagination';
+import { mapPage, selectPageById } from '../database/pagination';
 import { toKycCheck } from './toKycCheck';
 
 export async function listChecks(
@@ -32,21 +32,18 @@ export async function listChecks(
         'kycChecks.profileId': profileId,
       }),
     );
-  const { items, nextCursor } = await selectPageById(
+  const page = await selectPageById(
     query,
     'kycChecks.id',
     pageQuery,
     status === 'pending' ? 'asc' : 'desc',
   );
-  return {
-    items: items.map(row => ({
-      ...toKycCheck(row),
-      holderName: row.holderName,
-      reviewerId: row.reviewerId,
-      reviewerName: row.reviewerName,
-    })),
-    nextCursor,
-  };
+  return mapPage(page, row => ({
+    ...toKycCheck(row),
+    holderName: row.holderName,
+    reviewerId: row.reviewerId,
+    reviewerName: row.reviewerName,
+  }));
 }
 
 export async function getCheck(

@@ -2,6 +2,7 @@ import { addMinutes } from 'date-fns/addMinutes';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { countOutcomes } from '../../../test/server/countOutcomes';
 import { createMoneyTestServer } from '../../../test/server/createMoneyTestServer';
+import { incurDebt } from '../../../test/server/incurDebt';
 import {
   confirmQuote,
   requestExchange,
@@ -9,7 +10,6 @@ import {
   requestWithdrawal,
 } from '../../../test/server/moneyRequests';
 import { restrictWallet } from '../../../test/server/restrictWallet';
-import { completeDeposit, recallDeposit } from '../incoming/deposits';
 import { settleOutgoingPayment } from '../outgoing/settleOutgoingPayment';
 
 const server = await createMoneyTestServer({
@@ -36,20 +36,6 @@ function exchangeEuros(holder, fromAmount = '10', to = 'ARS') {
   return requestExchange(holder, { from: 'EUR', to, fromAmount });
 }
 
-/** Leaves the PEN wallet at -40. */
-async function incurDebt(holder) {
-  const deposit = {
-    rail: 'PE',
-    key: holder.profileId,
-    profileId: holder.profileId,
-    currency: 'PEN',
-    amount: '40',
-  };
-  await completeDeposit(context, deposit);
-  await requestExchange(holder, { from: 'PEN', to: 'EUR', fromAmount: '40' });
-  await recallDeposit(context, deposit);
-}
-
 describe.each([
   [
     'account_locked',
@@ -60,7 +46,7 @@ describe.each([
     holder =>
       updateProfile(holder, { pinLockedUntil: addMinutes(clock.now(), 15) }),
   ],
-  ['account_in_debt', incurDebt],
+  ['account_in_debt', holder => incurDebt(context, holder)],
   [
     'wallet_maintenance',
     ({ profileId }) =>
@@ -113,7 +99,7 @@ test('refuses an exchange into a currency under maintenance', async () => {
 
 test('an exchange into the indebted wallet covers the debt', async () => {
   const holder = await createFundedHolder();
-  await incurDebt(holder);
+  await incurDebt(context, holder);
 
   await exchangeEuros(holder, '10', 'PEN');
 

@@ -1,4 +1,4 @@
-import { Decimal } from '@orilla/contract/amount';
+import { Decimal, sumDecimals } from '@orilla/contract/amount';
 import { DECIMAL_PLACES, type Currency } from '@orilla/contract/currency';
 import type {
   FlowCategory,
@@ -101,11 +101,11 @@ export async function getMonthlyTotals(
 
   function getTotal(monthIndex: number, category: FlowCategory): string {
     const decimalPlaces = DECIMAL_PLACES[currency];
-    const total = sums
+    const values = sums
       .filter(sum => sum.monthIndex === monthIndex)
       .filter(sum => getFlowCategory(sum, homeCountry) === category)
-      .reduce((subtotal, sum) => subtotal.plus(sum.value), new Decimal('0'))
-      .round(decimalPlaces, Decimal.roundHalfUp);
+      .map(sum => sum.value);
+    const total = sumDecimals(values).round(decimalPlaces, Decimal.roundHalfUp);
     return (category === 'received' ? total : total.neg()).toFixed(
       decimalPlaces,
     );

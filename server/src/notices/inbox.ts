@@ -1,6 +1,6 @@
 import type { Page, PageQuery } from '@orilla/contract/common';
 import { MAX_UNREAD_COUNT, type Notice } from '@orilla/contract/notices/inbox';
-import { selectPageById } from '../database/pagination';
+import { mapPage, selectPageById } from '../database/pagination';
 import type { Database } from '../database/tables';
 import { toNotice } from './toNotice';
 
@@ -14,7 +14,7 @@ export async function listNotices(
     .selectAll()
     .where('profileId', '=', profileId);
   const page = await selectPageById(query, 'id', pageQuery);
-  return { ...page, items: page.items.map(toNotice) };
+  return mapPage(page, toNotice);
 }
 
 export async function countUnreadNotices(

@@ -1,4 +1,4 @@
-import { Decimal, toAmountString } from '@orilla/contract/amount';
+import { Decimal, sumDecimals, toAmountString } from '@orilla/contract/amount';
 import type { Currency } from '@orilla/contract/currency';
 import {
   VOLUME_DAY_COUNT,
@@ -7,8 +7,8 @@ import {
 } from '@orilla/contract/staff/overview';
 import type { TransactionType } from '@orilla/contract/transactions';
 import { subHours } from 'date-fns/subHours';
+import { toUtcDate } from '../calendar/calendarDates';
 import type { ServerContext } from '../context';
-import { toUtcDate } from '../exchange/exchangeState';
 import {
   getEuroValue,
   getLastKnownPrices,
@@ -48,13 +48,10 @@ function convertToEuros(
 
 function sumVolume(rows: DailyVolumeRow[], currency: Currency): Volume {
   function sumFlow(flow: Flow): string {
-    const total = rows
+    const amounts = rows
       .filter(row => FLOW_BY_TYPE[row.type] === flow)
-      .reduce(
-        (sum, row) => sum.plus(new Decimal(row.amount).abs()),
-        new Decimal('0'),
-      );
-    return toAmountString(total, currency);
+      .map(row => new Decimal(row.amount).abs());
+    return toAmountString(sumDecimals(amounts), currency);
   }
 
   return {

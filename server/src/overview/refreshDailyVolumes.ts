@@ -8,7 +8,7 @@ import { enforceExposureLimitsJob } from '../treasury/enforceExposureLimits';
 /** A transaction that completed just before midnight may commit just after it. */
 const COMMIT_MARGIN_MINUTES = 10;
 
-export const refreshDailyVolumesJob: Job<object> = {
+export const refreshDailyVolumesJob: Job = {
   name: 'refresh_daily_volumes',
   payloadSchema: emptySchema,
   schedule: '* * * * *',

@@ -3,6 +3,7 @@ import {
   type NewPaymentRequest,
 } from '@orilla/contract/paymentRequests';
 import { addDays } from 'date-fns/addDays';
+import { secondsInHour } from 'date-fns/constants';
 import { v7 as uuidv7 } from 'uuid';
 import { consumeRateLimit } from '../auth/consumeRateLimit';
 import type { ServerContext } from '../context';
@@ -24,7 +25,7 @@ export async function createPaymentRequest(
     name: 'payment requests per holder',
     subject: profileId,
     maxCount: REQUESTS_PER_HOUR,
-    windowSeconds: 3600,
+    windowSeconds: secondsInHour,
   });
   // Allocates the account or address now, so that opening the public page calls no rail.
   const instructions = await getDepositInstructions(

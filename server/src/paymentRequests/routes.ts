@@ -2,7 +2,7 @@ import { ApiError } from '@orilla/contract/errors';
 import { paymentRequestRoutes as routes } from '@orilla/contract/paymentRequests';
 import type { FastifyInstance } from 'fastify';
 import type { ServerContext } from '../context';
-import { selectPageById } from '../database/pagination';
+import { mapPage, selectPageById } from '../database/pagination';
 import { registerRoute } from '../http/registerRoute';
 import { createPaymentRequest } from './createPaymentRequest';
 import { toPaymentRequest } from './toPaymentRequest';
@@ -28,10 +28,7 @@ export function registerPaymentRequestRoutes(
       'id',
       query,
     );
-    return {
-      ...page,
-      items: page.items.map(row => toPaymentRequest(context, row)),
-    };
+    return mapPage(page, row => toPaymentRequest(context, row));
   });
 
   registerRoute(api, routes.createPaymentRequest, async ({ session, body }) => {

@@ -5,9 +5,9 @@ import { waitUntil } from '../../../dev/waitUntil';
 import { createBillTestServer } from '../../../test/server/createBillTestServer';
 import { TEST_PRICES } from '../../../test/server/createMoneyTestServer';
 import { fetchNotices } from '../../../test/server/fetchNotices';
+import { incurDebt } from '../../../test/server/incurDebt';
 import {
   fetchWallets,
-  requestExchange,
   requestWithdrawal,
 } from '../../../test/server/moneyRequests';
 import {
@@ -19,7 +19,6 @@ import {
   savePlan,
 } from '../../../test/server/planRequests';
 import { closeAccount } from '../deletion/closeAccount';
-import { completeDeposit, recallDeposit } from '../incoming/deposits';
 import { withLedger } from '../ledger/withLedger';
 import { setPrices } from '../rates/setPrices';
 import { advancePlan, enqueueDuePlansJob } from './advancePlans';
@@ -69,20 +68,6 @@ function failNextEnquiry() {
   server.billRail.getCustomer.mockRejectedValueOnce(
     new ApiError('rail_unavailable', 'Timeout'),
   );
-}
-
-async function incurDebt() {
-  const { profileId } = holder;
-  const deposit = {
-    rail: 'PE',
-    key: profileId,
-    profileId,
-    currency: 'PEN',
-    amount: '40',
-  };
-  await completeDeposit(context, deposit);
-  await requestExchange(holder, { from: 'PEN', to: 'EUR', fromAmount: '40' });
-  await recallDeposit(context, deposit);
 }
 
 beforeEach(async () => {
@@ -286,7 +271,7 @@ test.each([
         .where('id', '=', holder.profileId)
         .execute(),
   ],
-  ['account_in_debt', incurDebt],
+  ['account_in_debt', () => incurDebt(context, holder)],
   // The transfer and the bill fit in the remaining 104 EUR, and the top-up does not.
   ['unverified_limit_exceeded', () => requestWithdrawal(holder, '896', 'EUR')],
   [

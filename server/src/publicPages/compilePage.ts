@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import type { Locale } from '@orilla/contract/common';
 import { Eta } from 'eta';
 import type { FastifyReply } from 'fastify';
+import { SHORE_PATH, SUN_PATH } from '../logoPaths';
 import { getPageLocale } from './getPageLocale';
 import { STYLE_SHEET } from './styleSheet';
 
@@ -48,8 +49,8 @@ const layoutTemplate = eta.compile(`<!doctype html>
 <body>
   <header>
     <svg width="36" height="36" viewBox="0 3 48 48" aria-hidden="true">
-      <path d="M9 27a15 15 0 0 1 30 0z" fill="#F0B90B"/>
-      <path d="M3 33q5.25-3.5 10.5 0t10.5 0 10.5 0 10.5 0M13.5 40q5.25 3.5 10.5 0t10.5 0"
+      <path d="${SUN_PATH}" fill="#F0B90B"/>
+      <path d="${SHORE_PATH}"
         fill="none" stroke="currentColor" stroke-width="3" stroke-linecap="round"/>
     </svg>
     <strong>orilla</strong>

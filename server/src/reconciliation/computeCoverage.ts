@@ -1,4 +1,4 @@
-import { Decimal, toAmountString } from '@orilla/contract/amount';
+import { sumDecimals, toAmountString } from '@orilla/contract/amount';
 import { CURRENCIES } from '@orilla/contract/currency';
 import type { Coverage, RailLine } from '@orilla/contract/staff/reconciliation';
 import { sql } from 'kysely';
@@ -30,12 +30,11 @@ export async function computeCoverage(
   const owedAmounts = await getOwedAmounts(database);
   return CURRENCIES.map(currency => {
     const owedAmount = owedAmounts.get(currency) ?? '0';
-    const heldAmount = railLines
-      .filter(line => line.currency === currency)
-      .reduce(
-        (sum, line) => sum.plus(line.railBalance ?? '0'),
-        new Decimal('0'),
-      );
+    const heldAmount = sumDecimals(
+      railLines
+        .filter(line => line.currency === currency)
+        .map(line => line.railBalance ?? '0'),
+    );
     return {
       currency,
       owedAmount: toAmountString(owedAmount, currency),

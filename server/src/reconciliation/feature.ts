@@ -1,4 +1,5 @@
 import { reconciliationRoutes } from '@orilla/contract/staff/reconciliation';
+import { secondsInHour } from 'date-fns/constants';
 import { recordAudit } from '../audit/recordAudit';
 import { consumeRateLimit } from '../auth/consumeRateLimit';
 import type { Feature } from '../Feature';
@@ -8,7 +9,11 @@ import { getReconciliation, listReconciliations } from './listReconciliations';
 import { reconcileRails, reconcileRailsJob } from './reconcileRails';
 
 /** Each run scans the whole ledger. */
-const RUN_LIMIT = { name: 'reconciliation', maxCount: 60, windowSeconds: 3600 };
+const RUN_LIMIT = {
+  name: 'reconciliation',
+  maxCount: 60,
+  windowSeconds: secondsInHour,
+};
 
 export const reconciliationFeature: Feature = {
   registerRoutes(api, context) {

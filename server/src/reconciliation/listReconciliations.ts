@@ -6,7 +6,7 @@ import {
   type Reconciliation,
 } from '@orilla/contract/staff/reconciliation';
 import type { ServerContext } from '../context';
-import { selectPageById } from '../database/pagination';
+import { mapPage, selectPageById } from '../database/pagination';
 import type { Database } from '../database/tables';
 import { CURRENT_FINGERPRINT } from '../restore/pause';
 import type { ReconciliationRow } from './tables';
@@ -24,7 +24,7 @@ export async function listReconciliations(
     'id',
     query,
   );
-  return { ...page, items: page.items.map(toReconciliation) };
+  return mapPage(page, toReconciliation);
 }
 
 export async function getReconciliation(

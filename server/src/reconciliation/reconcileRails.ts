@@ -9,7 +9,7 @@ import { compareRails } from './compareRails';
 import { computeCoverage } from './computeCoverage';
 import { toReconciliation } from './listReconciliations';
 
-export const reconcileRailsJob: Job<object> = {
+export const reconcileRailsJob: Job = {
   name: 'reconcile_rails',
   payloadSchema: emptySchema,
   // Banks publish the previous day's statement overnight.

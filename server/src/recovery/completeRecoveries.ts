@@ -17,7 +17,7 @@ import { cancelRecovery } from './cancelRecovery';
 import { updateRecovery, withLockedRecovery } from './recoveryRecords';
 import type { RecoveryRow } from './tables';
 
-export const completeRecoveriesJob: Job<object> = {
+export const completeRecoveriesJob: Job = {
   name: 'complete_recoveries',
   payloadSchema: emptySchema,
   schedule: '* * * * *',

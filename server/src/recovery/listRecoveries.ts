@@ -6,7 +6,7 @@ import type {
   RecoverySummary,
 } from '@orilla/contract/staff/recoveries';
 import type { ServerContext } from '../context';
-import { selectPageById } from '../database/pagination';
+import { mapPage, selectPageById } from '../database/pagination';
 import type { Database } from '../database/tables';
 import { getImagePath } from '../identityImages/imageStorage';
 import { countRows } from '../overview/countRows';
@@ -61,7 +61,7 @@ export async function listRecoveries(
     pageQuery,
     status === 'pending' ? 'asc' : 'desc',
   );
-  return { ...page, items: page.items.map(toSummary) };
+  return mapPage(page, toSummary);
 }
 
 export async function getRecovery(

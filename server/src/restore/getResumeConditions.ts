@@ -4,6 +4,7 @@ import {
   type ResumeConditions,
 } from '@orilla/contract/staff/restore';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { toUtcDate } from '../calendar/calendarDates';
 import { countOpenAlerts } from '../chainAlerts/listAlerts';
 import type { Database } from '../database/tables';
 import { countRows } from '../overview/countRows';
@@ -40,7 +41,7 @@ async function getReportConditions(
     .select('startedAt')
     .where('fingerprint', '=', CURRENT_FINGERPRINT)
     .executeTakeFirstOrThrow();
-  const restoreDate = startedAt.toISOString().slice(0, 10);
+  const restoreDate = toUtcDate(startedAt);
   return {
     isSettlingPeriodOver:
       differenceInMinutes(report.createdAt, startedAt) >=

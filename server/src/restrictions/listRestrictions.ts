@@ -4,7 +4,7 @@ import type {
   RestrictionQuery,
 } from '@orilla/contract/staff/restrictions';
 import type { ServerContext } from '../context';
-import { selectPageById } from '../database/pagination';
+import { mapPage, selectPageById } from '../database/pagination';
 import { countRows } from '../overview/countRows';
 
 export async function listRestrictions(
@@ -19,16 +19,13 @@ export async function listRestrictions(
     .where(({ and }) => and({ profileId }))
     .where('endedAt', state === 'open' ? 'is' : 'is not', null);
   const page = await selectPageById(query, 'restriction.id', pageQuery);
-  return {
-    ...page,
-    items: page.items.map(row => ({
-      ...row,
-      isScheduled: !row.endedAt && row.startsAt > clock.now(),
-      startsAt: row.startsAt.toISOString(),
-      expectedEndAt: row.expectedEndAt?.toISOString() ?? null,
-      endedAt: row.endedAt?.toISOString() ?? null,
-    })),
-  };
+  return mapPage(page, row => ({
+    ...row,
+    isScheduled: !row.endedAt && row.startsAt > clock.now(),
+    startsAt: row.startsAt.toISOString(),
+    expectedEndAt: row.expectedEndAt?.toISOString() ?? null,
+    endedAt: row.endedAt?.toISOString() ?? null,
+  }));
 }
 
 export function countOverdueMaintenance({

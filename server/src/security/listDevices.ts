@@ -3,7 +3,7 @@ import type { Device } from '@orilla/contract/security';
 import { getIdleCutoff } from '../auth/refreshSession';
 import type { HolderSession } from '../auth/Session';
 import type { ServerContext } from '../context';
-import { selectPageById } from '../database/pagination';
+import { mapPage, selectPageById } from '../database/pagination';
 
 export async function listDevices(
   { database, clock }: ServerContext,
@@ -16,14 +16,11 @@ export async function listDevices(
     .where('profileId', '=', session.profileId)
     .where('refreshedAt', '>', getIdleCutoff(clock.now()));
   const page = await selectPageById(query, 'id', pageQuery);
-  return {
-    ...page,
-    items: page.items.map(row => ({
-      id: row.id,
-      name: row.deviceName,
-      isCurrent: row.id === session.id,
-      isPinProved: row.stage === 'active',
-      lastUsedAt: row.lastUsedAt.toISOString(),
-    })),
-  };
+  return mapPage(page, row => ({
+    id: row.id,
+    name: row.deviceName,
+    isCurrent: row.id === session.id,
+    isPinProved: row.stage === 'active',
+    lastUsedAt: row.lastUsedAt.toISOString(),
+  }));
 }

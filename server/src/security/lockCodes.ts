@@ -3,6 +3,7 @@ import { assertAccountUnlocked } from '../auth/assertAccountUnlocked';
 import { hashSecret } from '../auth/secrets';
 import type { HolderSession } from '../auth/Session';
 import type { ServerContext } from '../context';
+import { CROCKFORD_ALPHABET, normalizeCrockford } from '../crockford';
 import type { Database } from '../database/tables';
 import { withLedger } from '../ledger/withLedger';
 import type { Settings } from '../settings';
@@ -11,8 +12,7 @@ import { sendSecurityAlert } from './securityAlerts';
 
 export const LOCK_PAGE_PATH = '/lock';
 
-// Crockford's base 32. Twenty characters hold 100 bits, so a code identifies its account alone.
-const ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
+// Twenty characters hold 100 bits, so a code identifies its account alone.
 const GROUP_COUNT = 5;
 const GROUP_LENGTH = 4;
 
@@ -23,19 +23,13 @@ export function getLockPageUrl({ PUBLIC_URL }: Settings): string {
 function generateGroup(): string {
   return Array.from(
     { length: GROUP_LENGTH },
-    () => ALPHABET[randomInt(ALPHABET.length)],
+    () => CROCKFORD_ALPHABET[randomInt(CROCKFORD_ALPHABET.length)],
   ).join('');
 }
 
 /** Ignores case and separators, and reads look-alike letters as digits. */
 function hashLockCode(text: string): Buffer {
-  return hashSecret(
-    text
-      .toUpperCase()
-      .replace(/[^0-9A-Z]/g, '')
-      .replace(/O/g, '0')
-      .replace(/[IL]/g, '1'),
-  );
+  return hashSecret(normalizeCrockford(text).replace(/[^0-9A-Z]/g, ''));
 }
 
 export async function createLockCode(

@@ -26,7 +26,7 @@ interface PinResetRequest {
   newPin: string;
 }
 
-export const completePinResetsJob: Job<object> = {
+export const completePinResetsJob: Job = {
   name: 'complete_pin_resets',
   payloadSchema: emptySchema,
   schedule: '* * * * *',

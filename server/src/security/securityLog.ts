@@ -4,7 +4,7 @@ import type {
   SecurityEventType,
 } from '@orilla/contract/security';
 import { v7 as uuidv7 } from 'uuid';
-import { selectPageById } from '../database/pagination';
+import { mapPage, selectPageById } from '../database/pagination';
 import type { Database } from '../database/tables';
 import type { Ledger } from '../ledger/withLedger';
 
@@ -42,11 +42,8 @@ export async function listSecurityEvents(
     .select(['id', 'type', 'deviceName', 'createdAt'])
     .where('profileId', '=', profileId);
   const page = await selectPageById(query, 'id', pageQuery);
-  return {
-    ...page,
-    items: page.items.map(row => ({
-      ...row,
-      createdAt: row.createdAt.toISOString(),
-    })),
-  };
+  return mapPage(page, row => ({
+    ...row,
+    createdAt: row.createdAt.toISOString(),
+  }));
 }

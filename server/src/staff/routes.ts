@@ -4,7 +4,7 @@ import type { FastifyInstance } from 'fastify';
 import { recordAudit } from '../audit/recordAudit';
 import { sendCode } from '../auth/sendCode';
 import type { ServerContext } from '../context';
-import { selectPageById } from '../database/pagination';
+import { mapPage, selectPageById } from '../database/pagination';
 import { withTransaction } from '../database/withTransaction';
 import { getCallerAddress } from '../http/getCallerAddress';
 import { registerRoute } from '../http/registerRoute';
@@ -75,7 +75,7 @@ export function registerStaffMemberRoutes(
   registerRoute(api, staffMemberRoutes.listMembers, async ({ query }) => {
     const members = context.database.selectFrom('staffMembers').selectAll();
     const page = await selectPageById(members, 'id', query, 'asc');
-    return { ...page, items: page.items.map(toStaffMember) };
+    return mapPage(page, toStaffMember);
   });
 
   registerRoute(api, staffMemberRoutes.inviteMember, ({ session, body }) =>

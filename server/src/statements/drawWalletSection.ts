@@ -1,5 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
-import { Decimal } from '@orilla/contract/amount';
+import { sumDecimals } from '@orilla/contract/amount';
 import type { Locale } from '@orilla/contract/common';
 import type { DocumentFormatter } from '../documents/createDocumentFormatter';
 import { DOCUMENT_TEXT } from '../documents/documentText';
@@ -43,9 +43,7 @@ interface Canvas {
 }
 
 function sumAmounts(lines: StatementLine[]): string {
-  return lines
-    .reduce((total, line) => total.plus(line.amount), new Decimal('0'))
-    .toFixed();
+  return sumDecimals(lines.map(line => line.amount)).toFixed();
 }
 
 function formatCaption({

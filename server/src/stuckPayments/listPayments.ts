@@ -7,7 +7,7 @@ import type {
 import { sql, type InferResult } from 'kysely';
 import { isPendingAt } from '../approvals/listApprovals';
 import type { ServerContext } from '../context';
-import { selectPageById } from '../database/pagination';
+import { mapPage, selectPageById } from '../database/pagination';
 import type { Database } from '../database/tables';
 import { countRows } from '../overview/countRows';
 import { toTransaction } from '../transactions/toTransaction';
@@ -55,7 +55,7 @@ export async function listStuckPayments(
     query,
     'asc',
   );
-  return { ...page, items: page.items.map(toPayment) };
+  return mapPage(page, toPayment);
 }
 
 export async function getPayment(

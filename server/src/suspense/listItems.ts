@@ -7,7 +7,7 @@ import type {
 import { sql, type InferResult } from 'kysely';
 import { isPendingAt } from '../approvals/listApprovals';
 import type { ServerContext } from '../context';
-import { selectPageById } from '../database/pagination';
+import { mapPage, selectPageById } from '../database/pagination';
 import { countRows } from '../overview/countRows';
 import { toReference } from '../transactions/reference';
 import { createItemNotFoundError } from './suspenseRecords';
@@ -51,7 +51,7 @@ export async function listItems(
     'suspenseItems.id',
     pageQuery,
   );
-  return { ...page, items: page.items.map(toItem) };
+  return mapPage(page, toItem);
 }
 
 export async function getItem(

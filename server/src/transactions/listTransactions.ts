@@ -11,6 +11,7 @@ import { MAX as MAX_UUID } from 'uuid';
 import {
   buildPage,
   decodeCursor,
+  mapPage,
   selectPageById,
 } from '../database/pagination';
 import type { Database } from '../database/tables';
@@ -83,5 +84,5 @@ export async function listTransactions(
   query: TransactionQuery,
 ): Promise<Page<Transaction>> {
   const page = await selectPage(database, profileId, query);
-  return { ...page, items: page.items.map(toTransaction) };
+  return mapPage(page, toTransaction);
 }

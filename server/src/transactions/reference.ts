@@ -1,4 +1,5 @@
-const CROCKFORD_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
+import { CROCKFORD_ALPHABET, normalizeCrockford } from '../crockford';
+
 const CODE_PATTERN = new RegExp(`^[${CROCKFORD_ALPHABET}]{8}$`);
 
 /** Writes the last 40 bits of a UUID v7, which are random, in Crockford's base 32. */
@@ -14,11 +15,7 @@ export function toReference(transactionId: string): string {
 
 /** Returns the last five bytes of the transaction's id, or null if `text` is not a reference. */
 export function parseReference(text: string): Buffer | null {
-  const code = text
-    .toUpperCase()
-    .replace(/[\s-]/g, '')
-    .replace(/O/g, '0')
-    .replace(/[IL]/g, '1');
+  const code = normalizeCrockford(text).replace(/[\s-]/g, '');
   if (!CODE_PATTERN.test(code)) {
     return null;
   }

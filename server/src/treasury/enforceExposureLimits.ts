@@ -5,7 +5,7 @@ import type { Job } from '../jobs/job';
 import { listPositions } from './listPositions';
 
 /** Enqueued after each refresh of the daily volumes, from which the exposures are read. */
-export const enforceExposureLimitsJob: Job<object> = {
+export const enforceExposureLimitsJob: Job = {
   name: 'enforce_exposure_limits',
   payloadSchema: emptySchema,
 };

@@ -3,7 +3,7 @@ import type {
   PriceChange,
   TreasuryCurrency,
 } from '@orilla/contract/staff/treasury';
-import { selectPageById } from '../database/pagination';
+import { mapPage, selectPageById } from '../database/pagination';
 import type { Database } from '../database/tables';
 
 export async function listPriceChanges(
@@ -21,11 +21,8 @@ export async function listPriceChanges(
     ])
     .where(({ and }) => and({ currency }));
   const page = await selectPageById(query, 'change.id', pageQuery);
-  return {
-    ...page,
-    items: page.items.map(row => ({
-      ...row,
-      createdAt: row.createdAt.toISOString(),
-    })),
-  };
+  return mapPage(page, row => ({
+    ...row,
+    createdAt: row.createdAt.toISOString(),
+  }));
 }

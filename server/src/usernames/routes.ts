@@ -1,4 +1,5 @@
 import { usernameRoutes } from '@orilla/contract/usernames';
+import { secondsInHour } from 'date-fns/constants';
 import type { FastifyInstance } from 'fastify';
 import { consumeRateLimit } from '../auth/consumeRateLimit';
 import type { ServerContext } from '../context';
@@ -18,7 +19,7 @@ function consumeLookupLimit(
     name: 'username lookups per holder',
     subject: profileId,
     maxCount: LOOKUPS_PER_HOUR,
-    windowSeconds: 3600,
+    windowSeconds: secondsInHour,
   });
 }
 

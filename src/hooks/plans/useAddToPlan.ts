@@ -6,8 +6,7 @@ import {
 } from '@orilla/contract/planRules';
 import type { PlanCurrency, PlanItem } from '@orilla/contract/plans';
 import { useNavigation } from '@react-navigation/native';
-import { getErrorMessage } from '../../i18n/getErrorMessage';
-import { showToast } from '../../utils/showToast';
+import { showErrorToast } from '../../utils/showErrorToast';
 import { useApiMutation } from '../useApiMutation';
 import type { RepeatablePayment } from './useRepeatablePayment';
 
@@ -19,8 +18,7 @@ export function useAddToPlan(): (
   const { navigate } = useNavigation();
   const billSaving = useApiMutation(billRoutes.saveBill, {
     invalidates: [billRoutes.listSavedBills.path],
-    onError: error =>
-      showToast({ tone: 'error', title: getErrorMessage(error) }),
+    onError: error => showErrorToast(error),
   });
 
   return (payment, currency) => {

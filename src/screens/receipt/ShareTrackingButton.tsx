@@ -5,8 +5,7 @@ import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { useShareText } from '../../hooks/useShareText';
-import { getErrorMessage } from '../../i18n/getErrorMessage';
-import { showToast } from '../../utils/showToast';
+import { showErrorToast } from '../../utils/showErrorToast';
 
 interface ShareTrackingButtonProps {
   transactionId: string;
@@ -19,8 +18,7 @@ export default function ShareTrackingButton({
   const shareText = useShareText();
   const mutation = useApiMutation(trackingRoutes.ensureTrackingLink, {
     invalidates: [transactionRoutes.listTransactions.path],
-    onError: error =>
-      showToast({ tone: 'error', title: getErrorMessage(error) }),
+    onError: error => showErrorToast(error),
   });
 
   function shareLink(): void {

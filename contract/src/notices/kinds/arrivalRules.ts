@@ -2,6 +2,7 @@ import type { Locale } from '../../common';
 import type { Currency } from '../../currency';
 import type { ErrorCode } from '../../errors';
 import { defineNotice } from '../defineNotice';
+import { getReceiptTarget } from '../getReceiptTarget';
 
 interface ConversionParams {
   from: Currency;
@@ -56,10 +57,7 @@ export const arrivalRuleNotices = {
   >({
     tone: 'success',
     channels: ['toast'],
-    getTarget: ({ transactionId }) => ({
-      name: 'Receipt',
-      params: { transactionId },
-    }),
+    getTarget: getReceiptTarget,
     text: {
       en: ({ from, to, fromAmount, toAmount }, { formatAmount }) => ({
         title: 'Converted on arrival',

@@ -1,7 +1,8 @@
 import { DECLINE_TEXTS } from '../../cardDeclineTexts';
 import type { DeclineReason } from '../../cardPayments';
 import type { Currency } from '../../currency';
-import { defineNotice, type NoticeTarget } from '../defineNotice';
+import { defineNotice } from '../defineNotice';
+import { getReceiptTarget } from '../getReceiptTarget';
 
 export interface CardPaymentNoticeParams {
   transactionId: string;
@@ -9,12 +10,6 @@ export interface CardPaymentNoticeParams {
   amount: string;
   currency: Currency;
   merchantName: string;
-}
-
-function getReceiptTarget({
-  transactionId,
-}: CardPaymentNoticeParams): NoticeTarget {
-  return { name: 'Receipt', params: { transactionId } };
 }
 
 export const cardPaymentNotices = {

@@ -1,5 +1,6 @@
 import type { Currency } from '../../currency';
-import { defineNotice, type NoticeTarget } from '../defineNotice';
+import { defineNotice } from '../defineNotice';
+import { getReceiptTarget } from '../getReceiptTarget';
 
 interface TransactionParams {
   transactionId: string;
@@ -7,10 +8,6 @@ interface TransactionParams {
   amount: string;
   currency: Currency;
   counterparty: string | null;
-}
-
-function getReceiptTarget({ transactionId }: TransactionParams): NoticeTarget {
-  return { name: 'Receipt', params: { transactionId } };
 }
 
 /** Returns ` to Marta`, or nothing if `counterparty` is unknown. */

@@ -1,3 +1,4 @@
+import { emptySchema } from '@orilla/contract/common';
 import { networkSchema, type Network } from '@orilla/contract/currency';
 import { z } from 'zod';
 import type { ServerContext } from '../../context';
@@ -12,9 +13,9 @@ const pollChainJob: Job<{ network: Network }> = {
 };
 
 /** A schedule fires once a minute at most, so each poll enqueues the next and this starts the first. */
-export const startChainPollingJob: Job<object> = {
+export const startChainPollingJob: Job = {
   name: 'start_chain_polling',
-  payloadSchema: z.object({}),
+  payloadSchema: emptySchema,
   schedule: '* * * * *',
 };
 

@@ -4,7 +4,7 @@ import type { BankFile, BankFileQuery } from '@orilla/contract/staff/bankFiles';
 import { sql, type InferResult } from 'kysely';
 import { isPendingAt } from '../../../approvals/listApprovals';
 import type { ServerContext } from '../../../context';
-import { selectPageById } from '../../../database/pagination';
+import { mapPage, selectPageById } from '../../../database/pagination';
 import { countRows } from '../../../overview/countRows';
 import { toReference } from '../../../transactions/reference';
 
@@ -53,7 +53,7 @@ export async function listFiles(
     'bankFiles.id',
     pageQuery,
   );
-  return { ...page, items: page.items.map(toBankFile) };
+  return mapPage(page, toBankFile);
 }
 
 export async function getFile(

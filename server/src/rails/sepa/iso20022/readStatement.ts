@@ -1,4 +1,4 @@
-import { Decimal } from '@orilla/contract/amount';
+import { sumDecimals, type Decimal } from '@orilla/contract/amount';
 import type { Entry } from './readEntry';
 import {
   findIdentifier,
@@ -34,7 +34,7 @@ export interface Statement {
 }
 
 export function sumAmounts(items: Pick<Money, 'amount'>[]): Decimal {
-  return items.reduce((sum, { amount }) => sum.plus(amount), new Decimal('0'));
+  return sumDecimals(items.map(item => item.amount));
 }
 
 export function isDebit({ amount }: Pick<Money, 'amount'>): boolean {
