@@ -5,7 +5,7 @@ import XmlBuilder from 'fast-xml-builder';
 const DEFAULT_DATE = '2027-01-04';
 const builder = new XmlBuilder({ ignoreAttributes: false, format: true });
 
-export interface PaymentInput {
+interface PaymentInput {
   /** Negative for a debit. */
   amount?: string;
   endToEndId?: string;

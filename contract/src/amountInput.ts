@@ -2,7 +2,7 @@ import { Decimal, MAX_INTEGER_DIGITS } from './amount';
 import { DECIMAL_PLACES, type Currency } from './currency';
 import { normalizePastedText } from './text';
 
-export type AmountInputError =
+type AmountInputError =
   | 'empty'
   | 'not_a_number'
   | 'negative'

@@ -9,7 +9,7 @@ const ruleBodySchema = z.object({
   percent: z.int().min(1).max(100),
 });
 
-export const arrivalRuleSchema = ruleParamsSchema.extend(ruleBodySchema.shape);
+const arrivalRuleSchema = ruleParamsSchema.extend(ruleBodySchema.shape);
 export type ArrivalRule = z.infer<typeof arrivalRuleSchema>;
 
 export const arrivalRuleRoutes = {

@@ -4,7 +4,7 @@ import { defineRoute } from './route';
 
 export const CODE_LENGTH = 6;
 export const CODE_LIFETIME_MINUTES = 10;
-export const PIN_LENGTH = 6;
+const PIN_LENGTH = 6;
 export const MAX_PIN_ATTEMPTS = 5;
 export const PIN_LOCK_MINUTES = 15;
 
@@ -29,11 +29,7 @@ export const confirmationSchema = z.union([
 export type Confirmation = z.infer<typeof confirmationSchema>;
 
 /** What a session must still do before it may call `holder` routes. */
-export const sessionStageSchema = z.enum([
-  'onboarding',
-  'pin_required',
-  'active',
-]);
+const sessionStageSchema = z.enum(['onboarding', 'pin_required', 'active']);
 export type SessionStage = z.infer<typeof sessionStageSchema>;
 
 export const sessionTokensSchema = z.object({

@@ -41,7 +41,7 @@ export const beneficiaryNameSchema = createLineSchema(
   MAX_BENEFICIARY_NAME_LENGTH,
 );
 
-export const beneficiaryRequestSchema = z.object({
+const beneficiaryRequestSchema = z.object({
   name: beneficiaryNameSchema,
   kind: beneficiaryKindSchema,
   accountRef: z.string().min(1).max(MAX_ACCOUNT_TEXT_LENGTH),

@@ -7,7 +7,6 @@ export const billDetailsSchema = z.object({
   /** Null for an entered amount. */
   invoiceNumber: z.string().nullable(),
 });
-export type BillDetails = z.infer<typeof billDetailsSchema>;
 
 export const topupDetailsSchema = z.object({
   phone: z.e164(),

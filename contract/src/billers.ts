@@ -32,7 +32,7 @@ export type BillerCategory = z.infer<typeof billerCategorySchema>;
 export const MAX_CUSTOMER_REF_LENGTH = 64;
 const referenceLengthSchema = z.int().min(1).max(MAX_CUSTOMER_REF_LENGTH);
 
-export const referenceFormatSchema = z.object({
+const referenceFormatSchema = z.object({
   characters: z.enum(['digits', 'alphanumeric']),
   minLength: referenceLengthSchema,
   maxLength: referenceLengthSchema,

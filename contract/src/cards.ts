@@ -18,7 +18,7 @@ import { defineRoute } from './route';
 import { newMessageSchema } from './tickets';
 import { transactionSchema } from './transactions';
 
-export const cardStatusSchema = z.enum([
+const cardStatusSchema = z.enum([
   'ordered',
   'shipped',
   'active',

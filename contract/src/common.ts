@@ -22,7 +22,7 @@ export function createMultilineSchema(maxLength: number): z.ZodString {
 }
 
 export const DEFAULT_PAGE_SIZE = 30;
-export const MAX_PAGE_SIZE = 200;
+const MAX_PAGE_SIZE = 200;
 
 export const pageQuerySchema = z.object({
   cursor: createLineSchema(512).optional(),

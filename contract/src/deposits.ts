@@ -3,7 +3,7 @@ import { amountSchema } from './amount';
 import { currencySchema, networkSchema } from './currency';
 import { defineRoute } from './route';
 
-export const depositInstructionsSchema = z.discriminatedUnion('kind', [
+const depositInstructionsSchema = z.discriminatedUnion('kind', [
   z.object({
     kind: z.literal('iban'),
     holderName: z.string(),
@@ -27,7 +27,7 @@ export const depositInstructionsSchema = z.discriminatedUnion('kind', [
 ]);
 export type DepositInstructions = z.infer<typeof depositInstructionsSchema>;
 
-export const checkoutSchema = z.object({
+const checkoutSchema = z.object({
   url: z.url(),
   /** The checkout navigates here when it ends, with `?result=paid` or `?result=cancelled`. */
   returnUrl: z.url(),

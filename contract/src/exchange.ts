@@ -7,7 +7,7 @@ import { conversionSchema } from './transactions';
 
 export const QUOTE_VALIDITY_SECONDS = 30;
 
-export const quoteSchema = conversionSchema.extend({
+const quoteSchema = conversionSchema.extend({
   id: idSchema,
   /** The `toAmount` of the request, which a send pays exactly. */
   targetAmount: decimalSchema.nullable(),
@@ -16,7 +16,7 @@ export const quoteSchema = conversionSchema.extend({
 });
 export type Quote = z.infer<typeof quoteSchema>;
 
-export const quoteRequestSchema = z
+const quoteRequestSchema = z
   .object({
     from: currencySchema,
     to: currencySchema,
@@ -31,7 +31,7 @@ export const quoteRequestSchema = z
   );
 export type QuoteRequest = z.infer<typeof quoteRequestSchema>;
 
-export const exchangeSchema = conversionSchema.extend({
+const exchangeSchema = conversionSchema.extend({
   id: idSchema,
   debitTransactionId: idSchema,
   creditTransactionId: idSchema,

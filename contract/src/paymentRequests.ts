@@ -14,7 +14,7 @@ import { defineRoute } from './route';
 export const MAX_REQUEST_NOTE_LENGTH = 80;
 export const REQUEST_VALIDITY_DAYS = 30;
 
-export const paymentRequestSchema = z.object({
+const paymentRequestSchema = z.object({
   id: idSchema,
   status: z.enum(['open', 'paid', 'cancelled', 'expired']),
   currency: currencySchema,

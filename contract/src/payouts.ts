@@ -6,7 +6,7 @@ import { currencySchema, networkSchema } from './currency';
 import { defineRoute } from './route';
 import { transactionSchema } from './transactions';
 
-export const payoutMethodSchema = z.object({
+const payoutMethodSchema = z.object({
   currency: currencySchema,
   network: networkSchema.nullable(),
   available: z.boolean(),

@@ -16,7 +16,7 @@ const dateSchema = z.iso
   );
 
 /** The period includes both of its days, as the clocks of `timeZone` count them. */
-export const statementQuerySchema = z
+const statementQuerySchema = z
   .object({
     from: dateSchema,
     to: dateSchema,

@@ -58,7 +58,7 @@ export const ticketSummarySchema = ticketFieldsSchema.extend({
 });
 export type TicketSummary = z.infer<typeof ticketSummarySchema>;
 
-export const supportTicketSchema = ticketFieldsSchema.extend({
+const supportTicketSchema = ticketFieldsSchema.extend({
   /** Oldest first. */
   messages: z.array(ticketMessageSchema),
 });

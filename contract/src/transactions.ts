@@ -113,7 +113,7 @@ export const receiptSchema = transactionSchema.extend({
 });
 export type Receipt = z.infer<typeof receiptSchema>;
 
-export const transactionFilterSchema = z
+const transactionFilterSchema = z
   .object({
     type: transactionTypeSchema,
     currency: currencySchema,

@@ -7,7 +7,7 @@ import { normalizeSearchText } from './text';
 export const USERNAME_RESERVATION_DAYS = 90;
 
 /** Accepts a leading `@`, any case and accents, and gives the canonical form. */
-export const usernameSchema = z
+const usernameSchema = z
   .string()
   .max(64)
   .overwrite(text => normalizeSearchText(text).replace(/^@ ?/, ''))

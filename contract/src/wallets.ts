@@ -24,7 +24,7 @@ export const walletSchema = z.object({
 });
 export type Wallet = z.infer<typeof walletSchema>;
 
-export const walletListSchema = createPageSchema(walletSchema).extend({
+const walletListSchema = createPageSchema(walletSchema).extend({
   displayCurrency: currencySchema,
   /** Null when a wallet with a balance has no known price. */
   totalValue: decimalSchema.nullable(),

@@ -102,7 +102,7 @@ export interface Sharing {
   ): Promise<void>;
 }
 
-export interface DeviceInfo {
+interface DeviceInfo {
   getModel(): string;
   getAppVersion(): string;
 }

@@ -14,7 +14,7 @@ import { v7 as createUuid } from 'uuid';
 
 const PROFILE_ID = createUuid();
 /** The rate of every canned quote, whatever its currencies. */
-export const QUOTE_RATE = '1.08';
+const QUOTE_RATE = '1.08';
 
 export function buildTokens(stage: SessionStage = 'active'): SessionTokens {
   return { token: createUuid(), refreshToken: createUuid(), stage };
@@ -42,7 +42,7 @@ export function buildProfile(overrides: Partial<Profile> = {}): Profile {
   };
 }
 
-export function buildWallet(
+function buildWallet(
   currency: Currency,
   overrides: Partial<Wallet> = {},
 ): Wallet {

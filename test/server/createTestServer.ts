@@ -37,7 +37,7 @@ export interface TestServerOptions {
   features?: Feature[];
 }
 
-export interface TestInstance {
+interface TestInstance {
   context: ServerContext;
   api: FastifyInstance;
   request: Requester;

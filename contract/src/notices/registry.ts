@@ -31,7 +31,7 @@ type Definitions = typeof NOTICE_DEFINITIONS;
 type ParamsOf<Definition> =
   Definition extends NoticeDefinition<infer Params> ? Params : never;
 
-export type NoticeKind = keyof Definitions;
+type NoticeKind = keyof Definitions;
 
 export const NOTICE_KINDS = Object.keys(NOTICE_DEFINITIONS) as NoticeKind[];
 

@@ -12,7 +12,7 @@ import { defineRoute } from '../route';
 
 export const ENROLMENT_LIFETIME_HOURS = 48;
 
-export const staffRoleSchema = z.enum(['agent', 'admin']);
+const staffRoleSchema = z.enum(['agent', 'admin']);
 export type StaffRole = z.infer<typeof staffRoleSchema>;
 
 export const newStaffMemberSchema = z.object({

@@ -60,7 +60,7 @@ const priceChangeSchema = z.object({
 });
 export type PriceChange = z.infer<typeof priceChangeSchema>;
 
-export const tradeSchema = z.object({
+const tradeSchema = z.object({
   currency: pricedCurrencySchema,
   side: z.enum(['bought', 'sold']),
   amount: typedTradeAmountSchema,

@@ -12,7 +12,7 @@ import { z } from 'zod';
 /** The PIN of every account that the sandbox creates. */
 export const SANDBOX_PIN = '258046';
 
-export const accountRequestSchema = personalDetailsSchema
+const accountRequestSchema = personalDetailsSchema
   .extend({
     email: emailSchema,
     phone: z.e164(),

@@ -16,7 +16,6 @@ const cardSummarySchema = cardSchema.pick({
   status: true,
   last4: true,
 });
-export type CardSummary = z.infer<typeof cardSummarySchema>;
 
 const eventRequestSchema = z.object({
   kind: z

@@ -4,7 +4,7 @@ import { currencySchema, STABLECOINS } from '@orilla/contract/currency';
 import { defineRoute } from '@orilla/contract/route';
 import { z } from 'zod';
 
-export const pricedCurrencySchema = currencySchema.exclude(['EUR']);
+const pricedCurrencySchema = currencySchema.exclude(['EUR']);
 
 const rateListSchema = z.object({
   items: z.array(

@@ -14,7 +14,7 @@ import { useOpenReceipt, type ReceiptRouteName } from './useOpenReceipt';
 export const MONEY_REQUEST_MUTATION_KEY = ['moneyRequest'];
 
 /** `send` resolves to the id of the transaction whose receipt is to be shown. */
-export type MoneyRequest =
+type MoneyRequest =
   | { send(idempotencyKey: string): Promise<string> }
   | {
       /** The title of the PIN sheet or biometric prompt. */

@@ -16,7 +16,7 @@ const DEBOUNCE_MS = 250;
 /** A tap meant for the expired quote must not confirm its replacement. */
 const REFRESH_DELAY_MS = 1500;
 
-export interface TimedQuote extends Quote {
+interface TimedQuote extends Quote {
   /** Replaces `expiresAt`, which cannot be compared with the device's clock. */
   deadline: Deadline;
 }

@@ -18,7 +18,7 @@ import type { TestHolder } from '../createTestHolder';
 import { createTestServer, type TestServer } from '../createTestServer';
 import { fetchTransactions } from '../moneyRequests';
 
-export interface TestWithdrawal {
+interface TestWithdrawal {
   id: string;
   holder: TestHolder;
   /** An address that nothing else pays. */

@@ -3,7 +3,7 @@ import type {
   PayeeCheck,
 } from '@orilla/contract/beneficiaries';
 
-export interface Payee {
+interface Payee {
   kind: Exclude<BeneficiaryKind, 'crypto'>;
   accountRef: string;
   name: string;

@@ -1,6 +1,6 @@
 import type { Stablecoin } from '@orilla/contract/currency';
 
-export interface PriceReading {
+interface PriceReading {
   unitsPerEuro: string;
   /** Undefined if the feed states no time. */
   observedAt?: Date;

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import type { ChainContext } from '../ChainContext';
 import type { BlockRange, Finality, TransferLog } from '../ChainNode';
 
-export type AddressOwner =
+type AddressOwner =
   | { kind: 'hot_wallet' }
   | { kind: 'deposit_address'; profileId: string | null };
 

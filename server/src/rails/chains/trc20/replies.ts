@@ -20,7 +20,7 @@ export const blockSchema = z
   }));
 export type TronBlock = z.output<typeof blockSchema>;
 
-export const transactionInfoSchema = z.object({
+const transactionInfoSchema = z.object({
   id: z.hex().length(64),
   blockNumber: z.int(),
   result: z.string().optional(),
