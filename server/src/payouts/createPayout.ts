@@ -31,7 +31,7 @@ interface TransferRequest {
   quoteId?: string;
 }
 
-export async function createPayout(
+async function createPayout(
   ledger: Ledger,
   beneficiary: Beneficiary,
   details: PayoutDetails,
