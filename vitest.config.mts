@@ -24,6 +24,9 @@ export default defineConfig({
         test: {
           name: 'faults',
           include: ['test/faults/**/*.test.ts'],
+          // The files share one import of the server, and one `server/dist`.
+          isolate: false,
+          fileParallelism: false,
           // The duration follows the sizes in test/faults/options.ts.
           testTimeout: 3_600_000,
           hookTimeout: 120_000,

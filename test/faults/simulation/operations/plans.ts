@@ -1,0 +1,106 @@
+import { planRoutes, type Plan } from '@orilla/contract/plans';
+import { advancePlanJob } from '../../../../server/src/plans/advancePlans';
+import { formatUnits } from '../../minorUnits';
+import type { Simulation } from '../createSimulation';
+import { drawAmount } from '../drawMoney';
+import {
+  findOutflowRefusal,
+  getCost,
+  predictExchange,
+  type Money,
+} from '../model';
+import { sendMoneyRequest } from '../sendMoneyRequest';
+import { skipEightDays } from './cards';
+import { drawFundingCurrency, fundPayment } from './exchanges';
+import { holdPayment } from './payments';
+
+const params = { currency: 'ARS' } as const;
+
+/** Resolves to the holder's wallets after the funding, or to undefined if the run is refused. */
+async function confirmRun(simulation: Simulation, total: Money, plan: Plan) {
+  const { holder, currency, amount } = total;
+  const { quoteId, refusal, wallets } = await fundPayment(
+    simulation,
+    total,
+    plan.fundingCurrency,
+  );
+  const response = await sendMoneyRequest(simulation, {
+    holder,
+    route: planRoutes.createRun,
+    params,
+    body: {
+      version: plan.version,
+      totalAmount: formatUnits(amount, currency),
+      quoteId,
+    },
+    expectedRefusal: refusal ?? findOutflowRefusal(wallets, currency, amount),
+  });
+  return response && wallets;
+}
+
+/** As `confirmRun`, with two workers that both find the plan due. */
+async function runOnSchedule(simulation: Simulation, total: Money, plan: Plan) {
+  const { server, prices } = simulation;
+  const { holder, currency, amount } = total;
+  const payload = await server.context.database
+    .selectFrom('plans')
+    .select('id as planId')
+    .executeTakeFirstOrThrow();
+  await skipEightDays(simulation);
+  await Promise.all([
+    server.runJob(advancePlanJob, payload),
+    server.runJob(advancePlanJob, payload),
+  ]);
+
+  const { refusal, wallets } =
+    plan.fundingCurrency === currency
+      ? { wallets: holder.wallets }
+      : predictExchange(
+          getCost(total, plan.fundingCurrency, prices),
+          currency,
+          prices,
+        );
+  return refusal || findOutflowRefusal(wallets, currency, amount)
+    ? undefined
+    : wallets;
+}
+
+/** Saves a plan of two transfers, runs it once and deletes it. */
+export async function runPlan(simulation: Simulation) {
+  const { random, holders } = simulation;
+  const { currency } = params;
+  const holder = random.drawItem(holders);
+  const amounts = [
+    drawAmount(simulation, currency, 50),
+    drawAmount(simulation, currency, 200),
+  ];
+  const plan = await holder.request(planRoutes.savePlan, {
+    params,
+    body: {
+      items: amounts.map(amount => ({
+        kind: 'transfer',
+        beneficiaryId: holder.beneficiaryIds[currency],
+        amount: formatUnits(amount, currency),
+      })),
+      fundingCurrency: drawFundingCurrency(simulation, currency),
+      costCap: '1000000',
+      schedule: { frequency: 'weekly', day: 1, timeZone: 'Europe/Madrid' },
+      confirmation: holder.confirmation,
+    },
+  });
+
+  const total = { holder, currency, amount: amounts[0] + amounts[1] };
+  const startRun = random.drawItem([confirmRun, runOnSchedule]);
+  const wallets = await startRun(simulation, total, plan);
+  if (wallets) {
+    holder.wallets = wallets;
+    const [{ lastRun }] = (await holder.request(planRoutes.listPlans)).items;
+    amounts.forEach((amount, index) =>
+      holdPayment(simulation, lastRun.transactionIds[index], {
+        ...total,
+        amount,
+      }),
+    );
+  }
+  await holder.request(planRoutes.deletePlan, { params });
+}
