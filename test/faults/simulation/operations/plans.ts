@@ -65,23 +65,31 @@ async function runOnSchedule(simulation: Simulation, total: Money, plan: Plan) {
     : wallets;
 }
 
-/** Saves a plan of two transfers, runs it once and deletes it. */
+/** Saves a plan of a top-up and a transfer, runs it once and deletes it. */
 export async function runPlan(simulation: Simulation) {
   const { random, holders } = simulation;
   const { currency } = params;
   const holder = random.drawItem(holders);
   const amounts = [
-    drawAmount(simulation, currency, 50),
+    BigInt(random.drawInteger(500_00, 50_000_00)),
     drawAmount(simulation, currency, 200),
   ];
   const plan = await holder.request(planRoutes.savePlan, {
     params,
     body: {
-      items: amounts.map(amount => ({
-        kind: 'transfer',
-        beneficiaryId: holder.beneficiaryIds[currency],
-        amount: formatUnits(amount, currency),
-      })),
+      items: [
+        {
+          kind: 'topup',
+          phone: '+5491123456789',
+          carrier: 'Claro',
+          amount: formatUnits(amounts[0], currency),
+        },
+        {
+          kind: 'transfer',
+          beneficiaryId: holder.beneficiaryIds[currency],
+          amount: formatUnits(amounts[1], currency),
+        },
+      ],
       fundingCurrency: drawFundingCurrency(simulation, currency),
       costCap: '1000000',
       schedule: { frequency: 'weekly', day: 1, timeZone: 'Europe/Madrid' },
