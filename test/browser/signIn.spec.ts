@@ -54,6 +54,7 @@ test('acceptance check 1: a new holder onboards and sees five empty wallets', as
 
   await page.getByRole('tab', { name: 'Account' }).click();
   await expect(page.getByText('Iñaki D’Ejemplo-Güemes')).toBeVisible();
+  await page.getByRole('button', { name: 'Personal details' }).click();
   await expect(page.getByText(/^1 Jan(uary)? 2000$/)).toBeVisible();
 });
 
