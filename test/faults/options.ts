@@ -11,7 +11,7 @@ export const optionsSchema = z.object({
   cuts: countSchema.default(1),
 });
 
-/** `main.ts` sets the variable. The defaults are the slice that `npm test` runs. */
+/** `main.ts` sets the variable. The defaults are for a quick run, as in `npm test`. */
 export const OPTIONS = optionsSchema.parse(
   JSON.parse(process.env.FAULT_OPTIONS ?? '{}'),
 );
