@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { buildStatement } from '../../../dev/bankMessages';
 import { insertActiveIban } from '../../../dev/sandbox/ibans/insertActiveIban';
-import { getActiveIban } from '../../../server/src/iban/getActiveIban';
+import { findActiveIban } from '../../../server/src/iban/findActiveIban';
 import { IBAN } from '../../accountFixtures';
 import {
   COLLECTION_ACCOUNT,
@@ -17,7 +17,7 @@ test('a damaged statement is processed or refused, and its import never fails', 
   const random = createRandom(OPTIONS.seed);
   const { profileId } = await server.createHolder();
   await insertActiveIban(server.context, profileId);
-  const { iban } = await getActiveIban(server.context.database, profileId);
+  const { iban } = await findActiveIban(server.context.database, profileId);
 
   for (let index = 0; index < 2 * OPTIONS.inputs; index++) {
     const statement = buildStatement({
