@@ -202,7 +202,7 @@ test.describe('an active card', () => {
       path: `/holders/${card.profileId}/show`,
     });
     await agent.getByRole('tab', { name: 'Cards' }).click();
-    await pressButton(agent, 'Freeze card');
+    await getButton(agent, 'Freeze card').click();
     await agent
       .getByRole('dialog')
       .getByRole('button', { name: 'Freeze card' })
