@@ -12,13 +12,11 @@ const server = await createTestServer({
 afterAll(server.close);
 
 beforeEach(() => {
-  checkPayeeName
-    .mockReset()
-    .mockResolvedValue({
-      result: 'close_match',
-      holderName: 'Rosa Ejemplo',
-      bankName: null,
-    });
+  checkPayeeName.mockReset().mockResolvedValue({
+    result: 'close_match',
+    holderName: 'Rosa Ejemplo',
+    bankName: null,
+  });
 });
 
 async function createPayeeChecker(fields = {}) {

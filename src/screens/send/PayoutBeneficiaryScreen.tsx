@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import ListGroup from '../../components/ListGroup';
 import ListRow from '../../components/ListRow';
 import RoundIcon from '../../components/RoundIcon';
-import type { ScreenProps } from '../../navigation/types';
+import type { RootNavigation, ScreenProps } from '../../navigation/types';
 import BeneficiaryPicker from '../beneficiaries/BeneficiaryPicker';
 
 /** The first step of both Send and Withdraw. */
 export default function PayoutBeneficiaryScreen({
-  navigation,
   route,
-}: ScreenProps<'Send' | 'Withdraw'>): ReactElement {
+}: ScreenProps<'Send'> | ScreenProps<'Withdraw'>): ReactElement {
+  const navigation = useNavigation<RootNavigation>();
   const { t } = useTranslation(['send', 'getPaid']);
   const { currency: sourceCurrency, beneficiary, amount } = route.params ?? {};
   const kind = route.name === 'Send' ? 'send' : 'withdrawal';
