@@ -1,6 +1,8 @@
 import { authRoutes } from '@orilla/contract/auth';
 import { createJsonClient } from '../../dev/createJsonClient';
 import { SAMPLE_ACCOUNTS } from '../../dev/samples/sampleAccounts';
+import { SANDBOX_PIN } from '../../dev/sandbox/accounts/contract';
+import { pressKeys } from './support/createAppDriver';
 import { expect, test } from './support/test';
 
 test.use({ viewport: { width: 1440, height: 900 } });
@@ -26,11 +28,12 @@ test('money sent from the page appears in the framed app', async ({
   await app.openAsNewHolder();
   await expect(page.getByText('Make your first deposit')).toBeVisible();
   await page.goto(urls.sandbox);
+  const framedApp = page.getByTitle('Orilla app').contentFrame();
+  await pressKeys(framedApp.locator('body'), SANDBOX_PIN);
 
   await page.getByLabel('Amount').fill('125.5');
   await page.getByRole('button', { name: 'Send EUR' }).click();
 
-  const framedApp = page.getByTitle('Orilla app').contentFrame();
   await expect(framedApp.getByRole('button', { name: /^Euro/ })).toContainText(
     '€125.50',
   );

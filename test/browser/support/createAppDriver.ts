@@ -25,7 +25,10 @@ export interface AppDriver {
   setPhone(settings: Partial<PhoneSettings>): Promise<void>;
 }
 
-async function pressKeys(scope: Page | Locator, keys: string): Promise<void> {
+export async function pressKeys(
+  scope: Page | Locator,
+  keys: string,
+): Promise<void> {
   for (const key of keys) {
     const name = key === '.' ? /decimal/i : key;
     await scope.getByRole('button', { name, exact: true }).click();
