@@ -27,7 +27,7 @@ export default function MenuLink({
       to={to}
       sx={{
         borderRadius: 1,
-        py: 0.75,
+        py: 0.5,
         px: 1.5,
         color: 'text.secondary',
         '&.active': { bgcolor: 'background.paper', color: 'primary.main' },
