@@ -24,7 +24,7 @@ export default function PhoneFrame({ appUrl }: PhoneFrameProps): ReactElement {
         ref={frame}
         title="Orilla app"
         src={appUrl}
-        allow="camera; clipboard-read; clipboard-write; web-share"
+        allow="camera; clipboard-read; clipboard-write"
         onLoad={sendSettings}
       />
     </div>

@@ -42,6 +42,9 @@ export default function SandboxPage(): ReactElement {
             <a href={urls.app} target="_blank">
               App in its own tab
             </a>
+            <a href={`${urls.api}/lock`} target="_blank">
+              Lock page
+            </a>
             <a href={`${urls.api}/openapi.json`} target="_blank">
               OpenAPI
             </a>

@@ -9,7 +9,7 @@ export default function InboxPanel(): ReactElement {
 
   return (
     <Panel title="Inbox" icon="inbox-arrow-down-outline" initiallyOpen>
-      <ul className="rows" aria-live="polite">
+      <ul className="rows inbox" aria-live="polite">
         {data?.items.length === 0 && (
           <li className="empty">
             Every e-mail and text lands here. Ask the app for a sign-in code to

@@ -76,6 +76,10 @@ export default function PhonePanel(): ReactElement {
         value={phone.cameraPermission}
         onChange={cameraPermission => updatePhone({ cameraPermission })}
       />
+      <p className="muted">
+        The browser has no share sheet, so shared links and files are
+        downloaded.
+      </p>
     </Panel>
   );
 }

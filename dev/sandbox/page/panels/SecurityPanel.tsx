@@ -20,6 +20,11 @@ export default function SecurityPanel(): ReactElement {
         Skip the wait
       </button>
       <ErrorNotice error={skip.error} />
+      {skip.isSuccess && (
+        <p className="notice success" role="status">
+          Every wait in progress is over.
+        </p>
+      )}
     </Panel>
   );
 }

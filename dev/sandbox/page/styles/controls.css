@@ -65,6 +65,7 @@ legend {
 }
 
 .badge {
+  display: inline-block;
   padding: 1px 8px;
   border-radius: 99px;
   font-size: 12px;

@@ -114,6 +114,15 @@ main {
   padding: 0 16px 16px;
 }
 
+/* The margin and padding leave room for focus outlines. */
+.rows.inbox {
+  max-height: 440px;
+  margin: -4px;
+  padding: 4px;
+  overflow-y: auto;
+  scrollbar-width: thin;
+}
+
 .message iframe {
   height: 360px;
   border: 1px solid var(--hairline);
