@@ -33,7 +33,10 @@ function toColumnValues(row: object): Record<string, unknown> {
   return columnValues;
 }
 
-/** `skip locked` keeps one busy holder from stalling the batch, and batches from deadlocking. */
+/**
+ * `skip locked` keeps one busy holder from stalling the batch, and batches from deadlocking.
+ * The locked rows are updated by `ctid`, because the plan for `id` scans a small table.
+ */
 function buildStatement(tableNames: string[]): string {
   const inserts = tableNames.map(
     (table, index) => `
@@ -46,9 +49,9 @@ function buildStatement(tableNames: string[]): string {
   return `
     with unchanged as (
       update profiles set locked_at = locked_at
-      where id = any (array(
+      where ctid = any (array(
         select (
-          select id from profiles where id = expected.id and xmin = expected.version
+          select ctid from profiles where id = expected.id and xmin = expected.version
           for no key update skip locked
         )
         from json_to_recordset($1) as expected (id uuid, version xid)
