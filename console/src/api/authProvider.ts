@@ -33,8 +33,11 @@ export const authProvider: AuthProvider = {
     });
   },
   async checkAuth() {
+    // A rejection ends the session, so an unreachable server must not cause one.
     // `message: false` opens the sign-in page without an error notification.
-    await getIdentity().catch(() => Promise.reject({ message: false }));
+    await getIdentity().catch(error =>
+      isSignedOut(error) ? Promise.reject({ message: false }) : undefined,
+    );
   },
   async checkError(error) {
     if (isSignedOut(error)) {
