@@ -37,12 +37,16 @@ export function startLoad(
   };
   let isRunning = true;
 
-  function acknowledge(holder: PayingHolder, amount: string, currency = 'ARS') {
+  function recordAcknowledgement(
+    holder: PayingHolder,
+    amount: string,
+    currency = 'ARS',
+  ) {
     acknowledged.transactions.push(`${holder.profileId} ${amount} ${currency}`);
   }
 
   /** Resolves to undefined for an expected refusal. */
-  async function post({ path }: Route, request: RequestInit) {
+  async function postUntilAnswered({ path }: Route, request: RequestInit) {
     const { status, body } = await vi.waitFor(async () => {
       const url = `http://${random.drawItem(apis).apiHost}${path}`;
       const response = await fetch(url, { ...request, method: 'POST' });
@@ -57,7 +61,7 @@ export function startLoad(
   }
 
   function sendRequest(holder: PayingHolder, route: Route, body: object) {
-    return post(route, {
+    return postUntilAnswered(route, {
       headers: {
         authorization: `Bearer ${holder.token}`,
         'content-type': 'application/json',
@@ -68,7 +72,10 @@ export function startLoad(
   }
 
   function sendEvent(event) {
-    return post(partnerEventRoute, signPartnerEvent(WEBHOOK_SECRET, event));
+    return postUntilAnswered(
+      partnerEventRoute,
+      signPartnerEvent(WEBHOOK_SECRET, event),
+    );
   }
 
   async function depositMoney(holder: PayingHolder, amount: string) {
@@ -76,7 +83,7 @@ export function startLoad(
     const { accountRef } = holder;
     const data = { id, accountRef, currency: 'ARS', amount, senderName: null };
     await sendEvent({ id, type: depositReceivedEvent.type, data });
-    acknowledge(holder, amount);
+    recordAcknowledgement(holder, amount);
   }
 
   async function exchangeMoney(holder: PayingHolder, amount: string) {
@@ -87,8 +94,8 @@ export function startLoad(
       fromAmount: amount,
     });
     if (await sendRequest(holder, createExchange, { quoteId: quote.id })) {
-      acknowledge(holder, `-${amount}`);
-      acknowledge(holder, quote.toAmount, 'EUR');
+      recordAcknowledgement(holder, `-${amount}`);
+      recordAcknowledgement(holder, quote.toAmount, 'EUR');
     }
   }
 
@@ -99,7 +106,7 @@ export function startLoad(
       beneficiaryId: holder.beneficiaryIds.ARS,
     });
     if (payout) {
-      acknowledge(holder, `-${amount}`);
+      recordAcknowledgement(holder, `-${amount}`);
       acknowledged.payoutAmounts.set(payout.id, amount);
     }
   }
@@ -108,7 +115,7 @@ export function startLoad(
     const buildEvent = createPurchase(holder.card);
     if (await sendEvent(buildEvent('authorization', amount))) {
       await sendEvent(buildEvent('clearing', amount));
-      acknowledge(holder, `-${amount}`);
+      recordAcknowledgement(holder, `-${amount}`);
     }
   }
 

@@ -18,7 +18,7 @@ export function toResult({ status, service }: Order): SubmissionResult {
 
 /** The far end of every outgoing payment. It takes one order for each id. */
 export function createFaultyRail() {
-  function respond<Result>(handleRequest: () => Result): Result {
+  function respondWithFaults<Result>(handleRequest: () => Result): Result {
     if (rail.fault === 'lost_request') {
       throw new Error('Timeout before the rail received the request');
     }
@@ -44,7 +44,7 @@ export function createFaultyRail() {
     },
 
     submit: async (order: Omit<Order, 'status'>) =>
-      respond(() => {
+      respondWithFaults(() => {
         if (!rail.orders.has(order.id)) {
           rail.setStatus(order, rail.initialStatus);
         }
@@ -52,7 +52,7 @@ export function createFaultyRail() {
       }),
 
     enquire: async (id: string) =>
-      respond(() =>
+      respondWithFaults(() =>
         rail.orders.has(id)
           ? toResult(rail.orders.get(id))
           : { status: 'unknown' as const },

@@ -37,7 +37,7 @@ async function fetchBalance(currency = 'USDT') {
   return (await fetchWallets(holder))[currency].balance;
 }
 
-async function sightDeposit(amount) {
+async function createPendingDeposit(amount) {
   const hash = await anvil.sendTokens(holder.address, 'USDT', amount);
   await anvil.mineBlock();
   await server.syncChain();
@@ -74,7 +74,7 @@ function limitLogRange(maxBlockCount) {
 }
 
 test('shows a mined deposit as pending and credits nothing', async () => {
-  const hash = await sightDeposit('25.5');
+  const hash = await createPendingDeposit('25.5');
   expect(await fetchTransactions(holder)).toMatchObject([
     { status: 'pending', amount: '25.500000', externalRef: hash },
   ]);
@@ -82,7 +82,7 @@ test('shows a mined deposit as pending and credits nothing', async () => {
 });
 
 test('completes a pending deposit when its block is final', async () => {
-  await sightDeposit('25.5');
+  await createPendingDeposit('25.5');
   await finalizeAndSync();
   expect(await fetchTransactions(holder)).toMatchObject([
     { status: 'completed' },
@@ -99,7 +99,7 @@ test('the scheduled poll credits a deposit that it never saw as pending', async 
 });
 
 test('never credits a deposit that a reorganisation removes', async () => {
-  await sightDeposit('40');
+  await createPendingDeposit('40');
   await anvil.reorganizeBlocks(1);
   await finalizeAndSync();
   expect(await fetchTransactions(holder)).toMatchObject([
@@ -112,7 +112,7 @@ test.each([
   ['while it is pending', anvil.mineBlock],
   ['after it was dropped', finalizeAndSync],
 ])('credits once a deposit that is mined again %s', async (_, advanceChain) => {
-  const hash = await sightDeposit('40');
+  const hash = await createPendingDeposit('40');
   const serializedTransaction = await anvil.client.request({
     method: 'eth_getRawTransactionByHash',
     params: [hash],
@@ -178,7 +178,7 @@ test('holds money for an address without a holder in suspense', async () => {
     .updateTable('depositAddresses')
     .set({ profileId: null })
     .execute();
-  const hash = await sightDeposit('12');
+  const hash = await createPendingDeposit('12');
   await finalizeAndSync();
   expect(await listSuspenseItems()).toMatchObject([
     { rail: 'ERC20', amount: '12.00000000', externalRef: hash },

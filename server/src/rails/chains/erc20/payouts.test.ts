@@ -268,7 +268,7 @@ describe('a hot wallet that is short', () => {
 });
 
 describe('gas prices', () => {
-  async function outpriceWithdrawal(baseFeeGwei) {
+  async function createUnderpricedWithdrawal(baseFeeGwei) {
     const withdrawal = await server.queueWithdrawal('20');
     await server.syncChain();
     await anvil.setBaseFee(baseFeeGwei);
@@ -278,7 +278,7 @@ describe('gas prices', () => {
   }
 
   test('replaces a transaction that the base fee has outpriced', async () => {
-    const withdrawal = await outpriceWithdrawal('40');
+    const withdrawal = await createUnderpricedWithdrawal('40');
     await sendAndFinalize();
     const [, replacement] = await listAttempts();
     await expectPaidOnce(withdrawal);
@@ -288,14 +288,14 @@ describe('gas prices', () => {
   });
 
   test('limits the price of a replacement to the cap', async () => {
-    await outpriceWithdrawal('40');
+    await createUnderpricedWithdrawal('40');
     const [, { hash }] = await listAttempts();
     const { maxFeePerGas } = await anvil.client.getTransaction({ hash });
     expect(maxFeePerGas).toBe(parseGwei('50'));
   });
 
   test('completes a withdrawal whose replaced transaction is the one that is mined', async () => {
-    const withdrawal = await outpriceWithdrawal('40');
+    const withdrawal = await createUnderpricedWithdrawal('40');
     const [original, replacement] = await listAttempts();
     await anvil.client.dropTransaction({ hash: replacement.hash });
     await anvil.setBaseFee('1');
@@ -311,7 +311,7 @@ describe('gas prices', () => {
   });
 
   test('signs no replacement while the base fee is above the cap', async () => {
-    await outpriceWithdrawal('60');
+    await createUnderpricedWithdrawal('60');
     expect(await listAttempts()).toHaveLength(1);
   });
 
