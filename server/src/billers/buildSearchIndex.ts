@@ -5,14 +5,13 @@ export interface IndexEntry {
   biller: Biller;
   /** The words of the name, each after a space. */
   nameText: string;
-  /** The same, followed by the words of the region and the category. */
-  fullText: string;
 }
 
-/** Each list is in result order, so a search reads only as far as its page, however many billers match. */
 export interface SearchIndex {
-  entriesById: Map<string, IndexEntry>;
-  entriesByPrefix: Map<string, IndexEntry[]>;
+  entries: IndexEntry[];
+  entryIndexById: Map<string, number>;
+  /** The indexes in `entries` of each prefix's matches, in result order. */
+  postingsByPrefix: Map<string, number[]>;
 }
 
 /** Returns the biller's words in groups, from the most relevant to the least. */
@@ -27,39 +26,39 @@ function getWordTiers({ name, region, category }: Biller): string[][] {
 
 /** Orders the matches of each prefix by tier, and within a tier as in `billers`. */
 export function buildSearchIndex(billers: Biller[]): SearchIndex {
-  const entriesById = new Map<string, IndexEntry>();
-  const tiersByPrefix = new Map<string, IndexEntry[][]>();
+  const entries: IndexEntry[] = [];
+  const entryIndexById = new Map<string, number>();
+  const tiersByPrefix = new Map<string, number[][]>();
 
-  function addEntry(
+  function addPosting(
     prefix: string,
     tierIndex: number,
-    entry: IndexEntry,
+    entryIndex: number,
   ): void {
     const tiers = tiersByPrefix.get(prefix) ?? [];
     tiersByPrefix.set(prefix, tiers);
-    const isListed = tiers.some(entries => entries.at(-1) === entry);
+    const isListed = tiers.some(postings => postings.at(-1) === entryIndex);
     if (!isListed) {
-      (tiers[tierIndex] ??= []).push(entry);
+      (tiers[tierIndex] ??= []).push(entryIndex);
     }
   }
 
-  for (const biller of billers) {
+  for (const [entryIndex, biller] of billers.entries()) {
     const wordTiers = getWordTiers(biller);
-    const entry = {
+    entries.push({
       biller,
       nameText: ` ${splitWords(biller.name).join(' ')}`,
-      fullText: ` ${wordTiers.flat().join(' ')}`,
-    };
-    entriesById.set(biller.id, entry);
+    });
+    entryIndexById.set(biller.id, entryIndex);
     for (const [tierIndex, words] of wordTiers.entries()) {
       for (const prefix of words.flatMap(listPrefixes)) {
-        addEntry(prefix, tierIndex, entry);
+        addPosting(prefix, tierIndex, entryIndex);
       }
     }
   }
 
-  const entriesByPrefix = new Map(
+  const postingsByPrefix = new Map(
     Array.from(tiersByPrefix, ([prefix, tiers]) => [prefix, tiers.flat()]),
   );
-  return { entriesById, entriesByPrefix };
+  return { entries, entryIndexById, postingsByPrefix };
 }

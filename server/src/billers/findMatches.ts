@@ -16,13 +16,13 @@ interface SearchRequest extends Pick<BillerFilter, 'q' | 'category'> {
 /** The indexed prefixes that one query word may stand for, most likely first. */
 type Term = string[];
 
-function getEntries(index: SearchIndex, prefix: string): IndexEntry[] {
-  return index.entriesByPrefix.get(prefix) ?? [];
+function getPostings(index: SearchIndex, prefix: string): number[] {
+  return index.postingsByPrefix.get(prefix) ?? [];
 }
 
-function countEntries(index: SearchIndex, term: Term): number {
+function countPostings(index: SearchIndex, term: Term): number {
   return term.reduce(
-    (sum, prefix) => sum + getEntries(index, prefix).length,
+    (sum, prefix) => sum + getPostings(index, prefix).length,
     0,
   );
 }
@@ -34,17 +34,20 @@ function buildFuzzyTerm(index: SearchIndex, word: string): Term {
   const corrections = [...listSingleEdits(word)]
     .filter(
       edit =>
-        edit.length >= MIN_CORRECTION_LENGTH && index.entriesByPrefix.has(edit),
+        edit.length >= MIN_CORRECTION_LENGTH &&
+        index.postingsByPrefix.has(edit),
     )
     .sort(
       (left, right) =>
-        getEntries(index, right).length - getEntries(index, left).length,
+        getPostings(index, right).length - getPostings(index, left).length,
     );
   return [word, ...corrections];
 }
 
 function buildTerm(index: SearchIndex, word: string): Term {
-  return index.entriesByPrefix.has(word) ? [word] : buildFuzzyTerm(index, word);
+  return index.postingsByPrefix.has(word)
+    ? [word]
+    : buildFuzzyTerm(index, word);
 }
 
 /** Yields interpretations of `words`, from the strictest to the most tolerant. */
@@ -61,23 +64,32 @@ function* generateQueries(
   }
 }
 
-/** Yields a superset of the matches, in result order. */
-function* generateCandidates(
+/** Returns the entry indexes of a superset of the matches, in result order. */
+function listCandidates(
   index: SearchIndex,
   terms: Term[],
   preferredIds: string[],
-): Generator<IndexEntry> {
-  yield* preferredIds.flatMap(id => index.entriesById.get(id) ?? []);
-  const [rarestTerm] = terms.toSorted(
-    (left, right) => countEntries(index, left) - countEntries(index, right),
+): number[] {
+  const preferred = preferredIds.flatMap(
+    id => index.entryIndexById.get(id) ?? [],
   );
-  if (!rarestTerm) {
-    yield* index.entriesById.values();
-    return;
+  const [rarestTerm] = terms.toSorted(
+    (left, right) => countPostings(index, left) - countPostings(index, right),
+  );
+  return rarestTerm
+    ? preferred.concat(...rarestTerm.map(prefix => getPostings(index, prefix)))
+    : preferred.concat([...index.entryIndexById.values()]);
+}
+
+/** Returns 1 at the index of each entry that matches `term`, and 0 elsewhere. */
+function buildMatchMask(index: SearchIndex, term: Term): Uint8Array {
+  const mask = new Uint8Array(index.entries.length);
+  for (const prefix of term) {
+    for (const entryIndex of getPostings(index, prefix)) {
+      mask[entryIndex] = 1;
+    }
   }
-  for (const prefix of rarestTerm) {
-    yield* getEntries(index, prefix);
-  }
+  return mask;
 }
 
 function containsTerm(text: string, term: Term): boolean {
@@ -91,11 +103,16 @@ function collectMatches(
 ): IndexEntry[] {
   const maxCount = Math.max(limit, RERANKED_MATCH_COUNT);
   const matches = new Set<IndexEntry>();
-  for (const entry of generateCandidates(index, terms, preferredIds)) {
-    const isMatch =
-      (category === undefined || entry.biller.category === category) &&
-      terms.every(term => containsTerm(entry.fullText, term));
-    if (isMatch) {
+  const masks = terms.map(term => buildMatchMask(index, term));
+  for (const entryIndex of listCandidates(index, terms, preferredIds)) {
+    if (!masks.every(mask => mask[entryIndex])) {
+      continue;
+    }
+    const entry = index.entries[entryIndex];
+    if (
+      entry &&
+      (category === undefined || entry.biller.category === category)
+    ) {
       matches.add(entry);
     }
     if (matches.size === maxCount) {
