@@ -1,11 +1,16 @@
 import {
   DefaultTheme,
   NavigationContainer,
+  type DocumentTitleOptions,
   type Theme,
 } from '@react-navigation/native';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { StatusBar } from 'react-native';
 import { useTheme } from '../theme';
+
+const DOCUMENT_TITLE: DocumentTitleOptions = {
+  formatter: (_options, route) => `Orilla · ${route?.name}`,
+};
 
 interface NavigationProviderProps {
   children: ReactNode;
@@ -32,10 +37,7 @@ export default function NavigationProvider({
   );
 
   return (
-    <NavigationContainer
-      theme={navigationTheme}
-      documentTitle={{ enabled: false }}
-    >
+    <NavigationContainer theme={navigationTheme} documentTitle={DOCUMENT_TITLE}>
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       {children}
     </NavigationContainer>

@@ -1,12 +1,13 @@
 import { defineConfig } from '@playwright/test';
+import type { ScreenOptions } from './support/test';
 
 const CONSOLE_FLOWS = 'console*.spec.ts';
 
-export default defineConfig({
+export default defineConfig<ScreenOptions>({
   globalSetup: './support/startSampleStack.ts',
   outputDir: '../../test-results/screens',
   fullyParallel: true,
-  workers: 2,
+  workers: '100%',
   timeout: 600_000,
   expect: { timeout: 30_000 },
   reporter: 'list',
@@ -19,7 +20,13 @@ export default defineConfig({
   },
   projects: [
     { name: 'en', testIgnore: CONSOLE_FLOWS, use: { locale: 'en-US' } },
-    { name: 'es', testIgnore: CONSOLE_FLOWS, use: { locale: 'es-ES' } },
+    // Roles, colours and minimum sizes are the same in every language.
+    {
+      name: 'es',
+      testIgnore: CONSOLE_FLOWS,
+      use: { locale: 'es-ES', isAudited: false },
+    },
     { name: 'console', testMatch: CONSOLE_FLOWS, use: { locale: 'en-US' } },
+    { name: 'coverage', testMatch: 'routeCoverage.ts', dependencies: ['en'] },
   ],
 });

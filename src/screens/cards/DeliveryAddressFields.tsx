@@ -5,6 +5,7 @@ import {
 import type { ReactElement } from 'react';
 import { Controller, useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import SelectField from '../../components/SelectField';
 import TextField from '../../components/TextField';
 import { useCountryOptions } from '../../hooks/useCountryOptions';
@@ -13,7 +14,10 @@ const TEXT_FIELDS = [
   { name: 'line1', autoComplete: 'street-address', autoCapitalize: 'words' },
   {
     name: 'city',
-    autoComplete: 'postal-address-locality',
+    // The city has no hint that both platforms share.
+    autoComplete: Platform.select({
+      android: 'postal-address-locality',
+    } as const),
     textContentType: 'addressCity',
     autoCapitalize: 'words',
   },

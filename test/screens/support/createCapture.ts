@@ -1,6 +1,5 @@
 import path from 'node:path';
 import type { Page, Request } from '@playwright/test';
-import { findAxeViolations } from './findAxeViolations';
 import { findOverflowingTexts, measureHiddenHeight } from './measureLayout';
 import { selectVariants, type Target, type Variant } from './variants';
 
@@ -16,6 +15,7 @@ export type Capture = (
 
 interface CaptureOptions extends Target {
   outputDirectory: string;
+  isAudited: boolean;
   onProblem(description: string): void;
 }
 
@@ -57,7 +57,7 @@ async function applyVariant(
 
 export function createCapture(
   page: Page,
-  { variants, ignoredRuleIds, outputDirectory, onProblem }: CaptureOptions,
+  { variants, outputDirectory, isAudited, onProblem }: CaptureOptions,
 ): Capture {
   const openRequests = new Set<Request>();
   page.on('request', request => openRequests.add(request));
@@ -71,7 +71,6 @@ export function createCapture(
       await page.waitForTimeout(IDLE_INTERVAL_MS);
     } while (openRequests.size > 0 && !isLoading);
 
-    const auditedSchemes = new Set<string>();
     for (const variant of selectVariants(variants)) {
       const fileName = `${name}.${variant.name}.png`;
       await applyVariant(page, variant);
@@ -82,10 +81,10 @@ export function createCapture(
       for (const text of await findOverflowingTexts(page)) {
         onProblem(`${fileName} overflow: ${text}`);
       }
-      if (!auditedSchemes.has(variant.colorScheme)) {
-        auditedSchemes.add(variant.colorScheme);
-        for (const violation of await findAxeViolations(page, ignoredRuleIds)) {
-          onProblem(`${fileName} ${violation}`);
+      const audits = isAudited ? variant.audits : undefined;
+      for (const audit of audits ?? []) {
+        for (const problem of await audit(page)) {
+          onProblem(`${fileName} ${problem}`);
         }
       }
     }
