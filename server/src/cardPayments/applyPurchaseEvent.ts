@@ -125,7 +125,10 @@ export async function applyPurchaseEvent(
     return storedEvent;
   }
 
-  const purchase = await findPurchase(ledger.database, message);
+  const purchase =
+    events.length > 0
+      ? await findPurchase(ledger.database, message)
+      : undefined;
   const event = buildEventRow(kind, message, {
     profileId,
     receivedAt: ledger.now,

@@ -17,10 +17,7 @@ import {
 } from './paymentRecords';
 import { reportDelay } from './reportDelay';
 import { scheduleAttempt } from './scheduleAttempt';
-import {
-  applyPaymentOutcome,
-  settleOutgoingPayment,
-} from './settleOutgoingPayment';
+import { applyPaymentOutcome } from './settleOutgoingPayment';
 import type { OutgoingPaymentRow } from './tables';
 
 const FIRST_ENQUIRY_DELAY_SECONDS = 15;
@@ -110,13 +107,15 @@ async function beginAttempt(
   return payment;
 }
 
+function isNewlyOverdue(payment: OutgoingPaymentRow, now: Date): boolean {
+  return payment.expectedAt < now && payment.flag !== 'overdue';
+}
+
 async function flagIfOverdue(
   ledger: Ledger,
   { payment, transaction }: LockedPayment,
 ): Promise<void> {
-  const isOverdue =
-    transaction.status === 'pending' && payment.expectedAt < ledger.now;
-  if (isOverdue && payment.flag !== 'overdue') {
+  if (transaction.status === 'pending' && isNewlyOverdue(payment, ledger.now)) {
     await flagPayment(ledger, payment, 'overdue');
     await reportDelay(ledger, transaction);
   }
@@ -159,14 +158,24 @@ export async function advanceOutgoingPayment(
   context: ServerContext,
   { paymentId }: { paymentId: string },
 ): Promise<void> {
-  const payment = await withLockedPayment(context, paymentId, beginAttempt);
+  // Every payment's last job finds it settled, and needs no lock for that.
+  const pending = await context.database
+    .selectFrom('transactions')
+    .select(['id', 'profileId'])
+    .where('id', '=', paymentId)
+    .where('status', '=', 'pending')
+    .executeTakeFirst();
+  const payment =
+    pending && (await withLockedPayment(context, pending, beginAttempt));
   if (!payment) {
     return;
   }
   const result = await submitOrEnquire(context, payment);
-  if (result.status === 'pending') {
-    await withLockedPayment(context, paymentId, flagIfOverdue);
-  } else {
-    await settleOutgoingPayment(context, paymentId, result);
+  if (result.status !== 'pending') {
+    await withLockedPayment(context, payment, (ledger, locked) =>
+      applyPaymentOutcome(ledger, locked, result),
+    );
+  } else if (isNewlyOverdue(payment, context.clock.now())) {
+    await withLockedPayment(context, payment, flagIfOverdue);
   }
 }

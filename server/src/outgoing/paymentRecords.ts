@@ -29,22 +29,14 @@ export async function getLockedPayment(
   return { payment, transaction: await getTransactionRow(ledger, paymentId) };
 }
 
-/** Runs `operation` under the lock of the payment's holder. Returns undefined for an unknown id. */
-export async function withLockedPayment<Result>(
+/** Runs `operation` under the lock of the payment's holder. */
+export function withLockedPayment<Result>(
   context: ServerContext,
-  paymentId: string,
+  { id, profileId }: Pick<OutgoingPaymentRow, 'id' | 'profileId'>,
   operation: (ledger: Ledger, locked: LockedPayment) => Promise<Result>,
-): Promise<Result | undefined> {
-  const owner = await context.database
-    .selectFrom('outgoingPayments')
-    .select('profileId')
-    .where('id', '=', paymentId)
-    .executeTakeFirst();
-  if (!owner) {
-    return undefined;
-  }
-  return withLedger(context, [owner.profileId], async ledger =>
-    operation(ledger, await getLockedPayment(ledger, paymentId)),
+): Promise<Result> {
+  return withLedger(context, [profileId], async ledger =>
+    operation(ledger, await getLockedPayment(ledger, id)),
   );
 }
 

@@ -67,7 +67,9 @@ export async function applyPaymentOutcome(
       ? { externalRef: outcome.externalRef }
       : { failureReason: outcome.reason }),
   });
-  await updatePayment(ledger, payment.id, { flag: null });
+  if (payment.flag) {
+    await updatePayment(ledger, payment.id, { flag: null });
+  }
   await recordPaymentEvent(ledger, payment.id, outcome.status);
   await sendTransactionNotice(ledger, `payment_${outcome.status}`, settled);
   await OUTGOING_KINDS[payment.kind].onSettled?.(ledger, settled);
@@ -82,13 +84,16 @@ export async function settleOutgoingPayment(
   paymentId: string,
   outcome: PaymentOutcome,
 ): Promise<boolean> {
-  const isKnown = await withLockedPayment(
-    context,
-    paymentId,
-    async (ledger, locked) => {
-      await applyPaymentOutcome(ledger, locked, outcome);
-      return true;
-    },
+  const payment = await context.database
+    .selectFrom('outgoingPayments')
+    .select(['id', 'profileId'])
+    .where('id', '=', paymentId)
+    .executeTakeFirst();
+  if (!payment) {
+    return false;
+  }
+  await withLockedPayment(context, payment, (ledger, locked) =>
+    applyPaymentOutcome(ledger, locked, outcome),
   );
-  return isKnown ?? false;
+  return true;
 }
