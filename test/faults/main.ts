@@ -35,7 +35,7 @@ async function runShare(index: number): Promise<boolean> {
   };
   const child = spawn(
     'vitest',
-    ['run', '--project', 'faults', ...fileFilters],
+    ['run', '--project', 'faults', '--reporter', 'verbose', ...fileFilters],
     {
       env: { ...process.env, FAULT_OPTIONS: JSON.stringify(options) },
       stdio: 'inherit',

@@ -38,10 +38,12 @@ import {
   endRestrictions,
   restrictWallet,
 } from './operations/staff';
+import { countOutcome, type OutcomeCounts } from './outcomes';
 
 interface Epoch {
   seed: number;
   operationCount: number;
+  outcomeCounts?: OutcomeCounts;
   plantFault?(simulation: Simulation): unknown;
 }
 
@@ -111,7 +113,12 @@ async function settleEverything(simulation: Simulation) {
 }
 
 /** Runs random operations on a new database, and rejects if the server departs from the model. */
-export async function runEpoch({ seed, operationCount, plantFault }: Epoch) {
+export async function runEpoch({
+  seed,
+  operationCount,
+  outcomeCounts = new Map(),
+  plantFault,
+}: Epoch) {
   const simulation = await createSimulation(seed);
   let operationNumber = 0;
   try {
@@ -120,7 +127,9 @@ export async function runEpoch({ seed, operationCount, plantFault }: Epoch) {
     await fundEmptyWallets(simulation);
     while (operationNumber < operationCount) {
       operationNumber++;
-      await simulation.random.drawItem(OPERATIONS)(simulation);
+      const runOperation = simulation.random.drawItem(OPERATIONS);
+      const outcome = (await runOperation(simulation)) ?? 'accepted';
+      countOutcome(outcomeCounts, runOperation.name, outcome);
       if (operationNumber % OPERATIONS_PER_CHECK === 0) {
         await checkWallets(simulation);
       }
@@ -134,5 +143,4 @@ export async function runEpoch({ seed, operationCount, plantFault }: Epoch) {
   } finally {
     await simulation.server.close();
   }
-  return simulation.holders.map(holder => holder.wallets);
 }

@@ -5,6 +5,7 @@ import type { Route } from '@orilla/contract/route';
 import { transactionRoutes } from '@orilla/contract/transactions';
 import type { Simulation } from './createSimulation';
 import type { ModelHolder } from './model';
+import type { Outcome } from './outcomes';
 
 interface MoneyRequest {
   holder: ModelHolder;
@@ -16,12 +17,12 @@ interface MoneyRequest {
 
 /**
  * Sends a request as an unreliable network would: once, twice at a time, or after its key was
- * cancelled. Resolves to the response if the request took effect.
+ * cancelled. The result has a `response` if the request took effect.
  */
 export async function sendMoneyRequest(
   { random, repeats }: Simulation,
   { holder, route, params, body, expectedRefusal }: MoneyRequest,
-) {
+): Promise<{ outcome: Outcome; response?: { id: string } }> {
   const { request, confirmation } = holder;
   const idempotencyKey = randomUUID();
   const sendRequest = () =>
@@ -30,8 +31,8 @@ export async function sendMoneyRequest(
       body: { ...body, confirmation },
       idempotencyKey,
     }).then(
-      response => ({ response }),
-      error => ({ refusal: error.code ?? error }),
+      response => ({ outcome: 'accepted', response }),
+      error => ({ outcome: error.code ?? error }),
     );
 
   const isCancelled = random.drawBoolean(0.02);
@@ -47,8 +48,8 @@ export async function sendMoneyRequest(
   );
   assert.deepEqual(copyResult, result, 'A repeat got another response');
   assert.equal(
-    result.refusal,
-    isCancelled ? 'idempotency_key_cancelled' : expectedRefusal,
+    result.outcome,
+    isCancelled ? 'idempotency_key_cancelled' : (expectedRefusal ?? 'accepted'),
   );
 
   if (result.response) {
@@ -60,5 +61,5 @@ export async function sendMoneyRequest(
       ),
     );
   }
-  return result.response;
+  return result;
 }

@@ -1,5 +1,6 @@
-import { test } from 'vitest';
+import { afterAll, test } from 'vitest';
 import { OPTIONS } from '../options';
+import { formatOutcomeCounts } from './outcomes';
 import { runEpoch } from './runEpoch';
 
 const EPOCH_SIZE = 5000;
@@ -15,7 +16,11 @@ const epochs = Array.from(
   }),
 );
 
+const outcomeCounts = new Map();
+
+afterAll(() => console.log(formatOutcomeCounts(outcomeCounts)));
+
 test.each(epochs)(
   'the server agrees with the model over $operationCount operations of seed $seed',
-  runEpoch,
+  epoch => runEpoch({ ...epoch, outcomeCounts }),
 );

@@ -133,6 +133,7 @@ async function sendMessage(
 
   await deliverEvent(id);
   repeats.push(() => deliverEvent(random.drawItem([id, randomUUID()])));
+  return `${kind} ${expectedResponse.reason ?? 'accepted'}`;
 }
 
 /** In one purchase of five, a later message overtakes the request. */
@@ -152,16 +153,17 @@ export async function startPurchase(simulation: Simulation) {
   });
   const kinds = isCash ? CASH_KINDS : STORE_KINDS;
   const kind = random.drawBoolean(0.8) ? kinds[0] : random.drawItem(kinds);
-  await sendMessage(simulation, purchases.at(-1), kind);
+  return sendMessage(simulation, purchases.at(-1), kind);
 }
 
 export async function continuePurchase(simulation: Simulation) {
   const { random, purchases } = simulation;
   const purchase = random.drawItem(purchases.slice(-10));
-  if (purchase) {
-    const kind = random.drawItem(purchase.isCash ? CASH_KINDS : STORE_KINDS);
-    await sendMessage(simulation, purchase, kind);
+  if (!purchase) {
+    return 'skipped';
   }
+  const kind = random.drawItem(purchase.isCash ? CASH_KINDS : STORE_KINDS);
+  return sendMessage(simulation, purchase, kind);
 }
 
 /** Every card hold expires in that time. */

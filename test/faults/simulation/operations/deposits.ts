@@ -88,19 +88,22 @@ export async function reportDeposit(simulation: Simulation) {
   const deposit = isNew
     ? createDeposit(simulation, { holder, currency, amount })
     : random.drawItem(deposits.filter(({ key }) => key).slice(-5));
+  const previousStatus = deposit.status;
 
   if (random.drawBoolean(0.75)) {
-    return confirmDeposit(simulation, deposit);
+    await confirmDeposit(simulation, deposit);
+  } else {
+    const applyReport = random.drawItem([
+      recordDeposit,
+      recallDeposit,
+      ...(isNew ? [] : [dropDeposit]),
+    ]);
+    await applyReport(server.context, toIncomingDeposit(deposit));
+    if (applyReport === recallDeposit) {
+      const wallet = deposit.holder.wallets[deposit.currency];
+      wallet.balance -= deposit.status === 'credited' ? deposit.amount : 0n;
+      deposit.status = 'recalled';
+    }
   }
-  const applyReport = random.drawItem([
-    recordDeposit,
-    recallDeposit,
-    ...(isNew ? [] : [dropDeposit]),
-  ]);
-  await applyReport(server.context, toIncomingDeposit(deposit));
-  if (applyReport === recallDeposit) {
-    const wallet = deposit.holder.wallets[deposit.currency];
-    wallet.balance -= deposit.status === 'credited' ? deposit.amount : 0n;
-    deposit.status = 'recalled';
-  }
+  return `${previousStatus} to ${deposit.status}`;
 }

@@ -87,6 +87,9 @@ export async function exchangeMoney(simulation: Simulation) {
     drawOtherCurrency(simulation, currency),
     { fromAmount: formatUnits(amount, currency) },
   );
+  if (!funding) {
+    return 'amount_too_small';
+  }
   const executeQuote = (expectedRefusal?: ErrorCode) =>
     sendMoneyRequest(simulation, {
       holder,
@@ -95,12 +98,14 @@ export async function exchangeMoney(simulation: Simulation) {
       expectedRefusal,
     });
 
-  if (funding && (await executeQuote(funding.refusal))) {
+  const { outcome, response } = await executeQuote(funding.refusal);
+  if (response) {
     holder.wallets = funding.wallets;
     if (simulation.random.drawBoolean(0.05)) {
       await executeQuote('quote_used');
     }
   }
+  return outcome;
 }
 
 export async function movePrices(simulation: Simulation) {

@@ -24,7 +24,7 @@ export async function transferToHolder(simulation: Simulation) {
   recipient.recipientId ??= await createRecipientId(holder, recipient);
   const { quoteId, refusal, wallets } = await fundPayment(simulation, money);
 
-  const transaction = await sendMoneyRequest(simulation, {
+  const { outcome, response } = await sendMoneyRequest(simulation, {
     holder,
     route: instantTransferRoutes.createInstantTransfer,
     body: {
@@ -35,12 +35,13 @@ export async function transferToHolder(simulation: Simulation) {
     },
     expectedRefusal: refusal ?? findOutflowRefusal(wallets, currency, amount),
   });
-  if (transaction) {
+  if (response) {
     holder.wallets = wallets;
     wallets[currency].balance -= amount;
     deposits.push({ ...money, holder: recipient, status: 'unconfirmed' });
     creditOrQueue(simulation, deposits.at(-1));
   }
+  return outcome;
 }
 
 export async function setArrivalRule(simulation: Simulation) {

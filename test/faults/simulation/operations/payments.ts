@@ -44,7 +44,7 @@ async function startPayment(
   { route, body, funding, refusal }: PaymentRequest,
 ) {
   const { holder, currency, amount } = money;
-  const transaction = await sendMoneyRequest(simulation, {
+  const { outcome, response } = await sendMoneyRequest(simulation, {
     holder,
     route,
     body: { ...body, quoteId: funding.quoteId },
@@ -53,10 +53,11 @@ async function startPayment(
       refusal ??
       findOutflowRefusal(funding.wallets, currency, amount),
   });
-  if (transaction) {
+  if (response) {
     holder.wallets = funding.wallets;
-    holdPayment(simulation, transaction.id, money);
+    holdPayment(simulation, response.id, money);
   }
+  return outcome;
 }
 
 function buildPayoutBody({ holder, currency, amount }: Money) {
@@ -70,7 +71,7 @@ function buildPayoutBody({ holder, currency, amount }: Money) {
 
 export async function withdrawMoney(simulation: Simulation) {
   const money = drawMoney(simulation);
-  await startPayment(simulation, money, {
+  return startPayment(simulation, money, {
     route: payoutRoutes.createWithdrawal,
     body: buildPayoutBody(money),
     funding: { wallets: money.holder.wallets },
@@ -81,7 +82,7 @@ export async function sendMoney(simulation: Simulation) {
   const money = drawMoney(simulation);
   const { beneficiaryId, amount } = buildPayoutBody(money);
   const funding = await fundPayment(simulation, money);
-  await startPayment(simulation, money, {
+  return startPayment(simulation, money, {
     route: payoutRoutes.createTransfer,
     body: funding.quoteId ? { beneficiaryId } : { beneficiaryId, amount },
     funding,
@@ -106,7 +107,7 @@ export async function payBill(simulation: Simulation) {
     amount: BigInt(amount) * 100n,
     customerRef,
   };
-  await startPayment(simulation, money, {
+  return startPayment(simulation, money, {
     route: billRoutes.createBillPayment,
     body: { billerId: biller.id, customerRef, invoiceNumber, amount },
     funding: await fundPayment(simulation, money),
@@ -118,7 +119,7 @@ export async function topUpPhone(simulation: Simulation) {
   const { random, holders } = simulation;
   const amount = BigInt(random.drawInteger(3_00, 200_00));
   const money = { holder: random.drawItem(holders), currency: 'PEN', amount };
-  await startPayment(simulation, money, {
+  return startPayment(simulation, money, {
     route: topupRoutes.createTopup,
     body: {
       phone: '+51912345678',
@@ -134,7 +135,7 @@ export async function raceWithdrawals(simulation: Simulation) {
   const { holder, currency } = drawMoney(simulation);
   const amount = getAvailable(holder.wallets[currency]) / 2n + 1n;
   if (findOutflowRefusal(holder.wallets, currency, amount)) {
-    return;
+    return 'skipped';
   }
   const money = { holder, currency, amount };
   const requestWithdrawal = () =>

@@ -16,7 +16,7 @@ import { holdPayment } from './payments';
 
 const params = { currency: 'ARS' } as const;
 
-/** Resolves to the holder's wallets after the funding, or to undefined if the run is refused. */
+/** `wallets` are the holder's after the funding, if the run is accepted. */
 async function confirmRun(simulation: Simulation, total: Money, plan: Plan) {
   const { holder, currency, amount } = total;
   const { quoteId, refusal, wallets } = await fundPayment(
@@ -24,7 +24,7 @@ async function confirmRun(simulation: Simulation, total: Money, plan: Plan) {
     total,
     plan.fundingCurrency,
   );
-  const response = await sendMoneyRequest(simulation, {
+  const { outcome } = await sendMoneyRequest(simulation, {
     holder,
     route: planRoutes.createRun,
     params,
@@ -35,7 +35,7 @@ async function confirmRun(simulation: Simulation, total: Money, plan: Plan) {
     },
     expectedRefusal: refusal ?? findOutflowRefusal(wallets, currency, amount),
   });
-  return response && wallets;
+  return { outcome, wallets };
 }
 
 /** As `confirmRun`, with two workers that both find the plan due. */
@@ -60,9 +60,9 @@ async function runOnSchedule(simulation: Simulation, total: Money, plan: Plan) {
           currency,
           prices,
         );
-  return refusal || findOutflowRefusal(wallets, currency, amount)
-    ? undefined
-    : wallets;
+  const outcome =
+    refusal ?? findOutflowRefusal(wallets, currency, amount) ?? 'accepted';
+  return { outcome, wallets };
 }
 
 /** Saves a plan of a top-up and a transfer, runs it once and deletes it. */
@@ -99,8 +99,8 @@ export async function runPlan(simulation: Simulation) {
 
   const total = { holder, currency, amount: amounts[0] + amounts[1] };
   const startRun = random.drawItem([confirmRun, runOnSchedule]);
-  const wallets = await startRun(simulation, total, plan);
-  if (wallets) {
+  const { outcome, wallets } = await startRun(simulation, total, plan);
+  if (outcome === 'accepted') {
     holder.wallets = wallets;
     const [{ lastRun }] = (await holder.request(planRoutes.listPlans)).items;
     amounts.forEach((amount, index) =>
@@ -111,4 +111,5 @@ export async function runPlan(simulation: Simulation) {
     );
   }
   await holder.request(planRoutes.deletePlan, { params });
+  return outcome;
 }

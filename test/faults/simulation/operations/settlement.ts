@@ -28,7 +28,7 @@ export async function runPaymentJob(simulation: Simulation) {
     [...payments.values()].filter(({ status }) => status === 'pending'),
   );
   if (!payment) {
-    return;
+    return 'skipped';
   }
   const { id: paymentId, holder, currency } = payment;
   rail.fault = random.drawItem([null, null, 'lost_request', 'lost_response']);
@@ -48,16 +48,18 @@ export async function runPaymentJob(simulation: Simulation) {
       payment,
       refusal === 'wallet_maintenance' ? 'pending' : 'failed',
     );
-    return;
+    return refusal;
   }
   payment.isSubmitted = true;
-  if (!rail.fault) {
-    assert(
-      rail.orders.has(paymentId),
-      'A pending payment did not reach the rail',
-    );
-    applyStatus(payment, rail.orders.get(paymentId).status);
+  if (rail.fault) {
+    return rail.fault;
   }
+  assert(
+    rail.orders.has(paymentId),
+    'A pending payment did not reach the rail',
+  );
+  applyStatus(payment, rail.orders.get(paymentId).status);
+  return payment.status;
 }
 
 export async function sendReport(
@@ -78,7 +80,7 @@ export async function sendReport(
 
 /** The rail settles or returns a recent order, then delivers any report, which it may deliver again. */
 export async function reportOutcome(simulation: Simulation) {
-  const { random, rail } = simulation;
+  const { random, rail, payments } = simulation;
   const order = random.drawItem([...rail.orders.values()].slice(-8));
   if (order?.status === 'pending') {
     rail.setStatus(order, random.drawBoolean(0.8) ? 'completed' : 'failed');
@@ -88,10 +90,13 @@ export async function reportOutcome(simulation: Simulation) {
 
   const reports = rail.undeliveredReports;
   const report = random.drawItem(reports);
-  if (report) {
-    await sendReport(simulation, report);
-    if (random.drawBoolean(0.7)) {
-      reports.splice(reports.indexOf(report), 1);
-    }
+  if (!report) {
+    return 'skipped';
   }
+  const { status: previousStatus } = payments.get(report.id);
+  await sendReport(simulation, report);
+  if (random.drawBoolean(0.7)) {
+    reports.splice(reports.indexOf(report), 1);
+  }
+  return `${report.status} while ${previousStatus}`;
 }

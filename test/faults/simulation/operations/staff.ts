@@ -102,7 +102,7 @@ export async function assignFromSuspense(simulation: Simulation) {
   const { random, holders, sendEvent, requestAsAgent } = simulation;
   const { profileId, wallets } = random.drawItem(holders);
   if (wallets.ARS.restriction) {
-    return;
+    return 'skipped';
   }
   const amount = drawAmount(simulation, 'ARS', 500);
   await sendEvent(depositReceivedEvent.type, {
