@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useAndroidBackButton } from '../hooks/useAndroidBackButton';
 import { contentColumn, layout, spacing, useTheme } from '../theme';
 import IconButton from './IconButton';
 import Text from './Text';
@@ -22,6 +23,8 @@ export default function ScreenHeader({
   const { colors } = useTheme();
   const navigation = useNavigation();
   const [rightWidth, setRightWidth] = useState(layout.touchTarget);
+
+  useAndroidBackButton(onBack);
 
   return (
     <View style={[styles.header, { borderColor: colors.hairline }]}>

@@ -1,27 +1,15 @@
-import { useFocusEffect } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform } from 'react-native';
+import { BackHandler } from 'react-native';
 import DigitEntry from '../../components/auth/DigitEntry';
 import { useBiometrics } from '../../hooks/auth/useBiometrics';
 import { useBiometricSensor } from '../../hooks/auth/useBiometricSensor';
 import { useUnlock } from '../../hooks/auth/useUnlock';
+import { useAndroidBackButton } from '../../hooks/useAndroidBackButton';
 import { useAppState } from '../../hooks/useAppState';
 import { getErrorMessage } from '../../i18n/getErrorMessage';
 import PinScreenLayout from './PinScreenLayout';
-
-/** Android's back button would otherwise close a screen behind the lock. */
-function interceptBackButton(): (() => void) | undefined {
-  if (Platform.OS !== 'android') {
-    return undefined;
-  }
-  const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-    BackHandler.exitApp();
-    return true;
-  });
-  return () => subscription.remove();
-}
 
 export default function UnlockScreen(): ReactElement {
   const { t } = useTranslation('auth');
@@ -35,7 +23,8 @@ export default function UnlockScreen(): ReactElement {
   const { isEnabled } = useBiometrics();
   const sensor = useBiometricSensor();
   const isAppActive = useAppState() === 'active';
-  useFocusEffect(interceptBackButton);
+  // The default would close a screen behind the lock.
+  useAndroidBackButton(BackHandler.exitApp);
 
   useEffect(() => {
     if (isAppActive && isIdle) {

@@ -2,7 +2,8 @@ import { ApiError } from '@orilla/contract/errors';
 import { kycRoutes } from '@orilla/contract/kyc';
 import { locationRoutes } from '@orilla/contract/location';
 import { profileRoutes } from '@orilla/contract/profile';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
 import { advanceTime, pressButton } from '../../../test/app/actions';
 import { createFakeApiClient } from '../../../test/app/createFakeApiClient';
 import { createFakeDevice } from '../../../test/app/createFakeDevice';
@@ -126,4 +127,16 @@ test('a retry after a lost reply shows the check as pending', async () => {
   expect(
     await screen.findByText('We’re checking your photos'),
   ).toBeOnTheScreen();
+});
+
+test('the Android back button returns to the previous step', async () => {
+  const platform = jest.replaceProperty(Platform, 'OS', 'android');
+  const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+  await openLocationStep();
+  const [, handleBackPress] = addEventListener.mock.lastCall;
+
+  await act(async () => handleBackPress());
+
+  expect(screen.getByRole('button', { name: 'Retake' })).toBeOnTheScreen();
+  platform.restore();
 });
