@@ -1,12 +1,16 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  Animated,
   KeyboardAvoidingView,
   ScrollView,
   StyleSheet,
   View,
 } from 'react-native';
+import {
+  GestureDetector,
+  GestureHandlerRootView,
+} from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDragToDismiss } from '../hooks/useDragToDismiss';
 import { useScrollEdges } from '../hooks/useScrollEdges';
@@ -37,7 +41,7 @@ export default function SheetPanel({
   const { t } = useTranslation('common');
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const { translateY, panHandlers } = useDragToDismiss(onClose);
+  const { dragGesture, dragStyle } = useDragToDismiss(onClose);
   const { isOverflowing, scrollProps } = useScrollEdges();
 
   return (
@@ -53,23 +57,28 @@ export default function SheetPanel({
           {
             backgroundColor: colors.sheet,
             paddingBottom: insets.bottom,
-            transform: [{ translateY }],
           },
+          dragStyle,
         ]}
       >
-        <View {...panHandlers}>
-          <View
-            style={[styles.grabber, { backgroundColor: colors.hairline }]}
-          />
-          <View style={styles.header}>
-            {!!title && (
-              <Text role="heading" variant="heading" style={styles.title}>
-                {title}
-              </Text>
-            )}
-            <IconButton icon="close" label={t('close')} onPress={onClose} />
-          </View>
-        </View>
+        {/* On Android a modal is a separate window, outside the app's root view. */}
+        <GestureHandlerRootView style={styles.gestureRoot}>
+          <GestureDetector gesture={dragGesture}>
+            <View collapsable={false}>
+              <View
+                style={[styles.grabber, { backgroundColor: colors.hairline }]}
+              />
+              <View style={styles.header}>
+                {!!title && (
+                  <Text role="heading" variant="heading" style={styles.title}>
+                    {title}
+                  </Text>
+                )}
+                <IconButton icon="close" label={t('close')} onPress={onClose} />
+              </View>
+            </View>
+          </GestureDetector>
+        </GestureHandlerRootView>
         {scrollable ? (
           <ScrollView
             {...scrollProps}
@@ -99,6 +108,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radius.sheet,
   },
   fullHeight: { flexGrow: 1 },
+  gestureRoot: { flexShrink: 0 },
   grabber: {
     width: 40,
     height: 4,

@@ -1,55 +1,45 @@
-import { useEffect, useRef, useState } from 'react';
+import type { ViewStyle } from 'react-native';
+import { usePanGesture, type PanGesture } from 'react-native-gesture-handler';
 import {
-  Animated,
-  PanResponder,
-  type GestureResponderHandlers,
-} from 'react-native';
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 import { duration } from '../theme';
 
 const DISMISS_DISTANCE = 80;
-/** In points per millisecond. */
-const DISMISS_VELOCITY = 0.8;
+/** In points per second. */
+const DISMISS_VELOCITY = 800;
 
 interface DragToDismiss {
-  translateY: Animated.Value;
-  panHandlers: GestureResponderHandlers;
-}
-
-function createDragToDismiss(onDismiss: () => void): DragToDismiss {
-  const translateY = new Animated.Value(0);
-
-  function resetPosition(): void {
-    Animated.timing(translateY, {
-      toValue: 0,
-      duration: duration.normal,
-      useNativeDriver: false,
-    }).start();
-  }
-
-  const { panHandlers } = PanResponder.create({
-    onStartShouldSetPanResponder: () => true,
-    onPanResponderMove: (_event, { dy }) =>
-      translateY.setValue(Math.max(dy, 0)),
-    onPanResponderRelease: (_event, { dy, vy }) => {
-      if (dy > DISMISS_DISTANCE || vy > DISMISS_VELOCITY) {
-        onDismiss();
-      }
-      resetPosition();
-    },
-    onPanResponderTerminate: resetPosition,
-  });
-  return { translateY, panHandlers };
+  dragGesture: PanGesture;
+  dragStyle: ReturnType<typeof useAnimatedStyle<ViewStyle>>;
 }
 
 /** Drags a sheet by its header. The modal's own swipe would capture the content's scrolling. */
 export function useDragToDismiss(onDismiss: () => void): DragToDismiss {
-  const onDismissRef = useRef(onDismiss);
-  useEffect(() => {
-    onDismissRef.current = onDismiss;
+  const translateY = useSharedValue(0);
+
+  const dragGesture = usePanGesture({
+    onUpdate: ({ translationY }) => {
+      'worklet';
+      translateY.set(Math.max(translationY, 0));
+    },
+    onDeactivate: ({ translationY, velocityY, canceled }) => {
+      'worklet';
+      const isPastThreshold =
+        translationY > DISMISS_DISTANCE || velocityY > DISMISS_VELOCITY;
+      if (isPastThreshold && !canceled) {
+        scheduleOnRN(onDismiss);
+      }
+      translateY.set(withTiming(0, { duration: duration.normal }));
+    },
   });
 
-  const [drag] = useState(() =>
-    createDragToDismiss(() => onDismissRef.current()),
-  );
-  return drag;
+  const dragStyle = useAnimatedStyle<ViewStyle>(() => ({
+    transform: [{ translateY: translateY.get() }],
+  }));
+
+  return { dragGesture, dragStyle };
 }
