@@ -4,6 +4,7 @@ import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { IsCoveredContext } from '../contexts/IsCoveredContext';
+import { useModalDismissal } from '../hooks/useModalDismissal';
 import { useModalQueue } from '../hooks/useModalQueue';
 import { duration } from '../theme';
 import SheetPanel, { type SheetPanelProps } from './SheetPanel';
@@ -33,12 +34,12 @@ export default function Sheet({
   const isNested = useContext(IsInsideSheetContext);
   const { canPresent, markHidden } = useModalQueue(isRequested && !isNested);
 
-  function handleHide(): void {
+  const dismissalProps = useModalDismissal(() => {
     markHidden();
     if (!visible) {
       onHidden?.();
     }
-  }
+  });
 
   return (
     <Modal
@@ -47,7 +48,7 @@ export default function Sheet({
       onBackdropPress={panelProps.onClose}
       onBackButtonPress={panelProps.onClose}
       onModalWillHide={Keyboard.dismiss}
-      onModalHide={handleHide}
+      {...dismissalProps}
       animationInTiming={timing}
       animationOutTiming={timing}
       backdropTransitionInTiming={timing}

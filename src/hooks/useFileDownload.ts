@@ -3,6 +3,7 @@ import type { RouteInput } from '@orilla/contract/route';
 import { useEffect, useRef, useState } from 'react';
 import { useApi } from '../contexts/ApiContext';
 import { useDevice } from '../contexts/DeviceContext';
+import { waitForModalsToClose } from './useModalQueue';
 
 type FileRequest<R extends DownloadRoute> = RouteInput<R> & {
   fileName: string;
@@ -37,6 +38,7 @@ export function useFileDownload<R extends DownloadRoute>(
         signal,
         onProgress: setByteCount,
       });
+      await waitForModalsToClose();
       if (!signal.aborted) {
         await sharing.shareFile(file);
       }

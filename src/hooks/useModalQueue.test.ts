@@ -1,5 +1,5 @@
 import { act, renderHook } from '@testing-library/react-native';
-import { useModalQueue } from './useModalQueue';
+import { useModalQueue, waitForModalsToClose } from './useModalQueue';
 
 function requestModal() {
   return renderHook(useModalQueue, { initialProps: true });
@@ -41,4 +41,17 @@ test('of two modals requested in one render, only the later is presented', () =>
   ]);
 
   expect(result.current.map(modal => modal.canPresent)).toEqual([false, true]);
+});
+
+test('waitForModalsToClose resolves only after the closing modal has hidden', async () => {
+  const modal = requestModal();
+  modal.rerender(false);
+  const onClosed = jest.fn();
+  void waitForModalsToClose().then(onClosed);
+  await act(async () => {});
+  expect(onClosed).not.toHaveBeenCalled();
+
+  await act(async () => modal.result.current.markHidden());
+
+  expect(onClosed).toHaveBeenCalled();
 });

@@ -31,9 +31,24 @@ function clearPresentedId(id: string): void {
   }
 }
 
+/** iOS presents a share sheet from the open modal, and closes it in that modal's place. */
+export function waitForModalsToClose(): Promise<void> {
+  return new Promise(resolve => {
+    const unsubscribe = useModalQueueStore.subscribe(resolveIfClosed);
+    resolveIfClosed();
+
+    function resolveIfClosed(): void {
+      if (useModalQueueStore.getState().presentedId === null) {
+        unsubscribe();
+        resolve();
+      }
+    }
+  });
+}
+
 interface ModalQueueEntry {
   canPresent: boolean;
-  /** Call when the closing animation has ended. */
+  /** Call when the modal has been dismissed. */
   markHidden(): void;
 }
 
