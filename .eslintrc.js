@@ -24,6 +24,7 @@ const NATIVE_IMPORTS = {
     '@react-native-community/geolocation',
     'react-native-config',
     'react-native-device-info',
+    'react-native-file-access',
     'react-native-image-crop-picker',
     'react-native-image-picker',
     'react-native-keychain',
