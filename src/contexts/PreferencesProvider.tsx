@@ -2,6 +2,8 @@ import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { i18n } from '../i18n';
 import { usePreferencesStore } from '../stores/preferencesStore';
+import FormatProvider from './FormatProvider';
+import ThemeProvider from './ThemeProvider';
 
 interface PreferencesProviderProps {
   children: ReactNode;
@@ -21,5 +23,11 @@ export default function PreferencesProvider({
     void loadPreferences();
   }, []);
 
-  return <I18nextProvider i18n={i18n}>{isLoaded && children}</I18nextProvider>;
+  return (
+    <I18nextProvider i18n={i18n}>
+      <ThemeProvider>
+        <FormatProvider>{isLoaded && children}</FormatProvider>
+      </ThemeProvider>
+    </I18nextProvider>
+  );
 }

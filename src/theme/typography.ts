@@ -1,4 +1,4 @@
-import type { TextStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 // Each weight is its own family, so styles never set `fontWeight`.
 export const fonts = {
@@ -9,7 +9,7 @@ export const fonts = {
   bold: 'Inter-Bold',
 };
 
-export const typography = {
+export const typography = StyleSheet.create({
   amount: { fontFamily: fonts.light, fontSize: 64, lineHeight: 76 },
   display: {
     fontFamily: fonts.bold,
@@ -34,7 +34,7 @@ export const typography = {
   caption: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },
   captionMedium: { fontFamily: fonts.medium, fontSize: 13, lineHeight: 18 },
   badge: { fontFamily: fonts.semiBold, fontSize: 12, lineHeight: 16 },
-} satisfies Record<string, TextStyle>;
+});
 
 export type TextVariant = keyof typeof typography;
 
