@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useIsCompactHeight } from '../hooks/amountEntry/useIsCompactHeight';
 import { useAmountFormat } from '../hooks/useAmountFormat';
+import { useLatestCallback } from '../hooks/useLatestCallback';
 import { layout, spacing } from '../theme';
 import type { Action } from '../types/Action';
 import type { IconName } from './Icon';
@@ -38,6 +39,11 @@ export default function Keypad({
   const rowStyle = [styles.row, { height }];
   const { t } = useTranslation('common');
   const { separators } = useAmountFormat();
+  // Constant handlers keep the keys from re-rendering as the holder types.
+  const handleDigit = useLatestCallback(onDigit);
+  const handleDecimal = useLatestCallback(() => onDecimal?.());
+  const handleDelete = useLatestCallback(() => onDelete());
+  const handleClear = useLatestCallback(() => onClear?.());
 
   function renderDigitKey(digit: string): ReactElement {
     return (
@@ -45,7 +51,7 @@ export default function Keypad({
         key={digit}
         label={digit}
         disabled={disabled}
-        onPress={() => onDigit(digit)}
+        onPress={handleDigit}
       />
     );
   }
@@ -57,7 +63,7 @@ export default function Keypad({
           label={t('keypad.decimal')}
           symbol={separators.decimalSeparator}
           disabled={disabled}
-          onPress={onDecimal}
+          onPress={handleDecimal}
         />
       );
     }
@@ -82,8 +88,8 @@ export default function Keypad({
           label={t('keypad.delete')}
           icon="backspace-outline"
           disabled={disabled}
-          onPress={onDelete}
-          onLongPress={onClear}
+          onPress={handleDelete}
+          onLongPress={onClear && handleClear}
         />
       </View>
     </View>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { radius, useTheme } from '../theme';
 import Icon, { type IconName } from './Icon';
@@ -11,11 +11,11 @@ interface KeypadKeyProps {
   symbol?: string;
   icon?: IconName;
   disabled?: boolean;
-  onPress(): void;
+  onPress(label: string): void;
   onLongPress?(): void;
 }
 
-export default function KeypadKey({
+function KeypadKey({
   label,
   symbol = label,
   icon,
@@ -29,7 +29,7 @@ export default function KeypadKey({
     <Touchable
       aria-label={label}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={() => onPress(label)}
       onLongPress={onLongPress}
       style={[
         styles.key,
@@ -43,6 +43,8 @@ export default function KeypadKey({
     </Touchable>
   );
 }
+
+export default memo(KeypadKey);
 
 const styles = StyleSheet.create({
   key: {

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import type { ScrollViewProps } from 'react-native';
 import { spacing } from '../theme';
 
@@ -11,19 +11,26 @@ interface ScrollEdges {
 
 export function useScrollEdges(): ScrollEdges {
   const [isScrolled, setIsScrolled] = useState(false);
-  const [viewportHeight, setViewportHeight] = useState(Infinity);
-  const [contentHeight, setContentHeight] = useState(0);
+  const [isOverflowing, setIsOverflowing] = useState(false);
+  // As state, the heights would re-render the caller after every layout.
+  const heights = useRef({ viewport: Infinity, content: 0 });
+
+  function setHeight(name: 'viewport' | 'content', height: number): void {
+    heights.current[name] = height;
+    const { viewport, content } = heights.current;
+    setIsOverflowing(content - viewport > spacing.md);
+  }
 
   return {
     isScrolled,
-    isOverflowing: contentHeight - viewportHeight > spacing.md,
+    isOverflowing,
     scrollProps: {
       scrollEventThrottle: 16,
       onScroll: ({ nativeEvent }) =>
         setIsScrolled(nativeEvent.contentOffset.y > 0),
       onLayout: ({ nativeEvent }) =>
-        setViewportHeight(nativeEvent.layout.height),
-      onContentSizeChange: (_width, height) => setContentHeight(height),
+        setHeight('viewport', nativeEvent.layout.height),
+      onContentSizeChange: (_width, height) => setHeight('content', height),
     },
   };
 }

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { AmountInput } from '../../hooks/amountEntry/useAmountInput';
 import { useIsCompactHeight } from '../../hooks/amountEntry/useIsCompactHeight';
 import type { OutflowCheck } from '../../hooks/amountEntry/useOutflowCheck';
+import { useLatestCallback } from '../../hooks/useLatestCallback';
 import { spacing } from '../../theme';
 import {
   appendDecimalPoint,
@@ -48,6 +49,10 @@ export default function AmountEntry({
   const hasFunds =
     sourceWallet !== undefined &&
     new Decimal(sourceWallet.availableBalance).gt('0');
+  const handleSelect = useLatestCallback(input.setAmount);
+  const handleMax = useLatestCallback(
+    () => sourceWallet && onMax(sourceWallet.availableBalance),
+  );
 
   return (
     <View
@@ -74,10 +79,8 @@ export default function AmountEntry({
             amounts={presetAmounts}
             currency={input.currency}
             disabled={disabled}
-            onSelect={input.setAmount}
-            onMax={
-              hasFunds ? () => onMax(sourceWallet.availableBalance) : undefined
-            }
+            onSelect={handleSelect}
+            onMax={hasFunds ? handleMax : undefined}
           />
         ) : (
           <Notice tone="warning" message={restriction} />

@@ -1,5 +1,5 @@
 import type { Currency } from '@orilla/contract/currency';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAmountFormat } from '../../hooks/useAmountFormat';
@@ -17,7 +17,7 @@ interface QuickAmountsProps {
   onMax?(): void;
 }
 
-export default function QuickAmounts({
+function QuickAmounts({
   amounts,
   currency,
   disabled,
@@ -56,6 +56,8 @@ export default function QuickAmounts({
     </View>
   );
 }
+
+export default memo(QuickAmounts);
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
