@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useIsOnline } from '../hooks/useIsOnline';
+import { spacing, useTheme } from '../theme';
 import type { PagedQueryState } from '../types/QueryState';
-import ListSkeleton from './ListSkeleton';
 import Notice from './Notice';
 
 interface PagedListFooterProps {
@@ -13,6 +14,7 @@ export default function PagedListFooter({
   query,
 }: PagedListFooterProps): ReactElement {
   const { t } = useTranslation('common');
+  const { colors } = useTheme();
   const isOnline = useIsOnline();
 
   if (!isOnline || (query.isFetchNextPageError && !query.isFetching)) {
@@ -24,5 +26,17 @@ export default function PagedListFooter({
       />
     );
   }
-  return <ListSkeleton rowCount={2} />;
+  return (
+    <ActivityIndicator
+      aria-label={t('loading')}
+      // The footer stays mounted below the viewport for as long as the list has more pages.
+      animating={query.isFetching}
+      color={colors.muted}
+      style={styles.spinner}
+    />
+  );
 }
+
+const styles = StyleSheet.create({
+  spinner: { margin: spacing.lg },
+});
