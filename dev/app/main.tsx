@@ -1,4 +1,5 @@
 import { createRoot } from 'react-dom/client';
+import { enableScreens } from 'react-native-screens';
 import App from '../../App';
 import { createBackend } from '../../src/services/createBackend';
 import { installAirplaneMode } from './device/airplaneMode';
@@ -10,6 +11,8 @@ import './page.css';
 const apiUrl = `${window.location.origin}/api`;
 const backend = createBackend(apiUrl, browserDevice);
 
+// Phones detach inactive tabs by default; a browser would keep drawing them.
+enableScreens();
 listenForPhoneSettings();
 installAirplaneMode();
 // A sign-in link differs from the current URL only in its fragment.

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useContext, type ReactElement, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -8,6 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IsRouteOpeningContext } from '../contexts/IsRouteOpeningContext';
 import { useRefreshControl } from '../hooks/useRefreshControl';
 import { useScrollEdges } from '../hooks/useScrollEdges';
 import { contentColumn, spacing, useTheme } from '../theme';
@@ -44,6 +45,7 @@ export default function Screen({
 }: ScreenProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const isRouteOpening = useContext(IsRouteOpeningContext);
   const refreshControl = useRefreshControl(onRefresh);
   const { isScrolled, isOverflowing, scrollProps } = useScrollEdges();
   const safeAreaPadding = {
@@ -69,25 +71,27 @@ export default function Screen({
         />
       )}
       {/* Edge-to-edge Android does not resize the window, so it needs padding as iOS does. */}
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        {scrollable ? (
-          <ScrollView
-            {...scrollProps}
-            keyboardShouldPersistTaps="handled"
-            refreshControl={refreshControl}
-            contentContainerStyle={[styles.content, contentStyle]}
-          >
-            {children}
-          </ScrollView>
-        ) : (
-          <View style={[styles.content, styles.fill, contentStyle]}>
-            {children}
-          </View>
-        )}
-        {!!footer && (
-          <Footer hasDivider={scrollable && isOverflowing}>{footer}</Footer>
-        )}
-      </KeyboardAvoidingView>
+      {!isRouteOpening && (
+        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+          {scrollable ? (
+            <ScrollView
+              {...scrollProps}
+              keyboardShouldPersistTaps="handled"
+              refreshControl={refreshControl}
+              contentContainerStyle={[styles.content, contentStyle]}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={[styles.content, styles.fill, contentStyle]}>
+              {children}
+            </View>
+          )}
+          {!!footer && (
+            <Footer hasDivider={scrollable && isOverflowing}>{footer}</Footer>
+          )}
+        </KeyboardAvoidingView>
+      )}
     </View>
   );
 }

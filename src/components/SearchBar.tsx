@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useOptimisticValue } from '../hooks/useOptimisticValue';
 import IconButton from './IconButton';
 import Input from './Input';
 import InputFrame from './InputFrame';
@@ -21,6 +22,7 @@ export default function SearchBar({
 }: SearchBarProps): ReactElement {
   const { t } = useTranslation('common');
   const [isFocused, setIsFocused] = useState(false);
+  const [text, changeText] = useOptimisticValue(value, onChangeText);
   const label = placeholder ?? t('search');
 
   return (
@@ -29,8 +31,8 @@ export default function SearchBar({
         role="searchbox"
         aria-label={label}
         placeholder={label}
-        value={value}
-        onChangeText={onChangeText}
+        value={text}
+        onChangeText={changeText}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         autoFocus={autoFocus}
@@ -39,11 +41,11 @@ export default function SearchBar({
         enterKeyHint="search"
         maxLength={MAX_SEARCH_LENGTH}
       />
-      {value !== '' && (
+      {text !== '' && (
         <IconButton
           icon="close"
           label={t('clearSearch')}
-          onPress={() => onChangeText('')}
+          onPress={() => changeText('')}
         />
       )}
     </InputFrame>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useOptimisticValue } from '../hooks/useOptimisticValue';
 import { spacing, useTheme } from '../theme';
 import type { Option } from '../types/Option';
 import Text from './Text';
@@ -21,6 +22,7 @@ export default function Tabs<Value>({
   onChange,
 }: TabsProps<Value>): ReactElement {
   const { colors } = useTheme();
+  const [selectedValue, selectValue] = useOptimisticValue(value, onChange);
 
   return (
     <ScrollView
@@ -32,13 +34,13 @@ export default function Tabs<Value>({
       contentContainerStyle={styles.content}
     >
       {options.map(option => {
-        const isSelected = option.value === value;
+        const isSelected = option.value === selectedValue;
         return (
           <Touchable
             key={option.label}
             role="tab"
             aria-selected={isSelected}
-            onPress={() => onChange(option.value)}
+            onPress={() => selectValue(option.value)}
             style={[styles.tab, isSelected && { borderColor: colors.primary }]}
           >
             <Text variant="label" color={isSelected ? 'text' : 'muted'}>

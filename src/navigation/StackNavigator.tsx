@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
+import { renderRouteLayout } from './RouteLayout';
 import type { FlowScreens, RootStackParamList } from './types';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
@@ -19,7 +20,10 @@ export default function StackNavigator({
   const animation = useReducedMotion() ? 'fade' : 'slide_from_right';
 
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+    <Stack.Navigator
+      screenLayout={renderRouteLayout}
+      screenOptions={{ headerShown: false, animation }}
+    >
       <Stack.Group navigationKey={navigationKey}>
         {Object.entries(screens).map(([name, component]) => (
           <Stack.Screen

@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Icon from '../components/Icon';
 import PendingRequestMonitor from '../screens/moneyRequest/PendingRequestMonitor';
 import { typography, useTheme } from '../theme';
+import { renderRouteLayout } from './RouteLayout';
 import { TABS, type Tab, type TabParamList } from './tabs';
 
 const TAB_BAR_HEIGHT = 58;
@@ -33,6 +34,7 @@ export default function TabNavigator(): ReactElement {
   return (
     <>
       <Tabs.Navigator
+        screenLayout={renderRouteLayout}
         screenOptions={{
           headerShown: false,
           tabBarActiveTintColor: colors.primary,
