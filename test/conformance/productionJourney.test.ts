@@ -29,7 +29,6 @@ import { findLatestReconciliation } from '../../server/src/reconciliation/listRe
 import { reconcileRailsJob } from '../../server/src/reconciliation/reconcileRails';
 import { buildServer, startBuiltServer } from '../server/builtServer';
 import { startAnvil } from '../server/chains/startAnvil';
-import { COLLECTION_ACCOUNT } from '../server/createSepaTestServer';
 import { createTestServer } from '../server/createTestServer';
 import {
   fetchReceipt,
@@ -38,6 +37,7 @@ import {
   requestWithdrawal,
 } from '../server/moneyRequests';
 import { findOrders } from '../server/paymentFiles';
+import { COLLECTION_ACCOUNT } from '../server/railFixtures';
 import { startSftpServer } from './startSftpServer';
 import { validateSchema } from './validateSchema';
 

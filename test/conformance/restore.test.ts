@@ -16,7 +16,6 @@ import { detectRestore } from '../../server/src/restore/detectRestore';
 import { isOutgoingPaused } from '../../server/src/restore/pause';
 import { listItems } from '../../server/src/suspense/listItems';
 import { createRequester } from '../server/createRequester';
-import { COLLECTION_ACCOUNT } from '../server/createSepaTestServer';
 import { createTestBank } from '../server/createTestBank';
 import { createTestServer } from '../server/createTestServer';
 import {
@@ -25,6 +24,7 @@ import {
   requestWithdrawal,
 } from '../server/moneyRequests';
 import { findOrders } from '../server/paymentFiles';
+import { COLLECTION_ACCOUNT } from '../server/railFixtures';
 import { requestAndApprove } from '../server/requestAndApprove';
 import { resolveSuspenseItem } from '../server/resolveSuspenseItem';
 

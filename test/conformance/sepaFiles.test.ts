@@ -12,10 +12,8 @@ import { buildPaymentFile } from '../../server/src/rails/sepa/iso20022/buildPaym
 import { readBankMessage } from '../../server/src/rails/sepa/iso20022/readBankMessage';
 import { sumAmounts } from '../../server/src/rails/sepa/iso20022/readStatement';
 import { IBAN } from '../accountFixtures';
-import {
-  COLLECTION_ACCOUNT,
-  createSepaTestServer,
-} from '../server/createSepaTestServer';
+import { createSepaTestServer } from '../server/createSepaTestServer';
+import { COLLECTION_ACCOUNT } from '../server/railFixtures';
 import { getDataPath } from './dataFiles';
 import { validateSchema } from './validateSchema';
 

@@ -9,9 +9,9 @@ import {
 } from '../../server/src/rails/sepa/exchangeFiles';
 import { sepaSettingsSchema } from '../../server/src/rails/sepa/settings';
 import { createMoneyTestServer } from '../server/createMoneyTestServer';
-import { COLLECTION_ACCOUNT } from '../server/createSepaTestServer';
 import { fetchReceipt, requestWithdrawal } from '../server/moneyRequests';
 import { findOrders } from '../server/paymentFiles';
+import { COLLECTION_ACCOUNT } from '../server/railFixtures';
 import { startSftpServer } from './startSftpServer';
 import { validateSchema } from './validateSchema';
 

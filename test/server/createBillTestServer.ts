@@ -1,37 +1,9 @@
-import { billerRoutes, type Biller } from '@orilla/contract/billers';
-import type { PartnerInvoice } from '@orilla/contract/partner/bills';
 import { beforeEach, vi } from 'vitest';
-import {
-  SAMPLE_BILLERS,
-  SAMPLE_CARRIERS,
-} from '../../dev/samples/billers/sampleCatalogue';
+import { SAMPLE_CARRIERS } from '../../dev/samples/billers/sampleCatalogue';
 import { storeCatalogue } from '../../server/src/billers/syncCatalogue';
 import type { BillRail } from '../../server/src/rails/bills/BillRail';
 import { createMoneyTestServer } from './createMoneyTestServer';
-import type { TestHolder } from './createTestHolder';
-
-export const TEST_BILLERS = SAMPLE_BILLERS.filter(({ region }) =>
-  region?.startsWith('Todo el país'),
-);
-
-export const TEST_INVOICE: PartnerInvoice = {
-  id: 'invoice-id',
-  expiresAt: '2999-01-01T00:00:00Z',
-  number: '0001-00000042',
-  amount: '4500',
-  dueDate: '2027-01-31',
-};
-
-export async function findBiller(
-  holder: TestHolder,
-  q: string,
-  country: Biller['country'] = 'AR',
-): Promise<Biller> {
-  const { items } = await holder.request(billerRoutes.searchBillers, {
-    query: { country, q },
-  });
-  return items[0]!;
-}
+import { TEST_BILLERS, TEST_INVOICE } from './railFixtures';
 
 /** Each test starts with `TEST_BILLERS`, where every customer owes `TEST_INVOICE` and every payment completes. */
 export async function createBillTestServer() {

@@ -1,68 +1,22 @@
 import { randomUUID } from 'node:crypto';
-import { CARD_PROGRAMS, type CardProgram } from '@orilla/contract/cardPrograms';
+import type { CardProgram } from '@orilla/contract/cardPrograms';
 import { cardRoutes, type Card } from '@orilla/contract/cards';
 import type { Currency } from '@orilla/contract/currency';
-import {
-  cardShippedEvent,
-  purchaseEvents,
-  type AmountMessage,
-  type PurchaseEventKind,
-} from '@orilla/contract/partner/cards';
+import { cardShippedEvent } from '@orilla/contract/partner/cards';
 import { partnerEventRoute } from '@orilla/contract/partner/event';
 import { expect, vi } from 'vitest';
 import { SAMPLE_ADDRESS } from '../../dev/sandbox/cards/createActiveCard';
 import { insertActiveIban } from '../../dev/sandbox/ibans/insertActiveIban';
 import { signPartnerEvent } from '../../dev/sandbox/partner/signPartnerEvent';
 import { createMoneyTestServer } from './createMoneyTestServer';
+import type { TestEvent } from './createPurchase';
 import type { TestHolder, TestHolderOptions } from './createTestHolder';
 import { fetchWallets } from './moneyRequests';
-
-export const WEBHOOK_SECRET = `whsec_${btoa('a-test-secret-of-enough-length')}`;
-export const CARD_SECRETS = {
-  number: '4111111190374821',
-  cvv: '737',
-  pin: '9046',
-};
-export const MERCHANT = {
-  name: 'Mercado Ejemplo',
-  country: 'ES',
-  categoryCode: '5411',
-};
-
-interface TestEvent {
-  id: string;
-  type: string;
-  data: object;
-}
+import { CARD_SECRETS, WEBHOOK_SECRET } from './railFixtures';
 
 interface CardOptions {
   program?: CardProgram;
   fundingCurrency?: Currency;
-}
-
-/** Returns a builder of the events of one new purchase. */
-export function createPurchase(
-  card: Card,
-  details: Partial<AmountMessage> = {},
-) {
-  const purchaseId = randomUUID();
-  const { currency } = CARD_PROGRAMS[card.program];
-  return (kind: PurchaseEventKind, amount = '0'): TestEvent => ({
-    id: randomUUID(),
-    type: purchaseEvents[kind].type,
-    data: {
-      id: randomUUID(),
-      cardId: card.id,
-      purchaseId,
-      merchant: MERCHANT,
-      channel: 'in_store',
-      merchantAmount: amount,
-      merchantCurrency: currency,
-      billingAmount: amount,
-      billingCurrency: currency,
-      ...details,
-    },
-  });
 }
 
 /** A `createMoneyTestServer` with a card processor. */

@@ -21,17 +21,18 @@ import { getPlanRow } from '../../server/src/plans/planRecords';
 import { holdInSuspense } from '../../server/src/suspense/holdInSuspense';
 import { listItems } from '../../server/src/suspense/listItems';
 import { startRestriction } from '../../server/src/wallets/restrictions';
-import { findBiller } from './createBillTestServer';
-import { createPurchase, MERCHANT } from './createCardTestServer';
 import type { PrivacyTestServer } from './createPrivacyTestServer';
+import { createPurchase } from './createPurchase';
 import { createRecoveryRequests } from './createRecoveryRequests';
 import type { TestHolder } from './createTestHolder';
+import { findBiller } from './findBiller';
 import { submitIdentityCheck } from './identityRequests';
 import {
   createRecipient,
   requestInstantTransfer,
 } from './instantTransferRequests';
 import { PLAN_PARAMS, savePlan } from './planRequests';
+import { MERCHANT } from './railFixtures';
 import { resolveSuspenseItem } from './resolveSuspenseItem';
 import { createLockCode, requestPinReset } from './securityRequests';
 import { createTicket } from './ticketRequests';

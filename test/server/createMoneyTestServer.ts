@@ -10,18 +10,12 @@ import {
   type TestServer,
   type TestServerOptions,
 } from './createTestServer';
+import { TEST_PRICES } from './railFixtures';
 
 export interface MoneyTestServer extends TestServer {
   /** Serves all five payout rails. */
   payoutRail: TestPayoutRail;
 }
-
-export const TEST_PRICES = {
-  ARS: '1500',
-  PEN: '4',
-  USDT: '1.08',
-  USDC: '1.08',
-};
 
 /**
  * Call it at the top level of a test file. Each test starts with fresh `TEST_PRICES` and an empty

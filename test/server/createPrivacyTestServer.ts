@@ -5,9 +5,8 @@ import {
   deriveChainAddress,
 } from '../../dev/sandbox/accountNumbers';
 import { storeCatalogue } from '../../server/src/billers/syncCatalogue';
-import { TEST_BILLERS, TEST_INVOICE } from './createBillTestServer';
 import { createCardTestServer } from './createCardTestServer';
-import { COLLECTION_ACCOUNT } from './createSepaTestServer';
+import { COLLECTION_ACCOUNT, TEST_BILLERS, TEST_INVOICE } from './railFixtures';
 
 /** A `createCardTestServer` with every other rail through which personal data gets stored. */
 export async function createPrivacyTestServer() {

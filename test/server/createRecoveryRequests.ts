@@ -31,7 +31,10 @@ export function createRecoveryRequests({
     return { email, emailProof, phone, phoneProof };
   }
 
-  async function submitRecovery(accountEmail: string, contacts) {
+  async function submitRecovery(
+    accountEmail: string,
+    contacts: Awaited<ReturnType<typeof verifyNewContacts>>,
+  ) {
     const photo = new Blob([await createImage().jpeg().toBuffer()]);
     return request(recoveryRoutes.submitRecovery, {
       body: { accountEmail, ...contacts, newPin: NEW_PIN },

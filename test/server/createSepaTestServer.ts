@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { buildIban } from '@orilla/contract/accounts/iban';
 import type { BankFile } from '@orilla/contract/staff/bankFiles';
 import type { SuspenseItem } from '@orilla/contract/staff/suspense';
 import {
@@ -18,12 +17,7 @@ import { listItems } from '../../server/src/suspense/listItems';
 import { createMoneyTestServer } from './createMoneyTestServer';
 import { createTestBank, type TestBank } from './createTestBank';
 import type { TestServer } from './createTestServer';
-
-export const COLLECTION_ACCOUNT = {
-  holderName: 'Orilla Client Funds',
-  iban: buildIban('LT', '9999900000000001'),
-  bic: 'TESTLT20',
-};
+import { COLLECTION_ACCOUNT } from './railFixtures';
 
 export interface SepaTestServer extends TestServer {
   bank: TestBank;

@@ -12,7 +12,10 @@ export async function submitIdentityCheck(
   {
     passport,
     body = buildReading(),
-  }: { passport?: Buffer; body?: ReturnType<typeof buildReading> } = {},
+  }: {
+    passport?: Buffer<ArrayBuffer>;
+    body?: ReturnType<typeof buildReading>;
+  } = {},
 ) {
   const jpeg = await createImage().jpeg().toBuffer();
   return holder.request(kycRoutes.submitCheck, {

@@ -6,8 +6,8 @@ import {
   type PlanRunRequest,
   type PlanTerms,
 } from '@orilla/contract/plans';
-import { findBiller } from './createBillTestServer';
 import type { TestHolder } from './createTestHolder';
+import { findBiller } from './findBiller';
 import {
   addBeneficiary,
   fetchTransactions,
@@ -24,10 +24,7 @@ export function savePlan(holder: TestHolder, terms: PlanTerms): Promise<Plan> {
 }
 
 /** With `TEST_INVOICE` and `TEST_PRICES` its three payments total 157,500 ARS and cost 105 EUR. */
-export async function createPlan(
-  holder: TestHolder,
-  terms: Partial<PlanTerms> = {},
-): Promise<Plan> {
+export async function preparePlanTerms(holder: TestHolder): Promise<PlanTerms> {
   const beneficiary = await addBeneficiary(holder, 'ARS');
   const biller = await findBiller(holder, 'Energía del Ceibo');
   const savedBill = await holder.request(billRoutes.saveBill, {
@@ -38,7 +35,7 @@ export async function createPlan(
       nickname: 'Luz',
     },
   });
-  return savePlan(holder, {
+  return {
     items: [
       { kind: 'transfer', beneficiaryId: beneficiary.id, amount: '150000' },
       { kind: 'bill', savedBillId: savedBill.id, amount: null },
@@ -52,8 +49,14 @@ export async function createPlan(
     fundingCurrency: 'EUR',
     costCap: '120',
     schedule: { frequency: 'monthly', day: 31, timeZone: 'Europe/Madrid' },
-    ...terms,
-  });
+  };
+}
+
+export async function createPlan(
+  holder: TestHolder,
+  terms: Partial<PlanTerms> = {},
+): Promise<Plan> {
+  return savePlan(holder, { ...(await preparePlanTerms(holder)), ...terms });
 }
 
 export async function fetchPlan(holder: TestHolder): Promise<Plan> {

@@ -1,10 +1,8 @@
 import { billerRoutes } from '@orilla/contract/billers';
 import { billRoutes } from '@orilla/contract/bills';
 import { expect, test } from 'vitest';
-import {
-  createBillTestServer,
-  TEST_BILLERS,
-} from '../../../test/server/createBillTestServer';
+import { createBillTestServer } from '../../../test/server/createBillTestServer';
+import { TEST_BILLERS } from '../../../test/server/railFixtures';
 import { syncCatalogueJob } from './syncCatalogue';
 
 const server = await createBillTestServer();

@@ -3,17 +3,15 @@ import { billerRoutes } from '@orilla/contract/billers';
 import { billRoutes } from '@orilla/contract/bills';
 import { ApiError } from '@orilla/contract/errors';
 import { describe, expect, test } from 'vitest';
-import {
-  createBillTestServer,
-  findBiller,
-  TEST_INVOICE,
-} from '../../../test/server/createBillTestServer';
+import { createBillTestServer } from '../../../test/server/createBillTestServer';
+import { findBiller } from '../../../test/server/findBiller';
 import {
   fetchReceipt,
   fetchTransactions,
   fetchWallets,
   requestQuote,
 } from '../../../test/server/moneyRequests';
+import { TEST_INVOICE } from '../../../test/server/railFixtures';
 
 const server = await createBillTestServer();
 const { billRail } = server;

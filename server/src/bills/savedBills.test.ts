@@ -1,9 +1,7 @@
 import { billRoutes, MAX_SAVED_BILLS } from '@orilla/contract/bills';
 import { expect, test } from 'vitest';
-import {
-  createBillTestServer,
-  findBiller,
-} from '../../../test/server/createBillTestServer';
+import { createBillTestServer } from '../../../test/server/createBillTestServer';
+import { findBiller } from '../../../test/server/findBiller';
 
 const server = await createBillTestServer();
 

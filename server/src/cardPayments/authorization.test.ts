@@ -3,18 +3,15 @@ import { cardRoutes } from '@orilla/contract/cards';
 import { subMinutes } from 'date-fns/subMinutes';
 import { describe, expect, test } from 'vitest';
 import { signPartnerEvent } from '../../../dev/sandbox/partner/signPartnerEvent';
-import {
-  createCardTestServer,
-  createPurchase,
-  MERCHANT,
-  WEBHOOK_SECRET,
-} from '../../../test/server/createCardTestServer';
+import { createCardTestServer } from '../../../test/server/createCardTestServer';
+import { createPurchase } from '../../../test/server/createPurchase';
 import {
   fetchReceipt,
   fetchTransactions,
   fetchWallets,
 } from '../../../test/server/moneyRequests';
 import { openLiveSocket } from '../../../test/server/openLiveSocket';
+import { MERCHANT, WEBHOOK_SECRET } from '../../../test/server/railFixtures';
 import { restrictWallet } from '../../../test/server/restrictWallet';
 
 const server = await createCardTestServer();

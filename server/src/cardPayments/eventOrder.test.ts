@@ -2,10 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { Decimal } from '@orilla/contract/amount';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import {
-  createCardTestServer,
-  createPurchase,
-} from '../../../test/server/createCardTestServer';
+import { createCardTestServer } from '../../../test/server/createCardTestServer';
+import { createPurchase } from '../../../test/server/createPurchase';
 import { fetchWallets } from '../../../test/server/moneyRequests';
 import { setPrices } from '../rates/setPrices';
 import { expireHoldsJob } from './expireHolds';

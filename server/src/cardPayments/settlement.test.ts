@@ -3,16 +3,13 @@ import { noticeRoutes } from '@orilla/contract/notices/inbox';
 import { ticketRoutes } from '@orilla/contract/tickets';
 import { describe, expect, test } from 'vitest';
 import { signPartnerEvent } from '../../../dev/sandbox/partner/signPartnerEvent';
-import {
-  createCardTestServer,
-  createPurchase,
-  MERCHANT,
-  WEBHOOK_SECRET,
-} from '../../../test/server/createCardTestServer';
+import { createCardTestServer } from '../../../test/server/createCardTestServer';
+import { createPurchase } from '../../../test/server/createPurchase';
 import {
   fetchTransactions,
   fetchWallets,
 } from '../../../test/server/moneyRequests';
+import { MERCHANT, WEBHOOK_SECRET } from '../../../test/server/railFixtures';
 import { restrictWallet } from '../../../test/server/restrictWallet';
 import { setPrices } from '../rates/setPrices';
 import { expireHoldsJob } from './expireHolds';

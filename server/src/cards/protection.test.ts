@@ -1,11 +1,9 @@
 import { cardRoutes } from '@orilla/contract/cards';
 import { staffCardRoutes } from '@orilla/contract/staff/cards';
 import { describe, expect, test } from 'vitest';
-import {
-  CARD_SECRETS,
-  createCardTestServer,
-  createPurchase,
-} from '../../../test/server/createCardTestServer';
+import { createCardTestServer } from '../../../test/server/createCardTestServer';
+import { createPurchase } from '../../../test/server/createPurchase';
+import { CARD_SECRETS } from '../../../test/server/railFixtures';
 import { signIn } from '../../../test/server/signIn';
 import { withLedger } from '../ledger/withLedger';
 import { cancelAllCards } from './cardStatus';

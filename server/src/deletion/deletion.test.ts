@@ -2,17 +2,17 @@ import { deletionRoutes } from '@orilla/contract/deletion';
 import { profileRoutes } from '@orilla/contract/profile';
 import { describe, expect, test } from 'vitest';
 import { countOutcomes } from '../../../test/server/countOutcomes';
-import { createPurchase } from '../../../test/server/createCardTestServer';
 import { createPrivacyTestServer } from '../../../test/server/createPrivacyTestServer';
+import { createPurchase } from '../../../test/server/createPurchase';
+import {
+  confirmDeletion,
+  endGracePeriod,
+} from '../../../test/server/deletionRequests';
 import { fundWallets } from '../../../test/server/fundWallets';
 import {
   fetchWallets,
   requestWithdrawal,
 } from '../../../test/server/moneyRequests';
-import {
-  confirmDeletion,
-  endGracePeriod,
-} from '../../../test/server/deletionRequests';
 import { restrictWallet } from '../../../test/server/restrictWallet';
 import {
   createLockCode,

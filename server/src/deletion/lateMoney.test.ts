@@ -3,14 +3,14 @@ import { cardRoutes } from '@orilla/contract/cards';
 import { depositRoutes } from '@orilla/contract/deposits';
 import { depositReceivedEvent } from '@orilla/contract/partner/deposits';
 import { expect, test } from 'vitest';
-import { createPurchase } from '../../../test/server/createCardTestServer';
 import { createPrivacyTestServer } from '../../../test/server/createPrivacyTestServer';
-import { requestWithdrawal } from '../../../test/server/moneyRequests';
+import { createPurchase } from '../../../test/server/createPurchase';
 import {
   confirmDeletion,
   endGracePeriod,
   eraseHolder,
 } from '../../../test/server/deletionRequests';
+import { requestWithdrawal } from '../../../test/server/moneyRequests';
 import { resolveSuspenseItem } from '../../../test/server/resolveSuspenseItem';
 import { restrictWallet } from '../../../test/server/restrictWallet';
 import { getHolder } from '../holders/getHolder';

@@ -4,11 +4,8 @@ import { ApiError } from '@orilla/contract/errors';
 import { planRoutes } from '@orilla/contract/plans';
 import { beforeEach, expect, test } from 'vitest';
 import { countOutcomes } from '../../../test/server/countOutcomes';
-import {
-  createBillTestServer,
-  findBiller,
-  TEST_INVOICE,
-} from '../../../test/server/createBillTestServer';
+import { createBillTestServer } from '../../../test/server/createBillTestServer';
+import { findBiller } from '../../../test/server/findBiller';
 import { fetchWallets, requestQuote } from '../../../test/server/moneyRequests';
 import {
   countPayments,
@@ -18,6 +15,7 @@ import {
   prepareRun,
   savePlan,
 } from '../../../test/server/planRequests';
+import { TEST_INVOICE } from '../../../test/server/railFixtures';
 
 const server = await createBillTestServer();
 let holder;

@@ -3,7 +3,6 @@ import { planRoutes } from '@orilla/contract/plans';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { waitUntil } from '../../../dev/waitUntil';
 import { createBillTestServer } from '../../../test/server/createBillTestServer';
-import { TEST_PRICES } from '../../../test/server/createMoneyTestServer';
 import { fetchNotices } from '../../../test/server/fetchNotices';
 import { incurDebt } from '../../../test/server/incurDebt';
 import {
@@ -18,6 +17,7 @@ import {
   prepareRun,
   savePlan,
 } from '../../../test/server/planRequests';
+import { TEST_PRICES } from '../../../test/server/railFixtures';
 import { closeAccount } from '../deletion/closeAccount';
 import { withLedger } from '../ledger/withLedger';
 import { setPrices } from '../rates/setPrices';

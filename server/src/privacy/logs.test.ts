@@ -6,14 +6,11 @@ import { staffKycRoutes } from '@orilla/contract/staff/kyc';
 import { AxiosError } from 'axios';
 import { beforeAll, expect, test, vi } from 'vitest';
 import { buildReading, LOCATIONS } from '../../../test/locations';
-import {
-  CARD_SECRETS,
-  createCardTestServer,
-} from '../../../test/server/createCardTestServer';
-import { TEST_PRICES } from '../../../test/server/createMoneyTestServer';
+import { createCardTestServer } from '../../../test/server/createCardTestServer';
 import { fundWallets } from '../../../test/server/fundWallets';
 import { submitIdentityCheck } from '../../../test/server/identityRequests';
 import { addBeneficiary } from '../../../test/server/moneyRequests';
+import { CARD_SECRETS, TEST_PRICES } from '../../../test/server/railFixtures';
 import { generateEmail } from '../../../test/server/signIn';
 import { signUp } from '../../../test/server/signUp';
 import { setPrices } from '../rates/setPrices';

@@ -1,8 +1,6 @@
 import { expect, test } from 'vitest';
-import {
-  createMoneyTestServer,
-  TEST_PRICES,
-} from '../../../test/server/createMoneyTestServer';
+import { createMoneyTestServer } from '../../../test/server/createMoneyTestServer';
+import { TEST_PRICES } from '../../../test/server/railFixtures';
 import { getLastKnownPrices } from './getPrices';
 import { setPrices } from './setPrices';
 

@@ -1,10 +1,8 @@
 import { depositRoutes } from '@orilla/contract/deposits';
 import { restoreRoutes } from '@orilla/contract/staff/restore';
 import { afterEach, expect, test } from 'vitest';
-import {
-  createCardTestServer,
-  createPurchase,
-} from '../../../test/server/createCardTestServer';
+import { createCardTestServer } from '../../../test/server/createCardTestServer';
+import { createPurchase } from '../../../test/server/createPurchase';
 import { markAsRestored } from '../../../test/server/markAsRestored';
 import {
   fetchReceipt,

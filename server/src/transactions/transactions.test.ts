@@ -1,15 +1,13 @@
 import { transactionRoutes } from '@orilla/contract/transactions';
 import { expect, test } from 'vitest';
-import {
-  createMoneyTestServer,
-  TEST_PRICES,
-} from '../../../test/server/createMoneyTestServer';
+import { createMoneyTestServer } from '../../../test/server/createMoneyTestServer';
 import {
   fetchReceipt,
   fetchTransactions,
   requestExchange,
   requestWithdrawal,
 } from '../../../test/server/moneyRequests';
+import { TEST_PRICES } from '../../../test/server/railFixtures';
 import { setPrices } from '../rates/setPrices';
 import { toReference } from './reference';
 

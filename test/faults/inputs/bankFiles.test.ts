@@ -3,10 +3,8 @@ import { buildStatement } from '../../../dev/bankMessages';
 import { insertActiveIban } from '../../../dev/sandbox/ibans/insertActiveIban';
 import { findActiveIban } from '../../../server/src/iban/findActiveIban';
 import { IBAN } from '../../accountFixtures';
-import {
-  COLLECTION_ACCOUNT,
-  createSepaTestServer,
-} from '../../server/createSepaTestServer';
+import { createSepaTestServer } from '../../server/createSepaTestServer';
+import { COLLECTION_ACCOUNT } from '../../server/railFixtures';
 import { createRandom } from '../createRandom';
 import { OPTIONS } from '../options';
 import { mutateXml } from './mutations';

@@ -1,17 +1,10 @@
 import type { Pool } from 'pg';
+import { validate as isUuid } from 'uuid';
 
-export interface StoredId {
-  table: string;
-  id: string;
-  profileId: string | null;
-}
-
-const TABLES_BY_NOUN = {
-  holders: 'profiles',
-  devices: 'sessions',
-  maintenance: 'restrictions',
-};
-const STEM_LENGTH = 5;
+/** Matches the ids, e-mail addresses and phone numbers of test holders. */
+const IDENTIFIER_PATTERN = /[\da-f]{8}-[\da-f-]{27}(@example\.com)?|\+\d{11}/g;
+/** A payer learns the id of a username by looking it up. */
+const SHARED_TABLES = ['usernames'];
 
 async function listTables(pool: Pool, column: string): Promise<string[]> {
   const { rows } = await pool.query(
@@ -23,33 +16,63 @@ async function listTables(pool: Pool, column: string): Promise<string[]> {
   return rows.map(row => row.table_name);
 }
 
-/** Reads whatever tables the migrations define, so a new feature needs no entry here. */
-export async function createRowReader(pool: Pool) {
-  const idQuery = (await listTables(pool, 'id'))
-    .map(
-      table => `(
-        select '${table}' as table, id, to_jsonb(t) ->> '${table === 'profiles' ? 'id' : 'profile_id'}' as "profileId"
-        from ${table} t order by id limit 12)`,
-    )
-    .join(' union all ');
-  const ownedRowQuery = (await listTables(pool, 'profile_id'))
-    .map(table => `select t::text as row from ${table} t where profile_id = $1`)
-    .join(' union all ');
-
-  return {
-    listIds: async () => (await pool.query<StoredId>(idQuery)).rows,
-    listOwnedRows: async (profileId: string) =>
-      (await pool.query(`${ownedRowQuery} order by 1`, [profileId])).rows,
-  };
+export function findIdentifiers(text: string): string[] {
+  return text.match(IDENTIFIER_PATTERN) ?? [];
 }
 
-/** Selects the ids of the tables named by a field (`fundingWalletId`) or by a path (`/cards/:id`). */
-export function filterIds(ids: StoredId[], path: string, name: string) {
-  const noun =
-    name === 'id'
-      ? /(\w+)\/:id/.exec(path)?.[1]
-      : /([A-Z]?[a-z]+)Ids?$/.exec(name)?.[1].toLowerCase();
-  const stem = (TABLES_BY_NOUN[noun] ?? noun)?.slice(0, STEM_LENGTH);
-  const namedIds = ids.filter(({ table }) => table.includes(stem));
-  return (namedIds.length > 0 ? namedIds : ids).map(({ id }) => id);
+/** Reads whatever tables the migrations define, so a new feature needs no entry here. */
+export async function createRowReader(pool: Pool) {
+  const tablesWithId = await listTables(pool, 'id');
+  const ownedTables = await listTables(pool, 'profile_id');
+  const privateTables = ownedTables.filter(
+    table => tablesWithId.includes(table) && !SHARED_TABLES.includes(table),
+  );
+
+  async function selectUnion(
+    name: string,
+    selects: string[],
+    values = [],
+  ): Promise<string[]> {
+    const text = `(${selects.join(') union all (')}) order by 1`;
+    const { rows } = await pool.query({ name, text, values, rowMode: 'array' });
+    return rows.flat();
+  }
+
+  return {
+    listNewestIds: () =>
+      selectUnion(
+        'newest_ids',
+        tablesWithId.map(
+          table => `select id from ${table} order by id desc limit 1`,
+        ),
+      ),
+
+    listOwnedRows: (profileId: string) =>
+      selectUnion(
+        'owned_rows',
+        [
+          'select t::text from profiles t where id = $1',
+          ...ownedTables.map(
+            table => `select t::text from ${table} t where profile_id = $1`,
+          ),
+        ],
+        [profileId],
+      ),
+
+    /** Returns those of `identifiers` that belong to another holder than `profileId`. */
+    filterForeignIdentifiers: (identifiers: string[], profileId: string) =>
+      selectUnion(
+        'foreign_identifiers',
+        [
+          'select id::text from profiles where id <> $1 and id = any($2)',
+          'select email from profiles where id <> $1 and email = any($3)',
+          'select phone from profiles where id <> $1 and phone = any($3)',
+          ...privateTables.map(
+            table =>
+              `select '${table} ' || id from ${table} where profile_id <> $1 and id = any($2)`,
+          ),
+        ],
+        [profileId, identifiers.filter(isUuid), identifiers],
+      ),
+  };
 }

@@ -9,10 +9,8 @@ import { IDEMPOTENCY_HEADER, type Route } from '@orilla/contract/route';
 import { vi } from 'vitest';
 import { signPartnerEvent } from '../../../dev/sandbox/partner/signPartnerEvent';
 import type { BuiltServer } from '../../server/builtServer';
-import {
-  createPurchase,
-  WEBHOOK_SECRET,
-} from '../../server/createCardTestServer';
+import { createPurchase } from '../../server/createPurchase';
+import { WEBHOOK_SECRET } from '../../server/railFixtures';
 import type { PayingHolder } from '../createPayingHolder';
 import type { Random } from '../createRandom';
 import { formatUnits } from '../minorUnits';
@@ -80,7 +78,7 @@ export function startLoad(
 
   async function depositMoney(holder: PayingHolder, amount: string) {
     const id = randomUUID();
-    const { accountRef } = holder;
+    const accountRef = holder.accountRefs.ARS;
     const data = { id, accountRef, currency: 'ARS', amount, senderName: null };
     await sendEvent({ id, type: depositReceivedEvent.type, data });
     recordAcknowledgement(holder, amount);

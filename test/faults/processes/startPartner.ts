@@ -7,7 +7,7 @@ import {
   registerPartnerRoute,
 } from '../../../dev/sandbox/partner/registerPartnerRoute';
 import { PartnerRefusal } from '../../../server/src/rails/partner/PartnerClient';
-import { WEBHOOK_SECRET } from '../../server/createCardTestServer';
+import { WEBHOOK_SECRET } from '../../server/railFixtures';
 
 const PARTNER_API_KEY = 'a-test-partner-api-key';
 /** Leaves time for a kill between a payment and its response. */

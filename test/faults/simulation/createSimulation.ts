@@ -3,18 +3,12 @@ import { cardProgramSchema } from '@orilla/contract/cardPrograms';
 import { CURRENCIES } from '@orilla/contract/currency';
 import { partnerEventRoute } from '@orilla/contract/partner/event';
 import { expect } from 'vitest';
-import { SAMPLE_CARRIERS } from '../../../dev/samples/billers/sampleCatalogue';
 import { signPartnerEvent } from '../../../dev/sandbox/partner/signPartnerEvent';
-import { storeCatalogue } from '../../../server/src/billers/syncCatalogue';
-import {
-  findBiller,
-  TEST_BILLERS,
-  TEST_INVOICE,
-} from '../../server/createBillTestServer';
-import { WEBHOOK_SECRET } from '../../server/createCardTestServer';
+import { createRouteServer, STUB_RAILS } from '../../routes/createRouteServer';
 import { createRequester } from '../../server/createRequester';
-import { createTestServer } from '../../server/createTestServer';
-import { createPayingHolder, ONBOARDING_RAILS } from '../createPayingHolder';
+import { findBiller } from '../../server/findBiller';
+import { WEBHOOK_SECRET } from '../../server/railFixtures';
+import { createPayingHolder } from '../createPayingHolder';
 import { createRandom } from '../createRandom';
 import { createFaultyRail } from './createFaultyRail';
 import type { ModelHolder, Prices } from './model';
@@ -27,25 +21,19 @@ const HOLDER_COUNT = 6;
 export type Simulation = Awaited<ReturnType<typeof createSimulation>>;
 
 function createServer(rail: ReturnType<typeof createFaultyRail>) {
-  return createTestServer({
+  return createRouteServer({
     rails: {
-      ...ONBOARDING_RAILS,
       payouts: { SEPA: rail, AR: rail, PE: rail, TRC20: rail, ERC20: rail },
       bills: {
-        ...rail,
-        getCustomer: async (_billerId, customerRef) => ({
-          customerRef,
-          customerName: null,
-          invoices: [TEST_INVOICE],
-        }),
+        ...STUB_RAILS.bills,
+        submit: rail.submit,
+        enquire: rail.enquire,
       },
     },
     settings: {
-      PARTNER_WEBHOOK_SECRET: WEBHOOK_SECRET,
       // The model leaves out these limits.
       DAILY_EXCHANGE_LIMIT_EUR: '999999999999',
       MARKET_PRICE_MAX_AGE_SECONDS: 1e9,
-      REQUESTS_PER_CALLER_PER_MINUTE: 1e9,
       STABLECOIN_MINIMUM_PAYOUT: '0.000001',
       STABLECOIN_PAYOUTS_PER_DAY: 1e9,
       TREASURY_PRICE_MAX_AGE_HOURS: 1e6,
@@ -58,10 +46,6 @@ export async function createSimulation(seed: number) {
   const random = createRandom(seed);
   const rail = createFaultyRail();
   const server = await createServer(rail);
-  await storeCatalogue(server.context, {
-    billers: TEST_BILLERS,
-    carriers: SAMPLE_CARRIERS,
-  });
 
   const holders: ModelHolder[] = [];
   while (holders.length < HOLDER_COUNT) {

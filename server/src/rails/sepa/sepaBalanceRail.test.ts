@@ -3,12 +3,10 @@ import {
   buildNotification,
   buildStatusReport,
 } from '../../../../dev/bankMessages';
-import {
-  COLLECTION_ACCOUNT,
-  createSepaTestServer,
-} from '../../../../test/server/createSepaTestServer';
+import { createSepaTestServer } from '../../../../test/server/createSepaTestServer';
 import { requestWithdrawal } from '../../../../test/server/moneyRequests';
 import { findOrders } from '../../../../test/server/paymentFiles';
+import { COLLECTION_ACCOUNT } from '../../../../test/server/railFixtures';
 import { sepaBalanceRail } from './sepaBalanceRail';
 
 const server = await createSepaTestServer();

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { CARD_PROGRAMS } from '@orilla/contract/cardPrograms';
 import type { PurchaseEventKind } from '@orilla/contract/partner/cards';
 import { expireHoldsJob } from '../../../../server/src/cardPayments/expireHolds';
-import { createPurchase } from '../../../server/createCardTestServer';
+import { createPurchase } from '../../../server/createPurchase';
 import { formatUnits } from '../../minorUnits';
 import type { Simulation } from '../createSimulation';
 import { drawAmount } from '../drawMoney';

@@ -66,8 +66,8 @@ export async function confirmDeposit(simulation: Simulation, deposit: Deposit) {
   const { server, sendEvent } = simulation;
   const incomingDeposit = toIncomingDeposit(deposit);
   const { key: id, currency, amount } = incomingDeposit;
-  if (['ARS', 'PEN'].includes(currency)) {
-    const { accountRef } = deposit.holder;
+  const accountRef = deposit.holder.accountRefs[currency];
+  if (accountRef) {
     const data = { id, accountRef, currency, amount, senderName: null };
     await sendEvent(depositReceivedEvent.type, data);
   } else {

@@ -5,7 +5,7 @@ import { payoutRoutes } from '@orilla/contract/payouts';
 import type { Route } from '@orilla/contract/route';
 import { topupRoutes } from '@orilla/contract/topups';
 import type { TransactionStatus } from '@orilla/contract/transactions';
-import { TEST_INVOICE } from '../../../server/createBillTestServer';
+import { TEST_INVOICE } from '../../../server/railFixtures';
 import { formatUnits } from '../../minorUnits';
 import type { Simulation } from '../createSimulation';
 import { drawMoney } from '../drawMoney';

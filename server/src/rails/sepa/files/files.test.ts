@@ -7,10 +7,8 @@ import {
 } from '@orilla/contract/staff/bankFiles';
 import { describe, expect, test } from 'vitest';
 import { buildStatement } from '../../../../../dev/bankMessages';
-import {
-  COLLECTION_ACCOUNT,
-  createSepaTestServer,
-} from '../../../../../test/server/createSepaTestServer';
+import { createSepaTestServer } from '../../../../../test/server/createSepaTestServer';
+import { COLLECTION_ACCOUNT } from '../../../../../test/server/railFixtures';
 import { fetchFilesJob } from '../exchangeFiles';
 import { purgeFilesJob } from './purgeFiles';
 
