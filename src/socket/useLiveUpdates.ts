@@ -10,18 +10,20 @@ import { useIsOnline } from '../hooks/useIsOnline';
 import { invalidatePaths } from '../services/query/queryKeys';
 import type { LiveConnector } from './LiveConnector';
 import { useNoticeToast } from './useNoticeToast';
+import { useTransactionRefresh } from './useTransactionRefresh';
 import { useTransactionToast } from './useTransactionToast';
 
 const ALL_PATHS = ['/'];
-const MONEY_PATHS = [
+const BALANCE_PATHS = [
   walletRoutes.listWallets.path,
-  transactionRoutes.listTransactions.path,
   cardRoutes.listCards.path,
 ];
+const MONEY_PATHS = [...BALANCE_PATHS, transactionRoutes.listTransactions.path];
 
 /** Keeps the query cache current while the app is online and in the foreground. */
 export function useLiveUpdates(connectLive: LiveConnector): void {
   const queryClient = useQueryClient();
+  const refreshTransaction = useTransactionRefresh();
   const showTransactionToast = useTransactionToast();
   const showNoticeToast = useNoticeToast();
   const isOnline = useIsOnline();
@@ -34,7 +36,8 @@ export function useLiveUpdates(connectLive: LiveConnector): void {
       case 'changed':
         return invalidatePaths(queryClient, event.paths);
       case 'transaction':
-        invalidatePaths(queryClient, MONEY_PATHS);
+        invalidatePaths(queryClient, BALANCE_PATHS);
+        refreshTransaction(event.transaction.id);
         return showTransactionToast(event.transaction);
       case 'notice':
         invalidatePaths(queryClient, [noticeRoutes.listNotices.path]);

@@ -1,5 +1,5 @@
 import { buildPath, type Route, type RouteInput } from '@orilla/contract/route';
-import type { QueryClient, QueryKey } from '@tanstack/react-query';
+import type { Query, QueryClient, QueryKey } from '@tanstack/react-query';
 
 export type ReadRoute = Route & { method: 'GET' };
 
@@ -15,13 +15,19 @@ export function getQueryKey<R extends ReadRoute>(
   return [buildPath(route, params), query];
 }
 
+export function hasPathPrefix(
+  { queryKey: [path] }: Query,
+  pathPrefixes: readonly string[],
+): boolean {
+  return pathPrefixes.some(prefix => String(path).startsWith(prefix));
+}
+
 /** Marks queries stale if their path starts with one of `pathPrefixes`. */
 export function invalidatePaths(
   queryClient: QueryClient,
   pathPrefixes: readonly string[],
 ): void {
   void queryClient.invalidateQueries({
-    predicate: ({ queryKey: [path] }) =>
-      pathPrefixes.some(prefix => String(path).startsWith(prefix)),
+    predicate: query => hasPathPrefix(query, pathPrefixes),
   });
 }
