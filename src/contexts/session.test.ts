@@ -38,7 +38,7 @@ async function signOut() {
   await advanceTime(PERSIST_DELAY_MS);
 }
 
-test('draws cached balances before any response', async () => {
+test('draws cached balances before the wallets are fetched', async () => {
   const { api, device } = await launchWithCachedWallets();
   api.setResponse(walletRoutes.listWallets, () => new Promise(() => {}));
 

@@ -7,6 +7,7 @@ import { createDownloadTransport } from './http/createDownloadTransport';
 import { createHttpApiClient } from './http/createHttpApiClient';
 import { createTokenRefresher } from './http/createTokenRefresher';
 import { createTransport } from './http/createTransport';
+import { refreshTokenAtLaunch } from './http/refreshTokenAtLaunch';
 
 export interface Backend {
   api: ApiClient;
@@ -23,6 +24,7 @@ export function createBackend(
   const sessionStore = createSessionStore(secureStorage);
   const transport = createTransport(apiUrl);
   const refreshToken = createTokenRefresher(transport, sessionStore);
+  refreshTokenAtLaunch(sessionStore, refreshToken);
   return {
     api: createHttpApiClient(
       {
