@@ -15,7 +15,7 @@ import {
   getConfirmButton,
   openExchange,
 } from '../../../test/app/openExchange';
-import Keypad from '../../components/Keypad';
+import { trackRenders } from '../../../test/app/trackRenders';
 
 function buildEuroQuote(fromAmount: string) {
   return buildQuote({ from: 'EUR', to: 'ARS', fromAmount });
@@ -113,15 +113,26 @@ test('replaces an expired quote', async () => {
   expect(getConfirmButton()).toBeEnabled();
 });
 
-test('counts down without re-rendering the form', async () => {
+test('the countdown re-renders no view but its own', async () => {
   await openExchange();
   await enterAmount('50');
-  const keypadProps = screen.UNSAFE_getByType(Keypad).props;
+  const countRenderedViews = trackRenders();
 
   await advanceTime(10_000);
 
-  expect(screen.getByRole('timer')).toHaveAccessibleName(/2[01] s/);
-  expect(screen.UNSAFE_getByType(Keypad).props).toBe(keypadProps);
+  const timer = screen.getByRole('timer');
+  expect(timer).toHaveAccessibleName(/2[01] s/);
+  expect(countRenderedViews(screen.root)).toBe(countRenderedViews(timer));
+});
+
+test('a key press re-renders the amount and no key', async () => {
+  await openExchange();
+  const countRenderedViews = trackRenders();
+
+  await enterAmount('5');
+
+  expect(countRenderedViews(screen.getByRole('status'))).toBeGreaterThan(0);
+  expect(countRenderedViews(screen.getByRole('button', { name: '7' }))).toBe(0);
 });
 
 test('explains a refused quote and requests another on demand', async () => {
