@@ -1,5 +1,11 @@
+import { setImmediate } from 'node:timers/promises';
 import type { Biller } from '@orilla/contract/billers';
-import { CATEGORY_KEYWORDS, listPrefixes, splitWords } from './searchWords';
+import { createBitset, type Bitset } from './createBitset';
+import { CATEGORY_KEYWORDS, splitWords } from './searchWords';
+
+/** A search turns fewer postings than this into a set in microseconds. */
+const MIN_BITSET_POSTING_COUNT = 128;
+const ITEMS_PER_EVENT_LOOP_TURN = 200;
 
 export interface IndexEntry {
   biller: Biller;
@@ -10,13 +16,36 @@ export interface IndexEntry {
 export interface SearchIndex {
   entries: IndexEntry[];
   entryIndexById: Map<string, number>;
-  /** The indexes in `entries` of each prefix's matches, in result order. */
+  /** The indexes in `entries` of each prefix's matches, in result order. All match the empty prefix. */
   postingsByPrefix: Map<string, number[]>;
+  /** The same indexes, for the prefixes that have many. */
+  bitsetsByPrefix: Map<string, Bitset>;
+}
+
+interface TieredPostings {
+  tiers: number[][];
+  lastEntryIndex: number;
+}
+
+/** Lets other requests run while a large catalogue is indexed. */
+async function visitInSlices<Item>(
+  items: Iterable<Item>,
+  visitItem: (item: Item, index: number) => void,
+): Promise<void> {
+  let index = 0;
+  for (const item of items) {
+    visitItem(item, index++);
+    if (index % ITEMS_PER_EVENT_LOOP_TURN === 0) {
+      await setImmediate();
+    }
+  }
 }
 
 /** Returns the biller's words in groups, from the most relevant to the least. */
-function getWordTiers({ name, region, category }: Biller): string[][] {
-  const nameWords = splitWords(name);
+function getWordTiers(
+  nameWords: string[],
+  { region, category }: Biller,
+): string[][] {
   return [
     nameWords.slice(0, 1),
     nameWords.slice(1),
@@ -25,40 +54,53 @@ function getWordTiers({ name, region, category }: Biller): string[][] {
 }
 
 /** Orders the matches of each prefix by tier, and within a tier as in `billers`. */
-export function buildSearchIndex(billers: Biller[]): SearchIndex {
-  const entries: IndexEntry[] = [];
-  const entryIndexById = new Map<string, number>();
-  const tiersByPrefix = new Map<string, number[][]>();
+export async function buildSearchIndex(
+  billers: Biller[],
+): Promise<SearchIndex> {
+  const index: SearchIndex = {
+    entries: [],
+    entryIndexById: new Map(),
+    postingsByPrefix: new Map([['', [...billers.keys()]]]),
+    bitsetsByPrefix: new Map(),
+  };
+  const tieredPostings = new Map<string, TieredPostings>();
 
   function addPosting(
     prefix: string,
     tierIndex: number,
     entryIndex: number,
   ): void {
-    const tiers = tiersByPrefix.get(prefix) ?? [];
-    tiersByPrefix.set(prefix, tiers);
-    const isListed = tiers.some(postings => postings.at(-1) === entryIndex);
-    if (!isListed) {
-      (tiers[tierIndex] ??= []).push(entryIndex);
+    let postings = tieredPostings.get(prefix);
+    if (!postings) {
+      postings = { tiers: [], lastEntryIndex: -1 };
+      tieredPostings.set(prefix, postings);
+    }
+    if (postings.lastEntryIndex !== entryIndex) {
+      postings.lastEntryIndex = entryIndex;
+      (postings.tiers[tierIndex] ??= []).push(entryIndex);
     }
   }
 
-  for (const [entryIndex, biller] of billers.entries()) {
-    const wordTiers = getWordTiers(biller);
-    entries.push({
-      biller,
-      nameText: ` ${splitWords(biller.name).join(' ')}`,
-    });
-    entryIndexById.set(biller.id, entryIndex);
+  await visitInSlices(billers, (biller, entryIndex) => {
+    const nameWords = splitWords(biller.name);
+    index.entries.push({ biller, nameText: ` ${nameWords.join(' ')}` });
+    index.entryIndexById.set(biller.id, entryIndex);
+    const wordTiers = getWordTiers(nameWords, biller);
     for (const [tierIndex, words] of wordTiers.entries()) {
-      for (const prefix of words.flatMap(listPrefixes)) {
-        addPosting(prefix, tierIndex, entryIndex);
+      for (const word of words) {
+        for (let length = 1; length <= word.length; length++) {
+          addPosting(word.slice(0, length), tierIndex, entryIndex);
+        }
       }
     }
-  }
+  });
 
-  const postingsByPrefix = new Map(
-    Array.from(tiersByPrefix, ([prefix, tiers]) => [prefix, tiers.flat()]),
-  );
-  return { entries, entryIndexById, postingsByPrefix };
+  await visitInSlices(tieredPostings, ([prefix, { tiers }]) => {
+    const postings = tiers.reduce((merged, tier) => merged.concat(tier));
+    index.postingsByPrefix.set(prefix, postings);
+    if (postings.length >= MIN_BITSET_POSTING_COUNT) {
+      index.bitsetsByPrefix.set(prefix, createBitset(postings, billers.length));
+    }
+  });
+  return index;
 }

@@ -25,7 +25,7 @@ export function createIndexLoader(database: Database): IndexLoader {
         .where('rank', 'is not', null)
         .orderBy('rank')
         .execute();
-      return buildSearchIndex(billers);
+      return await buildSearchIndex(billers);
     } catch (error) {
       cache.delete(country);
       throw error;

@@ -4,7 +4,7 @@ import { buildSearchIndex } from './buildSearchIndex';
 import { findMatches } from './findMatches';
 
 const billers = SAMPLE_BILLERS.filter(({ country }) => country === 'AR');
-const index = buildSearchIndex(billers);
+const index = await buildSearchIndex(billers);
 
 function searchIndex(q, options = {}) {
   return findMatches(index, { q, preferredIds: [], limit: 30, ...options });
@@ -79,4 +79,13 @@ test('leaves out a preferred biller that does not match', () => {
 
 test.each(['zzzzzz', '%', '💡'])('"%s" finds nothing', q => {
   expect(searchIndex(q)).toEqual([]);
+});
+
+test('building the index lets other work run', async () => {
+  let hasRun = false;
+  setImmediate(() => (hasRun = true));
+
+  await buildSearchIndex(billers);
+
+  expect(hasRun).toBe(true);
 });

@@ -1,5 +1,6 @@
 import type { Biller, BillerFilter } from '@orilla/contract/billers';
 import type { IndexEntry, SearchIndex } from './buildSearchIndex';
+import type { Bitset } from './createBitset';
 import { listSingleEdits, splitWords, STOP_WORDS } from './searchWords';
 
 /** A shorter word is within one edit of too many others. */
@@ -64,32 +65,30 @@ function* generateQueries(
   }
 }
 
-/** Returns the entry indexes of a superset of the matches, in result order. */
+/** Returns lists of entry indexes that together hold every match, in result order. */
 function listCandidates(
   index: SearchIndex,
   terms: Term[],
   preferredIds: string[],
-): number[] {
+): number[][] {
   const preferred = preferredIds.flatMap(
     id => index.entryIndexById.get(id) ?? [],
   );
-  const [rarestTerm] = terms.toSorted(
+  const [rarestTerm = ['']] = terms.toSorted(
     (left, right) => countPostings(index, left) - countPostings(index, right),
   );
-  return rarestTerm
-    ? preferred.concat(...rarestTerm.map(prefix => getPostings(index, prefix)))
-    : preferred.concat([...index.entryIndexById.values()]);
+  return [preferred, ...rarestTerm.map(prefix => getPostings(index, prefix))];
 }
 
-/** Returns 1 at the index of each entry that matches `term`, and 0 elsewhere. */
-function buildMatchMask(index: SearchIndex, term: Term): Uint8Array {
-  const mask = new Uint8Array(index.entries.length);
-  for (const prefix of term) {
-    for (const entryIndex of getPostings(index, prefix)) {
-      mask[entryIndex] = 1;
-    }
-  }
-  return mask;
+/** Returns sets that together hold the index of each entry that matches `term`. */
+function listMatchSets(index: SearchIndex, term: Term): Bitset[] {
+  const bitsets = term.flatMap(
+    prefix => index.bitsetsByPrefix.get(prefix) ?? [],
+  );
+  const otherPostings = term
+    .filter(prefix => !index.bitsetsByPrefix.has(prefix))
+    .flatMap(prefix => getPostings(index, prefix));
+  return [...bitsets, new Set(otherPostings)];
 }
 
 function containsTerm(text: string, term: Term): boolean {
@@ -103,20 +102,22 @@ function collectMatches(
 ): IndexEntry[] {
   const maxCount = Math.max(limit, RERANKED_MATCH_COUNT);
   const matches = new Set<IndexEntry>();
-  const masks = terms.map(term => buildMatchMask(index, term));
-  for (const entryIndex of listCandidates(index, terms, preferredIds)) {
-    if (!masks.every(mask => mask[entryIndex])) {
-      continue;
-    }
-    const entry = index.entries[entryIndex];
-    if (
-      entry &&
-      (category === undefined || entry.biller.category === category)
-    ) {
-      matches.add(entry);
-    }
-    if (matches.size === maxCount) {
-      break;
+  const setsByTerm = terms.map(term => listMatchSets(index, term));
+  for (const candidates of listCandidates(index, terms, preferredIds)) {
+    for (const entryIndex of candidates) {
+      if (!setsByTerm.every(sets => sets.some(set => set.has(entryIndex)))) {
+        continue;
+      }
+      const entry = index.entries[entryIndex];
+      if (
+        entry &&
+        (category === undefined || entry.biller.category === category)
+      ) {
+        matches.add(entry);
+      }
+      if (matches.size === maxCount) {
+        return [...matches];
+      }
     }
   }
   return [...matches];

@@ -21,12 +21,6 @@ export function splitWords(text: string): string[] {
   return normalizeSearchText(text).match(/[\p{L}\p{N}]+/gu) ?? [];
 }
 
-export function listPrefixes(word: string): string[] {
-  return Array.from({ length: word.length }, (_, index) =>
-    word.slice(0, index + 1),
-  );
-}
-
 /** Returns every string within one deletion, transposition, substitution or insertion of `word`. */
 export function listSingleEdits(word: string): Set<string> {
   const edits = new Set<string>();
