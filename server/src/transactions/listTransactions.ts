@@ -8,6 +8,7 @@ import {
 } from '@orilla/contract/transactions';
 import { sql } from 'kysely';
 import { MAX as MAX_UUID } from 'uuid';
+import { filterInIndexOrder } from '../database/filterInIndexOrder';
 import {
   buildPage,
   decodeCursor,
@@ -68,11 +69,9 @@ function selectPage(
   if (query.currency || query.type || query.status) {
     return selectFilteredPage(database, profileId, query);
   }
+  const transactions = database.selectFrom('transactions').selectAll();
   return selectPageById(
-    database
-      .selectFrom('transactions')
-      .selectAll()
-      .where('profileId', '=', profileId),
+    filterInIndexOrder(transactions, 'profileId', profileId),
     'id',
     query,
   );

@@ -5,9 +5,11 @@ import {
   fetchReceipt,
   fetchTransactions,
   requestExchange,
+  requestWithdrawal,
 } from '../../../test/server/moneyRequests';
 import { seedDeposits } from '../../../test/server/seedDeposits';
 import { receiveDeposit } from '../../../test/server/statementRequests';
+import { settleOutgoingPayment } from '../outgoing/settleOutgoingPayment';
 
 const NAME = 'Iñaki D’Ejemplo-Güemes';
 const COMPANY = 'ENERGÍA del Sur S.A.';
@@ -91,4 +93,32 @@ test('results are paged, newest first', async () => {
     await fetchTransactions(searcher),
   );
   expect(lastPage.nextCursor).toBeNull();
+});
+
+test('pages that end within a period neither skip nor repeat a match', async () => {
+  const searcher = await server.createHolder();
+  await seedDeposits(server.context, searcher.profileId, 500);
+  const items = [];
+  let cursor;
+
+  while (items.length < 70) {
+    const page = await searcher.request(transactionRoutes.listTransactions, {
+      query: { q: 'munoz', limit: 7, cursor },
+    });
+    items.push(...page.items);
+    cursor = page.nextCursor;
+  }
+
+  expect(items).toEqual(await fetchTransactions(searcher, { limit: 70 }));
+});
+
+test('a status filter follows a change of status', async () => {
+  const payer = await server.createHolder({ balances: { EUR: '100' } });
+  const { id } = await requestWithdrawal(payer, '20', 'EUR');
+
+  await settleOutgoingPayment(server.context, id, { status: 'completed' });
+
+  const search = status => fetchTransactions(payer, { q: 'marta', status });
+  expect(await search('pending')).toEqual([]);
+  expect(await search('completed')).toMatchObject([{ id }]);
 });
