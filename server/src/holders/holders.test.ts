@@ -26,6 +26,8 @@ test.each([
   'inaki',
   'IÑAKI',
   'guem iña',
+  'guemes i',
+  'guemes gue',
   "d'ejemplo",
   'Iñaki D. Güemes',
   ' Inaki.D@Example.com\t',

@@ -17,38 +17,56 @@ import {
 import type { Database } from '../database/tables';
 import { toProfile } from '../profiles/getProfile';
 import { findHoldersByIdentifier } from './findHoldersByIdentifier';
-import { parseSearchText } from './searchTerms';
+import { getInitial, parseSearchText } from './searchTerms';
 
 const MAX_CHARACTER = '\u{10ffff}';
 const sortKeySchema = z.tuple([createLineSchema(254), idSchema]);
 
-/** Scans the terms that start with the longest prefix, in index order, and stops at a full page. */
+/** Returns the index range for the two longest of `prefixes` that no one term can both match. */
+function chooseRange(prefixes: string[]): {
+  prefix?: string;
+  pairedInitial: string;
+} {
+  const [longest, ...others] = prefixes.toSorted(
+    (left, right) => right.length - left.length,
+  );
+  const second = others.find(other => !longest?.startsWith(other));
+  if (!longest || !second) {
+    return { prefix: longest, pairedInitial: '' };
+  }
+  return longest < second
+    ? { prefix: second, pairedInitial: getInitial(longest) }
+    : { prefix: longest, pairedInitial: getInitial(second) };
+}
+
+/** Scans one range in index order, and stops at a full page. */
 async function searchByTerms(
   database: Database,
   prefixes: string[],
   { cursor, limit }: PageQuery,
 ): Promise<Page<HolderMatch>> {
-  const [prefix, ...otherPrefixes] = prefixes.toSorted(
-    (left, right) => right.length - left.length,
-  );
+  const { prefix, pairedInitial } = chooseRange(prefixes);
   if (!prefix) {
     return { items: [], nextCursor: null };
   }
   const [afterTerm, afterId] = cursor
     ? decodeCursor(cursor, sortKeySchema)
     : [prefix, NIL_UUID];
+  // The planner expects 1,000 rows of `string_to_table`, and would compile the query.
   const isFirstMatchOfHolder = sql<SqlBool>`term = (
-    select min(own_term) from string_to_table(all_terms, ' ') as own_term where own_term >= ${prefix}
+    select min(own_term) from unnest(string_to_array(all_terms, ' ')) as own_term
+    where own_term >= ${prefix}
   )`;
   const matches = database
     .selectFrom('holderSearchTerms')
     .select(['term', 'profileId'])
+    .where('pairedInitial', '=', pairedInitial)
     .where(sql<SqlBool>`(term, profile_id) > (${afterTerm}, ${afterId})`)
     .where('term', '>=', prefix)
     .where('term', '<', prefix + MAX_CHARACTER)
     .where(({ and }) =>
       and(
-        otherPrefixes.map(
+        prefixes.map(
           other => sql<SqlBool>`strpos(all_terms, ${` ${other}`}) > 0`,
         ),
       ),

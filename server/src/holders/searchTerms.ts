@@ -35,6 +35,10 @@ export function parseSearchText(text: string): string[] {
   return EMAIL_PATTERN.test(text) ? [text.toLowerCase()] : splitWords(text);
 }
 
+export function getInitial(term: string): string {
+  return [...term][0] ?? '';
+}
+
 export function buildSearchTerms({
   id,
   fullName,
@@ -45,7 +49,15 @@ export function buildSearchTerms({
     ...new Set([...splitWords(fullName), email, toPhoneTerm(phone)]),
   ];
   const allTerms = ` ${terms.join(' ')}`;
-  return terms.map(term => ({ term, profileId: id, allTerms }));
+  return terms.flatMap(term => {
+    const initials = terms.filter(other => other < term).map(getInitial);
+    return Array.from(new Set(['', ...initials]), pairedInitial => ({
+      pairedInitial,
+      term,
+      profileId: id,
+      allTerms,
+    }));
+  });
 }
 
 /** Call in the transaction that sets a holder's name, e-mail address or phone number. */

@@ -1,4 +1,6 @@
 export interface HolderSearchTermRow {
+  /** The initial of a term of the holder that sorts before `term`, or empty. */
+  pairedInitial: string;
   term: string;
   profileId: string;
   allTerms: string;
