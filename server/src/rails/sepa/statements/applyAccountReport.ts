@@ -9,7 +9,11 @@ import { sumAmounts, type Statement } from '../iso20022/readStatement';
 import { addEntryKeys } from './addEntryKeys';
 import { applyEntry } from './applyEntry';
 import type { KeyedEntry } from './Booking';
+import { groupIndependentEntries } from './groupIndependentEntries';
 import { isEuroCents } from './splitEntry';
+
+/** The share of the connection pool that an import may use. */
+const POOL_SHARE = 0.4;
 
 /** A notification without a bank reference could not be recognised in the statement that repeats it. */
 function isFinal({
@@ -66,6 +70,28 @@ function skipRefusedEntry(
   return ['skipped'];
 }
 
+async function applyEntries(
+  context: ServerContext,
+  entries: KeyedEntry[],
+  problems: Set<string>,
+): Promise<FileOutcome[]> {
+  const maxGroupSize = Math.floor(
+    context.settings.DATABASE_POOL_SIZE * POOL_SHARE,
+  );
+  const outcomes: FileOutcome[][] = [];
+  for (const group of groupIndependentEntries(entries, maxGroupSize)) {
+    const results = group.map(entry =>
+      applyEntry(context, entry).catch(error =>
+        skipRefusedEntry(error, problems),
+      ),
+    );
+    // The job must not fail, and start again, while an entry is being booked.
+    await Promise.allSettled(results);
+    outcomes.push(...(await Promise.all(results)));
+  }
+  return outcomes.flat();
+}
+
 /** Books the statements of the collection account. Money on any other account is not Orilla's. */
 export async function applyAccountReport(
   context: ServerContext,
@@ -84,6 +110,7 @@ export async function applyAccountReport(
       );
       continue;
     }
+    const bookableEntries: KeyedEntry[] = [];
     for (const entry of addEntryKeys(statement, messageType)) {
       if (!isFinal(entry)) {
         entryOutcomes.push(['pending']);
@@ -93,13 +120,10 @@ export async function applyAccountReport(
           'Entries in another currency or with fractions of a cent were not booked.',
         );
       } else if (entry.amount !== '0') {
-        entryOutcomes.push(
-          await applyEntry(context, entry).catch(error =>
-            skipRefusedEntry(error, problems),
-          ),
-        );
+        bookableEntries.push(entry);
       }
     }
+    entryOutcomes.push(await applyEntries(context, bookableEntries, problems));
     if (!isBalanced(statement)) {
       problems.add(
         'The opening balance and the entries do not add up to the closing balance.',

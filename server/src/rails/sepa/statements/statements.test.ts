@@ -246,6 +246,14 @@ describe('a recall', () => {
     ]);
   });
 
+  test('takes back a deposit of the same file', async () => {
+    const { holder, credit } = await prepareCredit();
+    await server.receiveNotification([credit, buildRecall(credit)]);
+    expect(await fetchTransactions(holder)).toMatchObject([
+      { status: 'reversed' },
+    ]);
+  });
+
   test('takes held money out of suspense', async () => {
     const { credit } = await prepareCredit();
     await server.receiveStatement([
