@@ -1,5 +1,6 @@
 import type { Page, PageQuery } from '@orilla/contract/common';
 import type { AuditEntry } from '@orilla/contract/staff/audit';
+import { filterInIndexOrder } from '../database/filterInIndexOrder';
 import { mapPage, selectPageById } from '../database/pagination';
 import type { Database } from '../database/tables';
 
@@ -21,9 +22,16 @@ export async function listAuditEntries(
       'actor.fullName as staffName',
       'target.fullName as targetName',
       'profiles.fullName as holderName',
-    ])
-    .where(({ and }) => and({ staffId, profileId }));
-  const page = await selectPageById(query, 'entry.id', pageQuery);
+    ]);
+  const page = await selectPageById(
+    profileId
+      ? filterInIndexOrder(query, 'entry.profileId', profileId).where(
+          ({ and }) => and({ staffId }),
+        )
+      : filterInIndexOrder(query, 'entry.staffId', staffId),
+    'entry.id',
+    pageQuery,
+  );
   return mapPage(page, row => ({
     ...row,
     createdAt: row.createdAt.toISOString(),

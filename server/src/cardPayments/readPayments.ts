@@ -6,6 +6,7 @@ import { getQuoteRate } from '@orilla/contract/exchangeMath';
 import type { Receipt } from '@orilla/contract/transactions';
 import { getCardRow } from '../cards/cardRecords';
 import type { CardRow } from '../cards/tables';
+import { filterInIndexOrder } from '../database/filterInIndexOrder';
 import { mapPage, selectPageById } from '../database/pagination';
 import type { Database } from '../database/tables';
 import type { TransactionRow } from '../ledger/tables';
@@ -56,12 +57,12 @@ export async function listCardTransactions(
   card: CardRow,
   query: PageQuery,
 ): Promise<Page<CardTransaction>> {
+  const payments = database
+    .selectFrom('cardPayments')
+    .innerJoin('transactions', 'transactions.id', 'cardPayments.id')
+    .selectAll();
   const page = await selectPageById(
-    database
-      .selectFrom('cardPayments')
-      .innerJoin('transactions', 'transactions.id', 'cardPayments.id')
-      .selectAll()
-      .where('cardId', '=', card.id),
+    filterInIndexOrder(payments, 'cardId', card.id),
     'cardPayments.id',
     query,
   );

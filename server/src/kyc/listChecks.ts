@@ -3,6 +3,7 @@ import { ApiError } from '@orilla/contract/errors';
 import type { KycCheckQuery, StaffKycCheck } from '@orilla/contract/staff/kyc';
 import { sql } from 'kysely';
 import type { ServerContext } from '../context';
+import { filterInIndexOrder } from '../database/filterInIndexOrder';
 import { mapPage, selectPageById } from '../database/pagination';
 import { toKycCheck } from './toKycCheck';
 
@@ -28,15 +29,15 @@ export async function listChecks(
     .where(builder =>
       builder.and({
         'kycChecks.id': id,
-        'kycChecks.status': status,
         'kycChecks.profileId': profileId,
       }),
     );
+  const direction = status === 'pending' ? 'asc' : 'desc';
   const page = await selectPageById(
-    query,
+    filterInIndexOrder(query, 'kycChecks.status', status, direction),
     'kycChecks.id',
     pageQuery,
-    status === 'pending' ? 'asc' : 'desc',
+    direction,
   );
   return mapPage(page, row => ({
     ...toKycCheck(row),

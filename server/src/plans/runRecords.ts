@@ -75,11 +75,7 @@ export async function getRunByTransaction(
     .selectFrom('planRuns')
     .selectAll()
     .where('profileId', '=', profileId)
-    .where(({ eb, fn, val }) =>
-      eb(val(transactionId), '=', fn.any('transactionIds')),
-    )
-    .orderBy('id', 'desc')
-    .limit(1)
+    .where(({ eb, val }) => eb('transactionIds', '@>', val([transactionId])))
     .executeTakeFirstOrThrow(
       () =>
         new ApiError(

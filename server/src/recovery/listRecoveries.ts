@@ -6,6 +6,7 @@ import type {
   RecoverySummary,
 } from '@orilla/contract/staff/recoveries';
 import type { ServerContext } from '../context';
+import { filterInIndexOrder } from '../database/filterInIndexOrder';
 import { mapPage, selectPageById } from '../database/pagination';
 import type { Database } from '../database/tables';
 import { getImagePath } from '../identityImages/imageStorage';
@@ -55,11 +56,12 @@ export async function listRecoveries(
   { status, ...pageQuery }: RecoveryQuery,
 ): Promise<Page<RecoverySummary>> {
   const query = selectRecoveries(database);
+  const direction = status === 'pending' ? 'asc' : 'desc';
   const page = await selectPageById(
-    status ? query.where('recoveries.status', '=', status) : query,
+    filterInIndexOrder(query, 'recoveries.status', status, direction),
     'recoveries.id',
     pageQuery,
-    status === 'pending' ? 'asc' : 'desc',
+    direction,
   );
   return mapPage(page, toSummary);
 }

@@ -28,8 +28,9 @@ function selectPayments({ database, clock }: ReadContext) {
       'payment.attemptCount',
       'payment.expectedAt',
       'profiles.fullName as holderName',
-      sql<boolean>`exists (
-        select from approvals
+      // For `exists`, the planner reads every undecided approval instead of using the index.
+      sql<boolean>`(
+        select count(*) > 0 from approvals
         where ${isPendingAt(clock.now())} and payload->>'paymentId' = payment.id::text
       )`.as('isAwaitingApproval'),
     ]);

@@ -7,6 +7,7 @@ import type {
 import { sql, type InferResult } from 'kysely';
 import { isPendingAt } from '../approvals/listApprovals';
 import type { ServerContext } from '../context';
+import { filterInIndexOrder } from '../database/filterInIndexOrder';
 import { mapPage, selectPageById } from '../database/pagination';
 import { countRows } from '../overview/countRows';
 import { toReference } from '../transactions/reference';
@@ -45,9 +46,8 @@ export async function listItems(
   context: ReadContext,
   { status, ...pageQuery }: SuspenseQuery,
 ): Promise<Page<SuspenseItem>> {
-  const allItems = selectItems(context);
   const page = await selectPageById(
-    status ? allItems.where('suspenseItems.status', '=', status) : allItems,
+    filterInIndexOrder(selectItems(context), 'suspenseItems.status', status),
     'suspenseItems.id',
     pageQuery,
   );

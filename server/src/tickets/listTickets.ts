@@ -10,6 +10,7 @@ import type {
 } from '@orilla/contract/staff/tickets';
 import { sql } from 'kysely';
 import { z } from 'zod';
+import { filterInIndexOrder } from '../database/filterInIndexOrder';
 import { buildPage, decodeCursor } from '../database/pagination';
 import type { Database } from '../database/tables';
 import { toTicketFields, type TicketScope } from './ticketRecords';
@@ -21,9 +22,9 @@ const sortKeySchema = z.tuple([timestampSchema, idSchema]);
 /** Open tickets form a queue, longest wait first. Any other list starts with the latest change. */
 export async function listTickets(
   database: Database,
-  { cursor, limit, ...filter }: PageQuery & TicketFilter & TicketScope,
+  { cursor, limit, status, ...filter }: PageQuery & TicketFilter & TicketScope,
 ): Promise<Page<StaffTicketSummary>> {
-  const direction = filter.status === 'open' ? 'asc' : 'desc';
+  const direction = status === 'open' ? 'asc' : 'desc';
   let query = database
     .selectFrom('tickets')
     .innerJoin('profiles', 'profiles.id', 'tickets.profileId')
@@ -40,6 +41,10 @@ export async function listTickets(
         .as('preview'),
     ])
     .where(({ and }) => and(filter));
+  // One holder's tickets have an index of their own.
+  query = filter.profileId
+    ? query.where(({ and }) => and({ status }))
+    : filterInIndexOrder(query, 'status', status, direction);
   if (cursor) {
     const [time, id] = decodeCursor(cursor, sortKeySchema);
     query = query.where(({ eb, refTuple, tuple }) =>
