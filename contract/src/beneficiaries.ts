@@ -5,6 +5,7 @@ import {
   emptySchema,
   idParamsSchema,
   idSchema,
+  nicknameSchema,
   pageQuerySchema,
 } from './common';
 import { countrySchema } from './countries';
@@ -22,7 +23,10 @@ export type BeneficiaryKind = z.infer<typeof beneficiaryKindSchema>;
 export const beneficiarySchema = z.object({
   id: idSchema,
   profileId: idSchema,
+  /** The account holder's name, which the bank receives and checks. */
   name: z.string(),
+  /** Shown only to the holder. */
+  nickname: z.string().nullable(),
   kind: beneficiaryKindSchema,
   accountRef: z.string(),
   country: z.string().nullable(),
@@ -33,6 +37,10 @@ export const beneficiarySchema = z.object({
 });
 export type Beneficiary = z.infer<typeof beneficiarySchema>;
 
+export function getDisplayName({ nickname, name }: Beneficiary): string {
+  return nickname ?? name;
+}
+
 export const MAX_BENEFICIARY_COUNT = 1000;
 export const MAX_BENEFICIARY_NAME_LENGTH = 140;
 export const MAX_ACCOUNT_TEXT_LENGTH = 1000;
@@ -41,8 +49,14 @@ export const beneficiaryNameSchema = createLineSchema(
   MAX_BENEFICIARY_NAME_LENGTH,
 );
 
-const beneficiaryRequestSchema = z.object({
+const beneficiaryNamesSchema = z.object({
   name: beneficiaryNameSchema,
+  /** Null removes the nickname; if omitted, a saved one stays. */
+  nickname: nicknameSchema.nullish(),
+});
+export type BeneficiaryNames = z.infer<typeof beneficiaryNamesSchema>;
+
+const beneficiaryRequestSchema = beneficiaryNamesSchema.extend({
   kind: beneficiaryKindSchema,
   accountRef: z.string().min(1).max(MAX_ACCOUNT_TEXT_LENGTH),
   currency: currencySchema,
@@ -87,10 +101,10 @@ export const beneficiaryRoutes = {
   renameBeneficiary: defineRoute({
     method: 'PATCH',
     path: '/beneficiaries/:id',
-    summary: 'Rename a beneficiary',
+    summary: "Change a beneficiary's name or nickname",
     access: 'holder',
     params: idParamsSchema,
-    body: z.object({ name: beneficiaryNameSchema }),
+    body: beneficiaryNamesSchema,
     response: beneficiarySchema,
   }),
   deleteBeneficiary: defineRoute({

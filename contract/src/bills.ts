@@ -8,11 +8,11 @@ import {
   emptySchema,
   idParamsSchema,
   idSchema,
+  nicknameSchema,
 } from './common';
 import { defineRoute } from './route';
 import { transactionSchema } from './transactions';
 
-export const MAX_NICKNAME_LENGTH = 40;
 export const MAX_SAVED_BILLS = 50;
 
 const billAccountSchema = z.object({
@@ -56,8 +56,6 @@ export const paymentApprovalSchema = z.object({
   confirmation: confirmationSchema,
 });
 export type PaymentApproval = z.infer<typeof paymentApprovalSchema>;
-
-export const nicknameSchema = createLineSchema(MAX_NICKNAME_LENGTH);
 
 const savedBillSchema = z.object({
   id: idSchema,

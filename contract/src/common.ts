@@ -21,6 +21,9 @@ export function createMultilineSchema(maxLength: number): z.ZodString {
   return z.string().trim().min(1).max(maxLength).regex(MULTILINE_PATTERN);
 }
 
+export const MAX_NICKNAME_LENGTH = 40;
+export const nicknameSchema = createLineSchema(MAX_NICKNAME_LENGTH);
+
 export const DEFAULT_PAGE_SIZE = 30;
 const MAX_PAGE_SIZE = 200;
 

@@ -1,5 +1,5 @@
 import { Decimal, sumDecimals, toAmountString } from './amount';
-import type { Beneficiary } from './beneficiaries';
+import { getDisplayName, type Beneficiary } from './beneficiaries';
 import { amountBoundsSchema } from './billers';
 import type { SavedBill } from './bills';
 import type { Currency } from './currency';
@@ -19,10 +19,15 @@ export function isPlanCurrency(currency: Currency): currency is PlanCurrency {
 }
 
 export function buildTransferItem(
-  { id, name }: Beneficiary,
+  beneficiary: Beneficiary,
   amount: string,
 ): PlanItem {
-  return { kind: 'transfer', beneficiaryId: id, amount, name };
+  return {
+    kind: 'transfer',
+    beneficiaryId: beneficiary.id,
+    amount,
+    name: getDisplayName(beneficiary),
+  };
 }
 
 export function buildBillItem(

@@ -8,7 +8,10 @@ import {
 import type { SampleHistory } from './SampleEvent';
 
 const LUCIA_EMPLOYER = 'Estudio Ejemplo SL';
-const LUCIA_MOTHER = buildSamplePayee('Marta Ejemplo', 'ARS');
+const LUCIA_MOTHER = {
+  ...buildSamplePayee('Marta Ejemplo', 'ARS'),
+  nickname: 'Mamá',
+};
 const LUCIA_BROTHER = buildSamplePayee('Tomás Ejemplo', 'ARS');
 const LUCIA_LANDLORD = buildSamplePayee('Alquileres Muestra', 'EUR');
 const MATEO_FATHER = buildSamplePayee('Julio Muestra', 'PEN');

@@ -12,8 +12,12 @@ async function openBeneficiaries(page: Page) {
   await getButton(page, 'Beneficiaries').click();
 }
 
+function getNameField(page: Page) {
+  return page.getByRole('textbox', { name: /^(Account holder’s name|Name)$/ });
+}
+
 async function saveWithName(page: Page, name: string) {
-  await page.getByRole('textbox', { name: 'Name' }).fill(name);
+  await getNameField(page).fill(name);
   await getButton(page, 'Save beneficiary').click();
 }
 
@@ -77,9 +81,7 @@ test.describe('adding a beneficiary', () => {
 
   test('a bank transfer code fills in the name', async ({ page }) => {
     await pasteText(page, `BCD\n002\n1\nSCT\n\nRosa Ejemplo\n${IBAN}`);
-    await expect(page.getByRole('textbox', { name: 'Name' })).toHaveValue(
-      'Rosa Ejemplo',
-    );
+    await expect(getNameField(page)).toHaveValue('Rosa Ejemplo');
   });
 
   test('a blocked camera is explained', async ({ app, page }) => {
@@ -124,9 +126,16 @@ test.describe('a saved beneficiary', () => {
 
   test('can be renamed', async ({ page }) => {
     await getButton(page, 'Rename').click();
-    await page.getByRole('textbox', { name: 'Name' }).fill('Rosa');
+    await getNameField(page).fill('Rosa');
     await getButton(page, 'Save').click();
     await expect(page.getByRole('button', { name: /^Rosa/ })).toBeVisible();
+  });
+
+  test('is listed by the nickname that it is given', async ({ page }) => {
+    await getButton(page, 'Rename').click();
+    await page.getByLabel('Nickname').fill('Casa');
+    await getButton(page, 'Save').click();
+    await expect(page.getByRole('button', { name: /^Casa/ })).toBeVisible();
   });
 
   test('can be removed', async ({ page }) => {
@@ -134,6 +143,23 @@ test.describe('a saved beneficiary', () => {
     await getButton(page, 'Remove beneficiary').click();
     await expect(page.getByText('No beneficiaries yet')).toBeVisible();
   });
+});
+
+test('the bank checks the account holder and not the nickname', async ({
+  app,
+  page,
+}) => {
+  await app.openAsNewHolder({ balances: { EUR: '100' } });
+  await getButton(page, 'Send').click();
+  await getButton(page, 'Add a beneficiary').click();
+  await page.getByLabel(ACCOUNT_LABEL).fill(IBAN);
+  await page.getByLabel('Nickname').fill('mismatch');
+  await saveWithName(page, 'Rosa Ejemplo');
+  await page.getByRole('heading', { name: 'Send to mismatch' }).waitFor();
+  await app.pressKeys('20');
+  await getButton(page, 'Continue').click();
+
+  await expect(page.getByText('The name matches')).toBeVisible();
 });
 
 test('a scanned payment URI carries its amount into Send', async ({

@@ -51,7 +51,9 @@ test('a new holder receives euros, exchanges them and sends pesos home', async (
     await getButton(page, 'Send').click();
     await getButton(page, 'Add a beneficiary').click();
     await page.getByLabel('Account or address').fill(CBU);
-    await page.getByRole('textbox', { name: 'Name' }).fill('Marta Ejemplo');
+    await page
+      .getByRole('textbox', { name: 'Account holder' })
+      .fill('Marta Ejemplo');
     await getButton(page, 'Save beneficiary').click();
     await app.pressKeys('250000');
     await getButton(page, 'Continue').click();

@@ -165,6 +165,30 @@ describe('saving', () => {
   });
 });
 
+describe('a nickname', () => {
+  async function renameNicknamedBeneficiary(fields) {
+    const { id } = await createBeneficiary({ nickname: 'Ma' });
+    return holder.request(beneficiaryRoutes.renameBeneficiary, {
+      params: { id },
+      body: { name: 'Rosa Ejemplo', ...fields },
+    });
+  }
+
+  it('stays when the account is saved again without one', async () => {
+    await createBeneficiary({ nickname: 'Ma' });
+    expect(await createBeneficiary()).toMatchObject({ nickname: 'Ma' });
+  });
+
+  it.each([
+    [{}, 'Ma'],
+    [{ nickname: 'Mami' }, 'Mami'],
+    [{ nickname: null }, null],
+  ])('after a rename with %j is %j', async (fields, expected) => {
+    const { nickname } = await renameNicknamedBeneficiary(fields);
+    expect(nickname).toBe(expected);
+  });
+});
+
 describe('listing', () => {
   it('filters by currency', async () => {
     const beneficiary = await createBeneficiary();

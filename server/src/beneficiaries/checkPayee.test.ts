@@ -33,8 +33,11 @@ async function createPayeeChecker(fields = {}) {
   return () => holder.request(beneficiaryRoutes.checkPayee, { params: { id } });
 }
 
-it('sends the saved details to the rail', async () => {
-  const requestCheck = await createPayeeChecker({ taxId: CUIT });
+it('sends the saved details to the rail, without the nickname', async () => {
+  const requestCheck = await createPayeeChecker({
+    taxId: CUIT,
+    nickname: 'Mamá',
+  });
   await requestCheck();
   expect(checkPayeeName).toHaveBeenCalledWith({
     kind: 'ar_cbu',

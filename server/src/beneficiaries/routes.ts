@@ -35,9 +35,7 @@ export function registerBeneficiaryRoutes(
     api,
     beneficiaryRoutes.renameBeneficiary,
     ({ session, params, body }) =>
-      updateBeneficiary(database, session.profileId, params.id, {
-        name: body.name,
-      }),
+      updateBeneficiary(database, session.profileId, params.id, body),
   );
 
   registerRoute(

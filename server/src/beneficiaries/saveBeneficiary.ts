@@ -12,13 +12,13 @@ import { selectBeneficiaries } from './getBeneficiary';
 import { resolveAccount } from './resolveAccount';
 import { BENEFICIARY_COLUMNS } from './tables';
 
-/** Saves a beneficiary. If its account and currency are already saved, updates that one's name and tax id. */
+/** Saves a beneficiary. If its account and currency are already saved, updates that one's names and tax id. */
 export async function saveBeneficiary(
   { database, clock }: ServerContext,
   profileId: string,
   request: BeneficiaryRequest,
 ): Promise<Beneficiary> {
-  const { name, currency } = request;
+  const { name, nickname, currency } = request;
   const account = resolveAccount(request);
 
   return database.transaction().execute(async transaction => {
@@ -36,6 +36,7 @@ export async function saveBeneficiary(
         id: uuidv7(),
         profileId,
         name,
+        nickname,
         currency,
         bankName: getBankName(account),
         createdAt: clock.now(),
@@ -44,7 +45,7 @@ export async function saveBeneficiary(
         conflict
           .columns(['profileId', 'accountRef', 'currency'])
           .where('removedAt', 'is', null)
-          .doUpdateSet({ name, taxId: account.taxId ?? undefined }),
+          .doUpdateSet({ name, nickname, taxId: account.taxId ?? undefined }),
       )
       .returning(BENEFICIARY_COLUMNS)
       .executeTakeFirstOrThrow();

@@ -9,6 +9,7 @@ export const BENEFICIARY_COLUMNS = [
   'id',
   'profileId',
   'name',
+  'nickname',
   'kind',
   'accountRef',
   'country',

@@ -1,4 +1,7 @@
-import type { Beneficiary } from '@orilla/contract/beneficiaries';
+import type {
+  Beneficiary,
+  BeneficiaryNames,
+} from '@orilla/contract/beneficiaries';
 import type { Database } from '../database/tables';
 import { createNotFoundError } from './getBeneficiary';
 import { BENEFICIARY_COLUMNS } from './tables';
@@ -8,7 +11,7 @@ export function updateBeneficiary(
   database: Database,
   profileId: string,
   id: string,
-  changes: { name: string } | { removedAt: Date },
+  changes: BeneficiaryNames | { removedAt: Date },
 ): Promise<Beneficiary> {
   return database
     .updateTable('beneficiaries')

@@ -169,6 +169,7 @@ const PERSONAL_DATA: Policies = {
     exported: [
       'id',
       'name',
+      'nickname',
       'kind',
       'accountRef',
       'currency',

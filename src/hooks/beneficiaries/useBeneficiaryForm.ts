@@ -14,6 +14,7 @@ import type { Currency } from '@orilla/contract/currency';
 import { useMemo, useState } from 'react';
 import { useForm, useWatch, type Control } from 'react-hook-form';
 import { z } from 'zod';
+import { nicknameFieldSchema } from '../../utils/nicknameFieldSchema';
 import { useApiMutation } from '../useApiMutation';
 
 const formSchema = z
@@ -22,6 +23,7 @@ const formSchema = z
       .string()
       .refine(text => parseAccount(text).status === 'valid'),
     name: beneficiaryNameSchema,
+    nickname: nicknameFieldSchema,
     taxId: z.string().trim(),
   })
   .refine(
@@ -32,7 +34,12 @@ const formSchema = z
     { path: ['taxId'] },
   );
 
-export type BeneficiaryFormValues = z.infer<typeof formSchema>;
+type BeneficiaryFormValues = z.output<typeof formSchema>;
+export type BeneficiaryFormControl = Control<
+  z.input<typeof formSchema>,
+  unknown,
+  BeneficiaryFormValues
+>;
 
 interface BeneficiaryFormOptions {
   defaultCurrency?: Currency;
@@ -41,10 +48,11 @@ interface BeneficiaryFormOptions {
 }
 
 interface BeneficiaryForm {
-  control: Control<BeneficiaryFormValues>;
+  control: BeneficiaryFormControl;
   parsedAccount: ParsedAccount;
   currencies: Currency[];
   currency: Currency | undefined;
+  isAddress: boolean;
   hasTaxIdField: boolean;
   isDirty: boolean;
   isSaving: boolean;
@@ -64,7 +72,7 @@ export function useBeneficiaryForm({
 }: BeneficiaryFormOptions): BeneficiaryForm {
   const { control, formState, getValues, handleSubmit, setValue } = useForm({
     resolver: zodResolver(formSchema),
-    defaultValues: { accountText: '', name: '', taxId: '' },
+    defaultValues: { accountText: '', name: '', nickname: '', taxId: '' },
   });
   const mutation = useApiMutation(beneficiaryRoutes.createBeneficiary, {
     invalidates: ['/beneficiaries'],
@@ -72,6 +80,8 @@ export function useBeneficiaryForm({
   const [preferredCurrency, setCurrency] = useState(defaultCurrency);
   const accountText = useWatch({ control, name: 'accountText' });
   const parsedAccount = useMemo(() => parseAccount(accountText), [accountText]);
+  const isAddress =
+    parsedAccount.status === 'valid' && parsedAccount.account.kind === 'crypto';
   const hasTaxIdField = acceptsTaxId(parsedAccount);
   const currencies =
     parsedAccount.status === 'valid' ? getPayableCurrencies(parsedAccount) : [];
@@ -79,13 +89,18 @@ export function useBeneficiaryForm({
     currencies.find(candidate => candidate === preferredCurrency) ??
     currencies[0];
 
-  function saveBeneficiary({ name, taxId }: BeneficiaryFormValues): void {
+  function saveBeneficiary({
+    name,
+    nickname,
+    taxId,
+  }: BeneficiaryFormValues): void {
     if (parsedAccount.status !== 'valid' || !currency) {
       return;
     }
     const { kind, accountRef } = parsedAccount.account;
     const body = {
       name,
+      nickname: isAddress || nickname === null ? undefined : nickname,
       kind,
       accountRef,
       currency,
@@ -102,6 +117,7 @@ export function useBeneficiaryForm({
     parsedAccount,
     currencies,
     currency,
+    isAddress,
     hasTaxIdField,
     isDirty: formState.isDirty,
     isSaving: mutation.isPending,

@@ -8,7 +8,7 @@ import { useApi } from '../../contexts/ApiContext';
 import { hasErrorCode } from '../../services/hasErrorCode';
 import { invalidatePaths } from '../../services/query/queryKeys';
 import type { Bill } from '../../types/Bill';
-import { nicknameFieldSchema } from './nicknameFieldSchema';
+import { nicknameFieldSchema } from '../../utils/nicknameFieldSchema';
 import { getEnquiryOptions } from './useBillEnquiry';
 
 function createFormSchema({ referenceFormat }: Biller) {

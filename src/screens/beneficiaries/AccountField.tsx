@@ -5,12 +5,12 @@ import type {
 import { parseAccount } from '@orilla/contract/accounts/parseAccount';
 import Clipboard from '@react-native-clipboard/clipboard';
 import { useState, type ReactElement } from 'react';
-import { useController, type Control } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../components/Button';
 import TextField from '../../components/TextField';
-import type { BeneficiaryFormValues } from '../../hooks/beneficiaries/useBeneficiaryForm';
+import type { BeneficiaryFormControl } from '../../hooks/beneficiaries/useBeneficiaryForm';
 import { spacing } from '../../theme';
 import { showToast } from '../../utils/showToast';
 import AccountSummary from './AccountSummary';
@@ -28,7 +28,7 @@ const PARTIAL_INPUT_PROBLEMS: AccountProblem[] = [
 ];
 
 interface AccountFieldProps {
-  control: Control<BeneficiaryFormValues>;
+  control: BeneficiaryFormControl;
   parsedAccount: ParsedAccount;
   onNameFound(name: string): void;
 }

@@ -1,7 +1,4 @@
-import {
-  MAX_BENEFICIARY_NAME_LENGTH,
-  type Beneficiary,
-} from '@orilla/contract/beneficiaries';
+import type { Beneficiary } from '@orilla/contract/beneficiaries';
 import { StackActions } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
@@ -9,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
 import DiscardGuard from '../../components/DiscardGuard';
 import Field from '../../components/Field';
+import NicknameField from '../../components/NicknameField';
 import Notice from '../../components/Notice';
 import PillSwitch from '../../components/PillSwitch';
 import Screen from '../../components/Screen';
@@ -18,6 +16,7 @@ import { getErrorMessage } from '../../i18n/getErrorMessage';
 import type { ScreenProps } from '../../navigation/types';
 import { showToast } from '../../utils/showToast';
 import AccountField from './AccountField';
+import BeneficiaryNameField from './BeneficiaryNameField';
 
 export default function AddBeneficiaryScreen({
   navigation,
@@ -81,20 +80,29 @@ export default function AddBeneficiaryScreen({
         control={form.control}
         name="name"
         render={({ field, fieldState }) => (
-          <TextField
+          <BeneficiaryNameField
             ref={field.ref}
-            label={t('name.label')}
-            hint={t('name.hint')}
-            error={fieldState.error && t('name.error')}
-            icon="account-outline"
+            isAddress={form.isAddress}
             value={field.value}
+            invalid={fieldState.invalid}
             onChangeText={field.onChange}
-            maxLength={MAX_BENEFICIARY_NAME_LENGTH}
-            autoCapitalize="words"
-            autoCorrect={false}
           />
         )}
       />
+      {!form.isAddress && (
+        <Controller
+          control={form.control}
+          name="nickname"
+          render={({ field, fieldState }) => (
+            <NicknameField
+              placeholder={t('nicknamePlaceholder')}
+              value={field.value}
+              invalid={fieldState.invalid}
+              onChangeText={field.onChange}
+            />
+          )}
+        />
+      )}
       {form.hasTaxIdField && (
         <Controller
           control={form.control}

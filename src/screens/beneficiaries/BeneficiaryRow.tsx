@@ -1,5 +1,8 @@
 import { maskAccount } from '@orilla/contract/accounts/format';
-import type { Beneficiary } from '@orilla/contract/beneficiaries';
+import {
+  getDisplayName,
+  type Beneficiary,
+} from '@orilla/contract/beneficiaries';
 import type { ReactElement } from 'react';
 import CurrencyIcon from '../../components/CurrencyIcon';
 import ListGroup from '../../components/ListGroup';
@@ -14,13 +17,13 @@ export default function BeneficiaryRow({
   beneficiary,
   onPress,
 }: BeneficiaryRowProps): ReactElement {
-  const { name, currency, bankName } = beneficiary;
+  const { currency, bankName } = beneficiary;
   const lines = [bankName, maskAccount(beneficiary)].filter(Boolean);
 
   return (
     <ListGroup>
       <ListRow
-        title={name}
+        title={getDisplayName(beneficiary)}
         subtitle={`${currency} · ${lines.join('\n')}`}
         left={<CurrencyIcon currency={currency} />}
         onPress={onPress}

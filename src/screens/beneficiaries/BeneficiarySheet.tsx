@@ -4,7 +4,10 @@ import {
   groupAccountRef,
   NETWORK_NAMES,
 } from '@orilla/contract/accounts/format';
-import type { Beneficiary } from '@orilla/contract/beneficiaries';
+import {
+  getDisplayName,
+  type Beneficiary,
+} from '@orilla/contract/beneficiaries';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
@@ -33,12 +36,13 @@ export default function BeneficiarySheet({
 }: BeneficiarySheetProps): ReactElement {
   const { t } = useTranslation(['beneficiaries', 'common']);
   const isOnline = useIsOnline();
-  const { name, accountRef, bankName, currency, network, taxId } = beneficiary;
+  const { name, nickname, accountRef, bankName, currency, network, taxId } =
+    beneficiary;
 
   return (
     <Sheet
       {...sheetProps}
-      title={name}
+      title={getDisplayName(beneficiary)}
       footer={
         <Button
           label={t('details.send')}
@@ -54,6 +58,7 @@ export default function BeneficiarySheet({
           value={groupAccountRef(beneficiary)}
           copyValue={accountRef}
         />
+        {!!nickname && <DetailRow label={t('details.holder')} value={name} />}
         {!!bankName && <DetailRow label={t('details.bank')} value={bankName} />}
         {network && (
           <DetailRow

@@ -1,5 +1,6 @@
 import {
   beneficiaryRoutes,
+  getDisplayName,
   type Beneficiary,
 } from '@orilla/contract/beneficiaries';
 import type { ReactElement } from 'react';
@@ -16,7 +17,7 @@ interface RemoveBeneficiarySheetProps {
 
 export default function RemoveBeneficiarySheet({
   visible,
-  beneficiary: { id, name },
+  beneficiary,
   onClose,
 }: RemoveBeneficiarySheetProps): ReactElement {
   const { t } = useTranslation('beneficiaries');
@@ -27,14 +28,17 @@ export default function RemoveBeneficiarySheet({
   return (
     <ConfirmSheet
       visible={visible}
-      title={t('remove.title', { name })}
+      title={t('remove.title', { name: getDisplayName(beneficiary) })}
       message={t('remove.message')}
       confirmLabel={t('remove.confirm')}
       destructive
       loading={mutation.isPending}
       error={mutation.error ? getErrorMessage(mutation.error) : undefined}
       onConfirm={() =>
-        mutation.mutate({ params: { id } }, { onSuccess: onClose })
+        mutation.mutate(
+          { params: { id: beneficiary.id } },
+          { onSuccess: onClose },
+        )
       }
       onClose={onClose}
       onHidden={mutation.reset}

@@ -1,18 +1,23 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import {
   beneficiaryRoutes,
-  MAX_BENEFICIARY_NAME_LENGTH,
   type Beneficiary,
 } from '@orilla/contract/beneficiaries';
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
+import NicknameField from '../../components/NicknameField';
 import Notice from '../../components/Notice';
 import Sheet from '../../components/Sheet';
-import TextField from '../../components/TextField';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { getErrorMessage } from '../../i18n/getErrorMessage';
+import { nicknameFieldSchema } from '../../utils/nicknameFieldSchema';
+import BeneficiaryNameField from './BeneficiaryNameField';
+
+const formSchema = beneficiaryRoutes.renameBeneficiary.body.extend({
+  nickname: nicknameFieldSchema,
+});
 
 interface RenameBeneficiarySheetProps {
   visible: boolean;
@@ -22,18 +27,19 @@ interface RenameBeneficiarySheetProps {
 
 export default function RenameBeneficiarySheet({
   visible,
-  beneficiary: { id, name },
+  beneficiary: { id, kind, name, nickname },
   onClose,
 }: RenameBeneficiarySheetProps): ReactElement {
   const { t } = useTranslation('beneficiaries');
+  const isAddress = kind === 'crypto';
   const form = useForm({
-    resolver: zodResolver(beneficiaryRoutes.renameBeneficiary.body),
-    values: { name },
+    resolver: zodResolver(formSchema),
+    values: { name, nickname: nickname ?? '' },
   });
   const mutation = useApiMutation(beneficiaryRoutes.renameBeneficiary, {
     invalidates: ['/beneficiaries'],
   });
-  const submitName = form.handleSubmit(body =>
+  const submitNames = form.handleSubmit(body =>
     mutation.mutate({ params: { id }, body }, { onSuccess: onClose }),
   );
 
@@ -52,7 +58,7 @@ export default function RenameBeneficiarySheet({
         <Button
           label={t('rename.save')}
           loading={mutation.isPending}
-          onPress={submitName}
+          onPress={submitNames}
         />
       }
     >
@@ -60,19 +66,30 @@ export default function RenameBeneficiarySheet({
         control={form.control}
         name="name"
         render={({ field, fieldState }) => (
-          <TextField
+          <BeneficiaryNameField
             ref={field.ref}
-            label={t('name.label')}
-            error={fieldState.error && t('name.error')}
+            isAddress={isAddress}
             value={field.value}
+            invalid={fieldState.invalid}
             onChangeText={field.onChange}
-            onSubmitEditing={submitName}
-            maxLength={MAX_BENEFICIARY_NAME_LENGTH}
-            autoCapitalize="words"
-            autoCorrect={false}
           />
         )}
       />
+      {!isAddress && (
+        <Controller
+          control={form.control}
+          name="nickname"
+          render={({ field, fieldState }) => (
+            <NicknameField
+              placeholder={t('nicknamePlaceholder')}
+              value={field.value}
+              invalid={fieldState.invalid}
+              onChangeText={field.onChange}
+              onSubmitEditing={submitNames}
+            />
+          )}
+        />
+      )}
       {mutation.error && (
         <Notice tone="error" message={getErrorMessage(mutation.error)} />
       )}

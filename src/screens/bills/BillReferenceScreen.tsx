@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
 import ListGroup from '../../components/ListGroup';
 import ListRow from '../../components/ListRow';
+import NicknameField from '../../components/NicknameField';
 import Notice from '../../components/Notice';
 import Screen from '../../components/Screen';
 import SwitchRow from '../../components/SwitchRow';
@@ -12,7 +13,6 @@ import { useBillReferenceForm } from '../../hooks/bills/useBillReferenceForm';
 import { getErrorMessage } from '../../i18n/getErrorMessage';
 import type { ScreenProps } from '../../navigation/types';
 import { CATEGORY_ICONS } from './categoryIcons';
-import NicknameField from './NicknameField';
 
 export default function BillReferenceScreen({
   navigation,
@@ -98,6 +98,7 @@ export default function BillReferenceScreen({
           name="nickname"
           render={({ field, fieldState }) => (
             <NicknameField
+              placeholder={t('nicknamePlaceholder')}
               value={field.value}
               invalid={fieldState.invalid}
               onChangeText={field.onChange}

@@ -5,13 +5,13 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import Button from '../../components/Button';
+import NicknameField from '../../components/NicknameField';
 import Notice from '../../components/Notice';
 import Sheet from '../../components/Sheet';
-import { nicknameFieldSchema } from '../../hooks/bills/nicknameFieldSchema';
+import { nicknameFieldSchema } from '../../utils/nicknameFieldSchema';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { getErrorMessage } from '../../i18n/getErrorMessage';
 import BillDetailList from './BillDetailList';
-import NicknameField from './NicknameField';
 
 const formSchema = z.object({ nickname: nicknameFieldSchema });
 
@@ -69,6 +69,7 @@ export default function SavedBillSheet({
       }
     >
       <NicknameField
+        placeholder={t('nicknamePlaceholder')}
         value={field.value}
         invalid={fieldState.invalid}
         onChangeText={field.onChange}

@@ -1,3 +1,4 @@
+import { getDisplayName } from '@orilla/contract/beneficiaries';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import ConversionEntry from '../../components/amountEntry/ConversionEntry';
@@ -21,7 +22,7 @@ export default function PayoutAmountScreen({
 
   return (
     <Screen
-      title={t(`amountTitle.${kind}`, { name: beneficiary.name })}
+      title={t(`amountTitle.${kind}`, { name: getDisplayName(beneficiary) })}
       headerRight={quote && <QuoteCountdownPill deadline={quote.deadline} />}
       footer={
         <Button

@@ -34,6 +34,7 @@ const BENEFICIARY: Beneficiary = {
   country: 'AR',
   network: null,
   currency: 'ARS',
+  nickname: null,
   taxId: null,
   bankName: 'Banco Galicia',
 };

@@ -1,4 +1,4 @@
-import { nicknameSchema } from '@orilla/contract/bills';
+import { nicknameSchema } from '@orilla/contract/common';
 import { z } from 'zod';
 
 /** An empty field means no nickname. */
