@@ -61,6 +61,7 @@ export const personalDetailsSchema = z.object({
   residenceCountry: countrySchema,
   homeCountry: countrySchema,
 });
+export type PersonalDetails = z.infer<typeof personalDetailsSchema>;
 
 export const profileRoutes = {
   requestPhoneCode: defineRoute({

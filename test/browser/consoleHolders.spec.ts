@@ -40,3 +40,18 @@ test('Show more loads the next page of a search', async ({
     holderCount,
   );
 });
+
+test('a corrected name reaches the open app', async ({
+  app,
+  openConsole,
+  page,
+}) => {
+  const { profileId } = await app.openAsNewHolder({ fullName: 'Ama Ejemplo' });
+  const agent = await openConsole({ path: `/holders/${profileId}/show` });
+
+  await agent.getByRole('button', { name: 'Edit details' }).click();
+  await agent.getByLabel('Full name').fill('Ana Ejemplo');
+  await agent.getByRole('button', { name: 'Save details' }).click();
+
+  await expect(page.getByRole('heading', { name: 'Hi, Ana' })).toBeVisible();
+});

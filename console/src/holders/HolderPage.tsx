@@ -7,6 +7,7 @@ import Section from '../components/Section';
 import { formatDateTime } from '../format';
 import FreezeButton from '../restrictions/FreezeButton';
 import UnfreezeButton from '../restrictions/UnfreezeButton';
+import CorrectDetailsButton from './CorrectDetailsButton';
 import DeletionAlert from './DeletionAlert';
 import ErasedHolderPage from './ErasedHolderPage';
 import HolderTabPanel from './HolderTabPanel';
@@ -28,11 +29,14 @@ export default function HolderPage(): ReactElement {
             title={holder.fullName}
             backLink={{ to: '/holders', label: 'Holders' }}
             actions={
-              holder.wallets.every(wallet => wallet.status === 'frozen') ? (
-                <UnfreezeButton profileId={holder.id} />
-              ) : (
-                <FreezeButton profileId={holder.id} />
-              )
+              <>
+                <CorrectDetailsButton profile={holder} />
+                {holder.wallets.every(wallet => wallet.status === 'frozen') ? (
+                  <UnfreezeButton profileId={holder.id} />
+                ) : (
+                  <FreezeButton profileId={holder.id} />
+                )}
+              </>
             }
           >
             {holder.lockedAt && (

@@ -18,6 +18,7 @@ export type NoticeTarget =
   | { name: 'PlanRun'; params: { transactionId: string } }
   | { name: 'Identity'; params: undefined }
   | { name: 'DeleteAccount'; params: undefined }
+  | { name: 'Profile'; params: undefined }
   | { name: 'Iban'; params: undefined }
   | { name: 'Security'; params: undefined }
   | { name: 'Devices'; params: undefined }

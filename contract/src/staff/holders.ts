@@ -2,13 +2,14 @@ import { z } from 'zod';
 import {
   createLineSchema,
   createPageSchema,
+  emptySchema,
   idParamsSchema,
   idSchema,
   pageQuerySchema,
   timestampSchema,
 } from '../common';
 import { fileContentSchema } from '../download';
-import { profileSchema } from '../profile';
+import { personalDetailsSchema, profileSchema } from '../profile';
 import { defineRoute } from '../route';
 import { normalizePastedText } from '../text';
 import { receiptSchema, transactionRoutes } from '../transactions';
@@ -55,6 +56,15 @@ export const holderRoutes = {
     access: 'staff',
     params: idParamsSchema,
     response: holderSchema,
+  }),
+  correctDetails: defineRoute({
+    method: 'PUT',
+    path: '/staff/holders/:id/details',
+    summary: "Correct a holder's name, date of birth and countries",
+    access: 'staff',
+    params: idParamsSchema,
+    body: personalDetailsSchema,
+    response: emptySchema,
   }),
   downloadSealedRecord: defineRoute({
     method: 'GET',

@@ -3,6 +3,7 @@ import { recordAudit } from '../audit/recordAudit';
 import type { Feature } from '../Feature';
 import { registerRoute } from '../http/registerRoute';
 import { listTransactions } from '../transactions/listTransactions';
+import { correctDetails } from './correctDetails';
 import { getHolder, getHolderReceipt } from './getHolder';
 import { searchHolders } from './searchHolders';
 
@@ -22,6 +23,15 @@ export const holdersFeature: Feature = {
       });
       return holder;
     });
+
+    registerRoute(
+      api,
+      holderRoutes.correctDetails,
+      async ({ params, body, session }) => {
+        await correctDetails(context, session, params.id, body);
+        return {};
+      },
+    );
 
     registerRoute(api, holderRoutes.listTransactions, ({ query }) =>
       listTransactions(database, query.profileId, query),

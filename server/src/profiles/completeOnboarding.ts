@@ -1,9 +1,10 @@
 import { ApiError } from '@orilla/contract/errors';
-import { isAdult, MINIMUM_AGE, type Profile } from '@orilla/contract/profile';
+import type { Profile } from '@orilla/contract/profile';
 import { getVerifiedPhone } from '../auth/phoneVerification';
 import type { Session } from '../auth/Session';
 import { updateSession } from '../auth/updateSession';
 import type { ServerContext } from '../context';
+import { assertAdult } from './assertAdult';
 import { createProfile, type NewProfile } from './createProfile';
 
 export function assertOnboarding(session: Session): void {
@@ -19,12 +20,7 @@ export async function completeOnboarding(
 ): Promise<Profile> {
   const { database, clock } = context;
   assertOnboarding(session);
-  if (!isAdult(details.birthDate, clock.now())) {
-    throw new ApiError(
-      'underage',
-      `The holder must be at least ${MINIMUM_AGE} years old`,
-    );
-  }
+  assertAdult(details.birthDate, clock.now());
   const phone = await getVerifiedPhone(database, session.id);
   if (!phone) {
     throw new ApiError(

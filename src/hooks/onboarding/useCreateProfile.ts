@@ -1,15 +1,9 @@
 import { authRoutes } from '@orilla/contract/auth';
-import {
-  profileRoutes,
-  type personalDetailsSchema,
-} from '@orilla/contract/profile';
+import { profileRoutes, type PersonalDetails } from '@orilla/contract/profile';
 import { useState } from 'react';
-import type { z } from 'zod';
 import { useApi } from '../../contexts/ApiContext';
 import { hasErrorCode } from '../../services/hasErrorCode';
 import { useLanguage } from '../useLanguage';
-
-export type PersonalDetails = z.infer<typeof personalDetailsSchema>;
 
 interface ProfileCreation {
   /** Set once the profile exists with this PIN. */

@@ -1,4 +1,4 @@
-import type { PersonalDetails } from '../../hooks/onboarding/useCreateProfile';
+import type { PersonalDetails } from '@orilla/contract/profile';
 import CreatePinScreen from '../../screens/onboarding/CreatePinScreen';
 import PersonalDetailsScreen from '../../screens/onboarding/PersonalDetailsScreen';
 import VerifyPhoneScreen from '../../screens/onboarding/VerifyPhoneScreen';

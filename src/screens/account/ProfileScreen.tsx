@@ -54,6 +54,14 @@ export default function ProfileScreen({
                 subtitle={formatPhone(profile.phone)}
                 onPress={() => navigation.navigate('ChangePhone')}
               />
+              <ListRow
+                icon="pencil-outline"
+                title={t('correction.title')}
+                subtitle={t('correction.summary')}
+                onPress={() =>
+                  navigation.navigate('NewTicket', { topic: 'account' })
+                }
+              />
             </ListGroup>
           </>
         )}

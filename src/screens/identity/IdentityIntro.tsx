@@ -22,7 +22,7 @@ interface IdentityIntroProps {
 export default function IdentityIntro({
   rejectReason,
 }: IdentityIntroProps): ReactElement {
-  const { t } = useTranslation('identity');
+  const { t } = useTranslation(['identity', 'support']);
   const navigation = useNavigation();
 
   return (
@@ -43,6 +43,11 @@ export default function IdentityIntro({
           message={t(`rejected.reasons.${rejectReason}`, {
             defaultValue: t('rejected.reasons.not_verifiable'),
           })}
+          action={{
+            label: t('support:contact'),
+            onPress: () =>
+              navigation.navigate('NewTicket', { topic: 'identity' }),
+          }}
         />
       ) : (
         <FormHeading title={t('verify')} message={t('intro.message')} />

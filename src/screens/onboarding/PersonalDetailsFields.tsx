@@ -1,4 +1,7 @@
-import { personalDetailsSchema } from '@orilla/contract/profile';
+import {
+  personalDetailsSchema,
+  type PersonalDetails,
+} from '@orilla/contract/profile';
 import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
@@ -8,7 +11,6 @@ import FormCard from '../../components/auth/FormCard';
 import DateField from '../../components/DateField';
 import SelectField from '../../components/SelectField';
 import TextField from '../../components/TextField';
-import type { PersonalDetails } from '../../hooks/onboarding/useCreateProfile';
 import { useCountryOptions } from '../../hooks/useCountryOptions';
 
 const SUGGESTED_HOME_COUNTRIES = ['AR', 'PE'];

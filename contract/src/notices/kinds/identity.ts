@@ -31,6 +31,21 @@ export const identityNotices = {
       }),
     },
   }),
+  details_corrected: defineNotice({
+    tone: 'info',
+    channels: ['toast', 'mail'],
+    getTarget: () => ({ name: 'Profile', params: undefined }),
+    text: {
+      en: () => ({
+        title: 'We corrected your personal details',
+        body: 'Check them in the app. If you didn’t ask for this, contact support.',
+      }),
+      es: () => ({
+        title: 'Corregimos tus datos personales',
+        body: 'Revísalos en la app. Si no lo pediste, escribe a soporte.',
+      }),
+    },
+  }),
   iban_issued: defineNotice({
     tone: 'success',
     channels: ['toast', 'mail'],
