@@ -67,6 +67,7 @@ export default function SelectSheet<Value extends string>({
         keyboardShouldPersistTaps="handled"
         initialNumToRender={16}
         style={styles.list}
+        contentContainerStyle={styles.listContent}
         ListEmptyComponent={
           <EmptyState
             icon="magnify"
@@ -90,5 +91,7 @@ export default function SelectSheet<Value extends string>({
 }
 
 const styles = StyleSheet.create({
-  list: { marginHorizontal: -spacing.md },
+  // Moves the sheet's padding inside the scrolling area.
+  list: { marginHorizontal: -spacing.md, marginBottom: -spacing.md },
+  listContent: { paddingBottom: spacing.md },
 });

@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { useRef, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useOptimisticValue } from '../hooks/useOptimisticValue';
 import { spacing, useTheme } from '../theme';
 import type { Option } from '../types/Option';
@@ -23,10 +24,25 @@ export default function Tabs<Value>({
 }: TabsProps<Value>): ReactElement {
   const { colors } = useTheme();
   const [selectedValue, selectValue] = useOptimisticValue(value, onChange);
+  const { width } = useWindowDimensions();
+  const isMotionReduced = useReducedMotion();
+  const scrollView = useRef<ScrollView>(null);
+  const tabCenters = useRef(new Map<Value, number>());
+
+  function selectTab(tabValue: Value): void {
+    const center = tabCenters.current.get(tabValue) ?? 0;
+    scrollView.current?.scrollTo({
+      x: center - width / 2,
+      animated: !isMotionReduced,
+    });
+    selectValue(tabValue);
+  }
 
   return (
     <ScrollView
+      ref={scrollView}
       horizontal
+      keyboardShouldPersistTaps="handled"
       role="tablist"
       aria-label={label}
       showsHorizontalScrollIndicator={false}
@@ -40,7 +56,10 @@ export default function Tabs<Value>({
             key={option.label}
             role="tab"
             aria-selected={isSelected}
-            onPress={() => selectValue(option.value)}
+            onPress={() => selectTab(option.value)}
+            onLayout={({ nativeEvent: { layout } }) =>
+              tabCenters.current.set(option.value, layout.x + layout.width / 2)
+            }
             style={[styles.tab, isSelected && { borderColor: colors.primary }]}
           >
             <Text variant="label" color={isSelected ? 'text' : 'muted'}>

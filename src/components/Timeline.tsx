@@ -2,18 +2,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing, useTheme, type Colors } from '../theme';
-import type { Action } from '../types/Action';
 import Card from './Card';
 import Icon, { type IconName } from './Icon';
 import Text from './Text';
-import TextLink from './TextLink';
 
 export interface TimelineStep {
   title: string;
   status: 'done' | 'current' | 'upcoming' | 'failed';
   description?: string;
   time?: string;
-  action?: Action;
 }
 
 const STATUS_ICONS: Record<
@@ -30,14 +27,14 @@ interface TimelineProps {
   steps: TimelineStep[];
 }
 
-/** A status timeline or, with actions on its steps, a checklist. */
+/** A status timeline or a checklist. */
 export default function Timeline({ steps }: TimelineProps): ReactElement {
   const { t } = useTranslation('common');
   const { colors } = useTheme();
 
   return (
     <Card role="list" style={styles.timeline}>
-      {steps.map(({ title, status, description, time, action }) => (
+      {steps.map(({ title, status, description, time }) => (
         <View key={title} role="listitem" style={styles.step}>
           <View accessible role="img" aria-label={t(`stepStatus.${status}`)}>
             <Icon
@@ -60,7 +57,6 @@ export default function Timeline({ steps }: TimelineProps): ReactElement {
                 {description}
               </Text>
             )}
-            {action && <TextLink {...action} />}
           </View>
         </View>
       ))}

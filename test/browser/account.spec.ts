@@ -24,6 +24,18 @@ test('the display currency changes the total on Home', async ({
   await expect(getVisibleText(page, /in PEN/)).toBeVisible();
 });
 
+test('a tap on the title of a switch toggles it', async ({ page, app }) => {
+  await app.openAsNewHolder();
+  await openAccountRows(page);
+
+  // The title passes its taps to the target beneath it.
+  await page.getByText('Hide balances').click({ force: true });
+
+  await expect(
+    page.getByRole('switch', { name: 'Hide balances' }),
+  ).toBeChecked();
+});
+
 test('location consent can be withdrawn', async ({ page, app, sandbox }) => {
   const holder = await sandbox.createHolder();
   await holder.request(profileRoutes.updateProfile, {

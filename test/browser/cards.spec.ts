@@ -17,9 +17,7 @@ test('an unmet condition disables ordering and leads to its fix', async ({
   await app.openAsNewHolder({ kycStatus: 'approved' });
   await openCardsTab(page);
   await getButton(page, /^VISA Europe/).click();
-  await expect(
-    page.getByRole('button', { name: 'Order this card' }),
-  ).toBeDisabled();
+  await expect(getButton(page, 'Order this card')).toBeHidden();
 
   await getButton(page, 'Activate your IBAN').click();
 

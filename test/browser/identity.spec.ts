@@ -68,7 +68,7 @@ test('acceptance check 2: a verified holder in Spain with a +34 phone activates 
   await agent.getByRole('link', { name: 'Irene Ejemplo' }).click();
   await decideByKeyboard(agent, 'a');
 
-  await pressButtons(page, 'Get your IBAN', 'Allow location check');
+  await pressButtons(page, 'Get your IBAN', 'Check my location');
   await pressButtons(page, 'Activate IBAN', 'Copy IBAN');
 
   const { iban } = await holder.request(ibanRoutes.getIban);

@@ -77,6 +77,7 @@ export default function AmountEntry({
         {restriction === undefined ? (
           <QuickAmounts
             amounts={presetAmounts}
+            availableBalance={sourceWallet?.availableBalance}
             currency={input.currency}
             disabled={disabled}
             onSelect={handleSelect}

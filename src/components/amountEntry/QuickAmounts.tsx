@@ -1,3 +1,4 @@
+import { Decimal } from '@orilla/contract/amount';
 import type { Currency } from '@orilla/contract/currency';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +13,8 @@ const CURRENCIES_WITH_SHORT_UNIT: readonly Currency[] = ['EUR', 'PEN'];
 interface QuickAmountsProps {
   amounts: readonly string[];
   currency: Currency;
+  /** Larger amounts are disabled. */
+  availableBalance?: string;
   disabled: boolean;
   onSelect(amount: string): void;
   onMax?(): void;
@@ -20,6 +23,7 @@ interface QuickAmountsProps {
 function QuickAmounts({
   amounts,
   currency,
+  availableBalance,
   disabled,
   onSelect,
   onMax,
@@ -40,7 +44,9 @@ function QuickAmounts({
           aria-label={formatSpokenAmount(amount, currency, {
             precision: 'minimal',
           })}
-          disabled={disabled}
+          disabled={
+            disabled || new Decimal(amount).gt(availableBalance ?? amount)
+          }
           onPress={() => onSelect(amount)}
           style={styles.chip}
         />

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useIsCompactHeight } from '../../hooks/amountEntry/useIsCompactHeight';
 import type { QuotedConversion } from '../../hooks/quote/useConversion';
 import { useIndicativeRate } from '../../hooks/quote/useIndicativeRate';
 import { useAmountFormat } from '../../hooks/useAmountFormat';
@@ -16,6 +17,7 @@ export default function QuoteRateLine({
 }: QuoteRateLineProps): ReactElement {
   const { t } = useTranslation('quote');
   const { formatAmount, formatRate } = useAmountFormat();
+  const isCompact = useIsCompactHeight();
   const indicativeRate = useIndicativeRate(from, to);
   const rate = liveQuote.quote ?? indicativeRate;
 
@@ -29,7 +31,8 @@ export default function QuoteRateLine({
     if (rate) {
       return t('rateAndFee', {
         rate: formatRate(rate),
-        fee: formatAmount(rate.fee, from),
+        // A small phone has room for only one line above the keypad.
+        fee: formatAmount(rate.fee, from, { showUnit: !isCompact }),
       });
     }
     return liveQuote.status === 'loading' ? t('loading') : t('noRate');

@@ -67,12 +67,6 @@ export default function TransactionFilterButton({
           />
         }
       >
-        <ChipGroup
-          label={t('filter.type')}
-          options={typeOptions}
-          value={filter.type}
-          onChange={type => onChange({ ...filter, type })}
-        />
         {showCurrencies && (
           <ChipGroup
             label={t('filter.currency')}
@@ -81,6 +75,12 @@ export default function TransactionFilterButton({
             onChange={currency => onChange({ ...filter, currency })}
           />
         )}
+        <ChipGroup
+          label={t('filter.type')}
+          options={typeOptions}
+          value={filter.type}
+          onChange={type => onChange({ ...filter, type })}
+        />
       </Sheet>
     </>
   );

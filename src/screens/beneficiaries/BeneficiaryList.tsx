@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import EmptyState from '../../components/EmptyState';
 import PagedList from '../../components/PagedList';
+import SectionHeader from '../../components/SectionHeader';
 import { useApiInfiniteQuery } from '../../hooks/useApiInfiniteQuery';
 import { spacing } from '../../theme';
 import BeneficiaryRow from './BeneficiaryRow';
@@ -16,7 +17,8 @@ interface BeneficiaryListProps {
   /** Lists only the beneficiaries that receive this currency. */
   currency?: Currency;
   onSelect(beneficiary: Beneficiary): void;
-  /** The action of the empty state. */
+  /** Shown with a link to `onAdd` above a list that has rows. */
+  heading?: string;
   onAdd(): void;
 }
 
@@ -24,6 +26,7 @@ interface BeneficiaryListProps {
 export default function BeneficiaryList({
   currency,
   onSelect,
+  heading,
   onAdd,
 }: BeneficiaryListProps): ReactElement {
   const { t } = useTranslation('beneficiaries');
@@ -34,6 +37,16 @@ export default function BeneficiaryList({
   return (
     <PagedList
       query={query}
+      header={
+        heading && query.data?.length ? (
+          <View style={styles.header}>
+            <SectionHeader
+              title={heading}
+              action={{ label: t('add.link'), onPress: onAdd }}
+            />
+          </View>
+        ) : undefined
+      }
       renderItem={({ item }) => (
         <View style={styles.item}>
           <BeneficiaryRow beneficiary={item} onPress={() => onSelect(item)} />
@@ -56,5 +69,6 @@ export default function BeneficiaryList({
 }
 
 const styles = StyleSheet.create({
+  header: { paddingBottom: spacing.md },
   item: { paddingBottom: spacing.sm },
 });

@@ -1,6 +1,5 @@
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import IconButton from '../../components/IconButton';
 import Screen from '../../components/Screen';
 import BeneficiaryList from './BeneficiaryList';
 
@@ -21,19 +20,9 @@ export default function BeneficiaryPicker({
   const { t } = useTranslation('beneficiaries');
 
   return (
-    <Screen
-      title={title}
-      scrollable={false}
-      headerRight={
-        <IconButton
-          icon="plus"
-          label={t('add.title')}
-          onPress={listProps.onAdd}
-        />
-      }
-    >
+    <Screen title={title} scrollable={false}>
       {children}
-      <BeneficiaryList {...listProps} />
+      <BeneficiaryList {...listProps} heading={t('choose')} />
     </Screen>
   );
 }

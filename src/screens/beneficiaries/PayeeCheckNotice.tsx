@@ -38,16 +38,18 @@ export default function PayeeCheckNotice({
   }
 
   const result = check?.result ?? 'unavailable';
-  const message = check?.holderName
-    ? t('payeeCheck.holder', {
-        holder: [check.holderName, check.bankName].filter(Boolean).join(' · '),
-      })
-    : t(`payeeCheck.${result}.message`);
+  const holderLine =
+    check?.holderName &&
+    t('payeeCheck.holder', {
+      holder: [check.holderName, check.bankName].filter(Boolean).join(' · '),
+    });
+  const adviceLine =
+    (result !== 'match' || !holderLine) && t(`payeeCheck.${result}.message`);
   return (
     <Notice
       tone={TONES[result]}
       title={t(`payeeCheck.${result}.title`)}
-      message={message}
+      message={[holderLine, adviceLine].filter(Boolean).join('\n')}
     />
   );
 }

@@ -20,7 +20,7 @@ interface ServiceReviewProps {
   accessory?: ReactNode;
   /** What is paid for. */
   details: ReactNode;
-  /** Shown above the funding. */
+  /** Shown above the details. */
   children?: ReactNode;
 }
 
@@ -62,8 +62,8 @@ export default function ServiceReview({
         <View style={styles.accessory}>{accessory}</View>
       </View>
       {children}
-      <FundingDetails review={review} />
       {details}
+      <FundingDetails review={review} />
     </ReviewLayout>
   );
 }

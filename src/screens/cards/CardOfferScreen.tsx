@@ -1,4 +1,7 @@
-import { CARD_PROGRAMS } from '@orilla/contract/cardPrograms';
+import {
+  CARD_PROGRAMS,
+  type CardCondition,
+} from '@orilla/contract/cardPrograms';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
@@ -20,16 +23,30 @@ export default function CardOfferScreen({
   const { t } = useTranslation(['cards', 'common']);
   const query = useCardOffers();
   const offer = query.data?.find(candidate => candidate.program === program);
+  const unmetCondition = offer?.unmetConditions[0];
+  const { currency } = CARD_PROGRAMS[program];
+  const fixes: Record<CardCondition, () => void> = {
+    identity: () => navigation.navigate('Identity'),
+    iban: () => navigation.navigate('Iban'),
+    wallet: () => navigation.navigate('WalletDetail', { currency }),
+  };
 
   return (
     <Screen
       title={t(`programs.${program}.name`)}
       footer={
-        <Button
-          label={t('offers.order')}
-          disabled={offer?.unmetConditions.length !== 0}
-          onPress={() => navigation.navigate('OrderCard', { program })}
-        />
+        unmetCondition ? (
+          <Button
+            label={t(`conditions.${unmetCondition}.action`)}
+            onPress={fixes[unmetCondition]}
+          />
+        ) : (
+          <Button
+            label={t('offers.order')}
+            disabled={!offer}
+            onPress={() => navigation.navigate('OrderCard', { program })}
+          />
+        )
       }
     >
       <CardFace program={program} />
@@ -42,7 +59,7 @@ export default function CardOfferScreen({
         <DetailRow label={t('offers.usage')} value={t('offers.worldwide')} />
         <DetailRow
           label={t('offers.currency')}
-          value={t(`common:currencies.${CARD_PROGRAMS[program].currency}`)}
+          value={t(`common:currencies.${currency}`)}
         />
         <DetailRow label={t('fundingWallet')} value={t('offers.anyWallet')} />
         <DetailRow label={t('offers.exchangeFee')} value={t('offers.noFee')} />

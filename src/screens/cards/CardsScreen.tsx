@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import IconButton from '../../components/IconButton';
+import ListSkeleton from '../../components/ListSkeleton';
 import QueryView from '../../components/QueryView';
 import Screen from '../../components/Screen';
 import Skeleton from '../../components/Skeleton';
@@ -48,7 +49,15 @@ export default function CardsScreen(): ReactElement {
       contentStyle={styles.content}
     >
       <StaleDataNotice query={query} />
-      <QueryView query={query} skeleton={<Skeleton height={210} />}>
+      <QueryView
+        query={query}
+        skeleton={
+          <>
+            <Skeleton height={210} />
+            <ListSkeleton />
+          </>
+        }
+      >
         {() =>
           selectedCard ? (
             <>

@@ -30,6 +30,14 @@ export default function CryptoDepositDetails({
 
   return (
     <>
+      <Notice
+        tone="warning"
+        message={t('notes.crypto', {
+          currency,
+          network,
+          networkName: NETWORK_NAMES[network],
+        })}
+      />
       <QrCard value={address} label={t('qrCode', { currency })}>
         <Card style={styles.addressRow}>
           <Text variant="bodyMedium" style={styles.address}>
@@ -43,14 +51,6 @@ export default function CryptoDepositDetails({
           />
         </Card>
       </QrCard>
-      <Notice
-        tone="warning"
-        message={t('notes.crypto', {
-          currency,
-          network,
-          networkName: NETWORK_NAMES[network],
-        })}
-      />
     </>
   );
 }

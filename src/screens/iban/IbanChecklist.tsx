@@ -26,7 +26,7 @@ interface IbanChecklistProps {
 }
 
 export default function IbanChecklist({
-  profile: { kycStatus, phone },
+  profile: { kycStatus, phone, locationConsent },
   activation: {
     conditions,
     locationCountry,
@@ -41,6 +41,9 @@ export default function IbanChecklist({
   const locationResult = locationCountry
     ? toResult(conditions.location)
     : 'unchecked';
+  const checkLabel = t(
+    locationConsent ? 'location.check' : 'identity:location.consent',
+  );
 
   return (
     <>
@@ -80,11 +83,7 @@ export default function IbanChecklist({
         {!conditions.location && (
           <Button
             variant="secondary"
-            label={t(
-              locationCountry
-                ? 'location.checkAgain'
-                : 'identity:location.consent',
-            )}
+            label={locationCountry ? t('location.checkAgain') : checkLabel}
             loading={isCheckingLocation}
             onPress={checkLocation}
           />

@@ -6,12 +6,12 @@ import { StyleSheet, View } from 'react-native';
 import Badge from '../../components/Badge';
 import RoundIcon from '../../components/RoundIcon';
 import Text from '../../components/Text';
-import { TONE_ICONS } from '../../components/toneIcons';
 import Touchable from '../../components/Touchable';
 import { useNoticePresenter } from '../../hooks/notices/useNoticePresenter';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { createNavigateAction } from '../../navigation/createNavigateAction';
 import { layout, spacing, useTheme } from '../../theme';
+import { getNoticeIcon } from './getNoticeIcon';
 
 interface InboxRowProps {
   notice: Notice;
@@ -28,7 +28,7 @@ function InboxRow({ notice }: InboxRowProps): ReactElement {
 
   const content = (
     <>
-      <RoundIcon icon={TONE_ICONS[tone]} tone={tone} />
+      <RoundIcon icon={getNoticeIcon(notice.kind, tone)} tone={tone} />
       <View style={styles.texts}>
         <Text variant="bodyStrong">{title}</Text>
         <Text color="muted">{body}</Text>

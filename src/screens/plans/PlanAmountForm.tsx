@@ -11,6 +11,7 @@ interface PlanAmountFormProps {
   title: string;
   currency: Currency;
   initialAmount: string | null;
+  presetAmounts?: string[];
   header?: ReactNode;
   hint: string;
   /** Returns the reason that `amount` is refused, if any. */
@@ -22,6 +23,7 @@ export default function PlanAmountForm({
   title,
   currency,
   initialAmount,
+  presetAmounts,
   header,
   hint,
   getAmountError,
@@ -43,7 +45,12 @@ export default function PlanAmountForm({
         />
       }
     >
-      <AmountEntry input={input} check={{ amountError }} header={header}>
+      <AmountEntry
+        input={input}
+        check={{ amountError }}
+        presetAmounts={presetAmounts}
+        header={header}
+      >
         <Text variant="caption" color="muted">
           {hint}
         </Text>

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useConversion } from '../../hooks/quote/useConversion';
 import { useAmountFormat } from '../../hooks/useAmountFormat';
 import type { ScreenProps } from '../../navigation/types';
+import { suggestCostCaps } from '../../utils/suggestCostCaps';
 import PlanAmountForm from './PlanAmountForm';
 
 export default function PlanCapScreen({
@@ -16,6 +17,7 @@ export default function PlanCapScreen({
   const { currency, draft } = route.params;
   const { items, fundingCurrency } = draft;
   const fixedTotal = sumAmounts(items, currency);
+  const hasFetchedBills = items.some(item => item.amount === null);
   const { fromAmount: fixedCost } = useConversion({
     from: fundingCurrency,
     to: currency,
@@ -27,7 +29,6 @@ export default function PlanCapScreen({
     if (fixedCost === null) {
       return t('cap.hint');
     }
-    const hasFetchedBills = items.some(item => item.amount === null);
     const estimate = t(
       hasFetchedBills ? 'cap.estimateWithBills' : 'cap.estimate',
       {
@@ -42,6 +43,9 @@ export default function PlanCapScreen({
       title={t('terms.cap')}
       currency={fundingCurrency}
       initialAmount={draft.costCap}
+      presetAmounts={
+        fixedCost === null ? undefined : suggestCostCaps(fixedCost)
+      }
       hint={getHint()}
       getAmountError={costCap =>
         fixedCost !== null && exceedsLimit(fixedCost, costCap)

@@ -11,6 +11,7 @@ import {
 } from '../../hooks/plans/useScheduleFormat';
 import type { Option } from '../../types/Option';
 
+const MIN_DAYS_IN_MONTH = 28;
 const FREQUENCIES = ['none', 'weekly', 'monthly'] as const;
 type Frequency = (typeof FREQUENCIES)[number];
 
@@ -60,9 +61,14 @@ export default function ScheduleFields({
         <SelectField
           icon="calendar-outline"
           label={t('schedule.day')}
-          hint={t(`schedule.hints.${schedule.frequency}`, {
-            city: getCityName(schedule.timeZone),
-          })}
+          hint={t(
+            schedule.day > MIN_DAYS_IN_MONTH
+              ? 'schedule.monthEndHint'
+              : 'schedule.hint',
+            {
+              city: getCityName(schedule.timeZone),
+            },
+          )}
           options={listDayOptions(schedule)}
           value={String(schedule.day)}
           onChange={day => onChange({ ...schedule, day: Number(day) })}

@@ -47,6 +47,7 @@ export default function DownloadDataScreen(): ReactElement {
     >
       <FormHeading title={t('export.heading')} message={t('export.message')} />
       <ConnectionNotice />
+      <Notice tone="warning" message={t('export.warning')} />
       <ListGroup>
         {CONTENTS.map(({ name, icon }) => (
           <ListRow
@@ -57,7 +58,6 @@ export default function DownloadDataScreen(): ReactElement {
           />
         ))}
       </ListGroup>
-      <Notice tone="warning" message={t('export.warning')} />
     </Screen>
   );
 }

@@ -57,7 +57,9 @@ export default function DevicesScreen(): ReactElement {
             : t('devices.confirmOthers')
         }
         message={t('devices.confirmMessage')}
-        confirmLabel={t('auth:signOut.action')}
+        confirmLabel={t(
+          selectedDevice ? 'auth:signOut.action' : 'devices.signOutOthers',
+        )}
         destructive
         loading={signOut.isPending}
         error={signOut.error ? getErrorMessage(signOut.error) : undefined}

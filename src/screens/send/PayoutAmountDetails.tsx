@@ -1,4 +1,4 @@
-import { isStablecoin, type Currency } from '@orilla/contract/currency';
+import type { Currency } from '@orilla/contract/currency';
 import type { PayoutMethod } from '@orilla/contract/payouts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -51,12 +51,6 @@ export default function PayoutAmountDetails({
         label={t('review.fee')}
         value={formatAmount(quote?.fee ?? '0', from)}
       />
-      {method && isStablecoin(to) && (
-        <DetailRow
-          label={t('review.minimum')}
-          value={formatAmount(method.minimumAmount, to)}
-        />
-      )}
       {method && (
         <DetailRow
           label={t('review.arrival')}

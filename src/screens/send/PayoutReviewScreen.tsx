@@ -26,6 +26,15 @@ export default function PayoutReviewScreen({
     >
       <PayoutHeadline beneficiary={beneficiary} amount={conversion.toAmount} />
       <PayeeCheckNotice beneficiary={beneficiary} />
+      {beneficiary.network && (
+        <Notice
+          tone="warning"
+          message={t('review.networkNote', {
+            currency: terms.to,
+            network: beneficiary.network,
+          })}
+        />
+      )}
       <PayoutAmountDetails
         kind={kind}
         conversion={conversion}
@@ -36,15 +45,6 @@ export default function PayoutReviewScreen({
         <Text variant="caption" color="muted">
           {t('review.conversionNote', { currency: terms.to })}
         </Text>
-      )}
-      {beneficiary.network && (
-        <Notice
-          tone="warning"
-          message={t('review.networkNote', {
-            currency: terms.to,
-            network: beneficiary.network,
-          })}
-        />
       )}
     </ReviewLayout>
   );
