@@ -1,3 +1,4 @@
+import { deletionRoutes } from '@orilla/contract/deletion';
 import { SAMPLE_ACCOUNTS } from '../../dev/samples/sampleAccounts';
 import { test } from './support/test';
 
@@ -13,6 +14,8 @@ test('Account and its settings', async ({ app, user, capture }) => {
   await capture('change-email');
   await user.pressRow('back', 'back', 'account:displayCurrency');
   await capture('currency-sheet');
+  await user.pressRow('close', 'account:appearance.title');
+  await capture('appearance-sheet');
   await user.press('close', 'auth:signOut.action');
   await capture('sign-out-sheet');
 });
@@ -27,4 +30,32 @@ test('privacy', async ({ app, user, capture }) => {
   await capture('deletion');
   await user.press('privacy:deletion.stages.unrequested.action');
   await capture('deletion-blocked');
+  await user.press('privacy:remainder.action');
+  await capture('forfeit-sheet');
+});
+
+test('deleting an empty account', async ({ app, user, capture }) => {
+  await app.openAsNewHolder();
+  await user.pressRow(
+    'tabs:Account',
+    'account:privacy.title',
+    'privacy:deletion.title',
+  );
+  await user.press('privacy:deletion.stages.unrequested.action');
+  await user.waitForText('privacy:deletion.stages.ready.title');
+  await capture('deletion-ready');
+  await user.press('privacy:deletion.stages.ready.action');
+  await capture('deletion-sheet');
+});
+
+test('a scheduled deletion', async ({ app, sandbox, user, capture }) => {
+  const holder = await sandbox.createHolder();
+  await holder.request(deletionRoutes.requestDeletion, {
+    body: { confirmation: { pin: holder.pin } },
+  });
+  await app.openAs(holder);
+  await user.waitForText('privacy:homeNotice.action');
+  await capture('deletion-on-home');
+  await user.press('privacy:homeNotice.action');
+  await capture('deletion-scheduled');
 });

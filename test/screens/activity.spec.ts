@@ -3,6 +3,7 @@ import { test } from './support/test';
 
 test('Activity and a receipt of each status', async ({
   app,
+  page,
   user,
   capture,
 }) => {
@@ -14,9 +15,18 @@ test('Activity and a receipt of each status', async ({
   await user.press('close');
   for (const status of ['pending', 'completed', 'failed', 'reversed']) {
     await user.press(`activity:filter.statuses.${status}`);
-    await capture(`list-${status}`);
     await user.press(/\d[.,]\d\d/);
     await capture(`receipt-${status}`);
     await user.press('back');
   }
+  await user.press(
+    'activity:filter.title',
+    'activity:filter.types.transfer_out',
+    /^ARS$/,
+    'activity:filter.showResults',
+  );
+  await capture('list-filtered');
+  await page.getByRole('searchbox').fill('zzzz');
+  await user.waitForText('activity:noMatches.title');
+  await capture('no-matches');
 });

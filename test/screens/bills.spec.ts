@@ -6,10 +6,12 @@ test('saved bills', async ({ app, user, capture }) => {
   await app.openAs(SAMPLE_ACCOUNTS.lucia);
   await user.press('wallets:actions.payBills');
   await capture('saved');
-  await user.press(/^Facultad/);
-  await capture('entered-amount');
-  await user.press('back', 'bills:saved.edit', /^Luz de mamá/);
+  await user.press('bills:saved.edit', /^Luz de mamá/);
   await capture('edit-sheet');
+  await user.press('close', 'done', /^Facultad/);
+  await capture('typed-amount-review');
+  await user.press('bills:review.changeAmount');
+  await capture('typed-amount');
 });
 
 test('a bill that needs an exchange', async ({ app, page, user, capture }) => {
@@ -25,6 +27,21 @@ test('a bill that needs an exchange', async ({ app, page, user, capture }) => {
   await capture('search');
   await user.press(/^Energía del Ceibo/);
   await capture('reference');
+  await user.fillField(
+    /^Número de suministro/,
+    generateCustomerRef('unknownCustomer'),
+  );
+  await user.press('continue');
+  await user.waitForText('errors:codes.customer_not_found');
+  await capture('reference-unknown');
+  await user.fillField(
+    /^Número de suministro/,
+    generateCustomerRef('nothingOwed'),
+  );
+  await user.press('continue');
+  await user.waitForText('bills:nothingOwed.message');
+  await capture('nothing-owed');
+  await user.press('back');
   await user.fillField(
     /^Número de suministro/,
     generateCustomerRef('severalInvoices'),

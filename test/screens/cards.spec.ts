@@ -1,9 +1,10 @@
 import { SAMPLE_ACCOUNTS } from '../../dev/samples/sampleAccounts';
+import { cardCalls } from '../../dev/sandbox/cards/contract';
 import { createActiveCard } from '../../dev/sandbox/cards/createActiveCard';
 import { test } from './support/test';
 
-test('ordering a card', async ({ app, user, capture }) => {
-  await app.openAsNewHolder({ kycStatus: 'approved' });
+test('ordering a card', async ({ app, sandbox, user, capture }) => {
+  const { email } = await app.openAsNewHolder({ kycStatus: 'approved' });
   await user.press('tabs:Cards');
   await capture('offers');
   await user.pressRow('cards:programs.EU_VISA.name');
@@ -19,6 +20,12 @@ test('ordering a card', async ({ app, user, capture }) => {
   await app.enterPin();
   await user.waitForText('cards:delivery.ordered');
   await capture('ordered');
+  const { items } = await sandbox.request(cardCalls.listCards, {
+    query: { email },
+  });
+  await sandbox.request(cardCalls.shipCard, { params: { id: items[0]!.id } });
+  await user.waitForText('cards:delivery.activate');
+  await capture('shipped');
   await user.press('cards:offers.title');
   await capture('more-offers');
 });
@@ -47,6 +54,7 @@ test('an active card', async ({ app, user, capture }) => {
 test('a lost card', async ({ app, sandbox, user, capture }) => {
   const holder = await sandbox.createHolder({ kycStatus: 'approved' });
   await createActiveCard(sandbox, holder, 'PE_MC', 'EUR');
+  await createActiveCard(sandbox, holder, 'AR_VISA', 'EUR');
   await app.openAs(holder);
   await user.pressRow('tabs:Cards', 'cards:report.action');
   await capture('report-sheet');
@@ -55,4 +63,6 @@ test('a lost card', async ({ app, sandbox, user, capture }) => {
   await capture('replace');
   await user.press('back');
   await capture('frozen');
+  await user.pressRow('cards:cancel.action');
+  await capture('cancel-sheet');
 });

@@ -11,7 +11,9 @@ test('each way to deposit', async ({ app, page, user, capture }) => {
   }
   await user.pressRow('currencies.ARS');
   await capture('ARS');
-  await user.press('deposit:methods.checkout');
+  await user.pressRow('deposit:fields.amount');
+  await capture('amount-sheet');
+  await user.press('close', 'deposit:methods.checkout');
   await app.pressKeys('20000');
   await capture('checkout-amount');
   await user.press('deposit:checkout.open');

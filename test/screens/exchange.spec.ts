@@ -1,6 +1,8 @@
 import { test } from './support/test';
 
-test('an exchange', async ({ app, user, capture }) => {
+test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
+
+test('an exchange', async ({ app, page, user, capture }) => {
   await app.openAsNewHolder({
     homeCountry: 'AR',
     balances: { EUR: '1240.50' },
@@ -9,6 +11,10 @@ test('an exchange', async ({ app, user, capture }) => {
   await capture('empty');
   await user.press(/ARS/);
   await capture('wallet-sheet');
+  await page.evaluate(() => navigator.clipboard.writeText('1.500'));
+  await user.press('close', 'amountEntry:paste.label');
+  await user.waitForText('amountEntry:paste.question');
+  await capture('paste-sheet');
   await user.press('close');
   await app.pressKeys('2000');
   await capture('insufficient-balance');

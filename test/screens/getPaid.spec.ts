@@ -9,7 +9,9 @@ test('requests and the @name', async ({ app, user, capture }) => {
   await capture('username-sheet');
   await user.press('close', /^Cena/);
   await capture('request');
-  await user.press('back', 'getPaid:form.title');
+  await user.press('getPaid:cancelRequest.action');
+  await capture('cancel-request-sheet');
+  await user.press('close', 'back', 'getPaid:form.title');
   await app.pressKeys('42');
   await capture('request-amount');
   await user.press('continue');

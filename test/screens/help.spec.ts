@@ -11,7 +11,11 @@ test('Help and tickets', async ({ app, page, user, capture }) => {
   await capture('thread');
   await user.press('back', 'back');
   await page.getByRole('searchbox').fill('IBAN');
-  await capture('search');
+  await page
+    .getByRole('button', { expanded: false, name: /IBAN/ })
+    .first()
+    .click();
+  await capture('answer');
   await user.press('support:contact');
   await capture('new-ticket');
   await user.pressRow('support:form.linkedTransactionId');

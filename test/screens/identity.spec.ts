@@ -1,4 +1,9 @@
+import { ibanRoutes } from '@orilla/contract/iban';
+import { staffKycRoutes } from '@orilla/contract/staff/kyc';
+import { buildPath } from '@orilla/contract/route';
 import { SAMPLE_ACCOUNTS } from '../../dev/samples/sampleAccounts';
+import { staffCalls } from '../../dev/sandbox/staff/contract';
+import { submitIdentityCheck } from '../server/identityRequests';
 import { test } from './support/test';
 
 test('an identity check', async ({ app, user, capture }) => {
@@ -39,4 +44,48 @@ test('a verified holder', async ({ app, user, capture }) => {
   await capture('iban-active');
   await user.pressRow('back', 'identity:title');
   await capture('approved');
+});
+
+test('a rejected identity check', async ({
+  app,
+  request,
+  sandbox,
+  urls,
+  user,
+  capture,
+}) => {
+  const holder = await sandbox.createHolder();
+  const { id } = await submitIdentityCheck(holder);
+  const { cookie } = await sandbox.request(staffCalls.signInStaff);
+  await request.post(urls.api + buildPath(staffKycRoutes.decideCheck, { id }), {
+    headers: { cookie },
+    data: { status: 'rejected', reason: 'details_mismatch' },
+    failOnStatusCode: true,
+  });
+  await app.openAs(holder);
+  await user.pressRow('identity:verify');
+  await user.waitForText('identity:rejected.title');
+  await capture('rejected');
+  await app.setPhone({ cameraPermission: 'blocked' });
+  await user.press('identity:intro.resubmit');
+  await capture('camera-blocked');
+});
+
+test('a requested IBAN', async ({ app, page, user, capture }) => {
+  await app.openAsNewHolder({ kycStatus: 'approved' });
+  await user.pressRow('tabs:Account', 'iban:title');
+  await user.press('identity:location.consent');
+  await capture('iban-ready');
+  // The sandbox issues the IBAN in two seconds, so every read repeats the first response.
+  let response;
+  await page.route(`**/api${ibanRoutes.getIban.path}`, async route => {
+    if (route.request().method() !== 'GET') {
+      return route.continue();
+    }
+    response ??= route.fetch();
+    return route.fulfill({ response: await response });
+  });
+  await user.press('iban:activate');
+  await user.waitForText('iban:requested.title');
+  await capture('iban-requested');
 });

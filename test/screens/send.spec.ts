@@ -1,4 +1,7 @@
+import { beneficiaryRoutes } from '@orilla/contract/beneficiaries';
+import { buildSamplePayee } from '../../dev/samples/buildSamplePayee';
 import { CBU, EVM_ADDRESS } from '../accountFixtures';
+import { createPendingTransfer } from '../browser/support/createPendingTransfer';
 import { test } from './support/test';
 
 test('a first send, with conversion', async ({ app, user, capture }) => {
@@ -11,7 +14,8 @@ test('a first send, with conversion', async ({ app, user, capture }) => {
   await capture('scan-sheet');
   await user.press('close');
   await user.fillField('beneficiaries:account.label', CBU);
-  await user.fillField('beneficiaries:name.label', 'Rosa Ejemplo');
+  await user.fillField('beneficiaries:holderName.label', 'Rosa Ejemplo');
+  await user.fillField('nickname.label', 'Mamá');
   await capture('new-beneficiary-filled');
   await user.press('back');
   await capture('discard-sheet');
@@ -27,10 +31,12 @@ test('a first send, with conversion', async ({ app, user, capture }) => {
 
   await user.press('done', 'tabs:Account', 'beneficiaries:title');
   await capture('beneficiaries');
-  await user.press(/^Rosa Ejemplo/);
+  await user.press(/^Mamá/);
   await capture('beneficiary-sheet');
   await user.press('beneficiaries:details.rename');
   await capture('rename-sheet');
+  await user.press('close', /^Mamá/, 'beneficiaries:details.remove');
+  await capture('remove-sheet');
 });
 
 test('a withdrawal whose reply is lost', async ({
@@ -40,10 +46,12 @@ test('a withdrawal whose reply is lost', async ({
   capture,
 }) => {
   await app.openAsNewHolder({ balances: { USDC: '120' } });
-  await user.press('wallets:actions.withdraw', 'beneficiaries:empty.action');
+  await user.press('wallets:actions.withdraw');
+  await capture('withdrawal-destinations');
+  await user.press('beneficiaries:empty.action');
   await user.fillField('beneficiaries:account.label', EVM_ADDRESS);
   await user.press(/^USDC$/);
-  await user.fillField('beneficiaries:name.label', 'Ledger');
+  await user.fillField('beneficiaries:addressName.label', 'Ledger');
   await capture('withdrawal-address');
   await user.press('beneficiaries:add.save', 'amountEntry:max');
   await capture('withdrawal-amount');
@@ -57,4 +65,52 @@ test('a withdrawal whose reply is lost', async ({
   await app.enterPin();
   await user.waitForText('moneyRequest:checking.title');
   await capture('withdrawal-unanswered');
+  await page.route(/\/api\/idempotency-keys/, route => route.continue());
+  await user.waitForText('moneyRequest:notSent.title');
+  await capture('withdrawal-not-sent');
+});
+
+test('long names, large amounts and a name that the bank does not match', async ({
+  app,
+  sandbox,
+  user,
+  capture,
+}) => {
+  const holder = await sandbox.createHolder({
+    fullName: 'Maximiliana-Guadalupe de los Ángeles Ejemplo Muestra',
+    kycStatus: 'approved',
+    balances: { ARS: '128450300.75', USDT: '104250.123456' },
+  });
+  await holder.request(beneficiaryRoutes.createBeneficiary, {
+    body: buildSamplePayee(
+      'Inmobiliaria Mismatch del Río de la Plata Sociedad Anónima',
+      'ARS',
+    ),
+  });
+  await app.openAs(holder);
+  await user.waitForText('home:recent');
+  await capture('long-home');
+  await user.pressRow('currencies.ARS');
+  await user.press('wallets:actions.send', /^Inmobiliaria/);
+  await user.press('amountEntry:max');
+  await capture('long-amount');
+  await user.press('continue');
+  await user.waitForText('beneficiaries:payeeCheck.no_match.title');
+  await capture('long-review-mismatch');
+});
+
+test('a shared tracking link', async ({
+  app,
+  context,
+  sandbox,
+  user,
+  capture,
+}) => {
+  const holder = await sandbox.createHolder({ balances: { ARS: '10000' } });
+  await createPendingTransfer(sandbox, holder);
+  await context.grantPermissions(['clipboard-write']);
+  await app.openAs(holder);
+  await user.press(/^Mamá/, 'getPaid:tracking.share');
+  await user.pressRow('getPaid:tracking.revoke');
+  await capture('revoke-tracking-sheet');
 });

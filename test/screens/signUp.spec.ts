@@ -14,7 +14,9 @@ test('from Welcome to an empty account', async ({
   await page.goto('/');
   await user.waitForText('auth:welcome.start');
   await capture('welcome');
-  await user.press('auth:welcome.start');
+  await user.pressRow('account:language');
+  await capture('language-sheet');
+  await user.press('close', 'auth:welcome.start');
   await capture('email');
   await user.press('auth:code.send');
   await capture('email-invalid');
@@ -31,14 +33,19 @@ test('from Welcome to an empty account', async ({
   await user.pressRow('onboarding:details.birthDate');
   await page.locator('input[type=date]').fill('1994-03-12');
   await user.press(/^OK$/);
+  await user.pressRow('onboarding:details.homeCountry');
+  await capture('country-sheet');
+  await user.press('close');
   for (const field of ['residenceCountry', 'homeCountry']) {
     await user.pressRow(`onboarding:details.${field}`);
-    await capture(`${field}-sheet`);
     await page.getByRole('searchbox').fill('Argentina');
     await user.press(/Argentina/);
   }
   await user.press('continue');
   await capture('phone');
+  await user.pressRow('onboarding:phone.callingCode');
+  await capture('calling-code-sheet');
+  await user.press('close');
   await user.fillField('onboarding:phone.number', phone);
   await user.press('auth:code.send');
   await user.fillField('auth:code.label', await sandbox.readCode(phone));
@@ -52,6 +59,4 @@ test('from Welcome to an empty account', async ({
   await capture('biometrics');
   await user.press('auth:biometrics.decline');
   await capture('home-empty');
-  await user.press('tabs:Activity');
-  await capture('activity-empty');
 });

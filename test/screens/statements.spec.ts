@@ -14,3 +14,15 @@ test('the monthly overview and documents', async ({ app, user, capture }) => {
   await user.pressRow('back', 'tabs:Account', 'statements:letter.title');
   await capture('letter');
 });
+
+test('an issued balance letter', async ({ app, user, capture }) => {
+  await app.openAsNewHolder({
+    kycStatus: 'approved',
+    balances: { EUR: '2400' },
+  });
+  await user.pressRow('tabs:Account', 'statements:letter.title');
+  await user.press('statements:letter.create');
+  await capture('letter-issued');
+  await user.press(/^(Revoke|Anular) /);
+  await capture('revoke-letter-sheet');
+});

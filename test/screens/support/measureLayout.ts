@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-/** Returns the visible texts that cross a side of the viewport, outside any horizontal scroller. */
+/** Returns the visible texts that cross a side of the viewport, unless they scroll or end in an ellipsis. */
 export function findOverflowingTexts(page: Page): Promise<string[]> {
   return page.evaluate(() => {
     function isInHorizontalScroller(element: Element | null): boolean {
@@ -25,6 +25,7 @@ export function findOverflowingTexts(page: Page): Promise<string[]> {
         (left < -1 || right > window.innerWidth + 1) &&
         parentElement!.checkVisibility({ opacityProperty: true }) &&
         !parentElement!.closest('[aria-hidden=true]') &&
+        getComputedStyle(parentElement!).textOverflow !== 'ellipsis' &&
         !isInHorizontalScroller(parentElement)
       ) {
         texts.push(textContent!);
