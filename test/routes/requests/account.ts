@@ -103,6 +103,15 @@ export const ACCOUNT_REQUESTS = [
   defineStaffRequest(holderRoutes.getHolder, async server => ({
     params: { id: (await createVerifiedHolder(server)).profileId },
   })),
+  defineStaffRequest(holderRoutes.correctDetails, async server => ({
+    params: { id: (await server.createHolder()).profileId },
+    body: {
+      fullName: 'Ana María Ejemplo',
+      birthDate: '1990-05-17',
+      residenceCountry: 'ES',
+      homeCountry: 'PE',
+    },
+  })),
   defineRequest(holderRoutes.downloadSealedRecord, async server => {
     const { profileId } = await createErasedHolder(server);
     // The grace period would end a session from before the erasure.
