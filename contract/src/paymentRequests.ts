@@ -10,6 +10,7 @@ import {
 } from './common';
 import { currencySchema, networkSchema } from './currency';
 import { defineRoute } from './route';
+import { transactionSchema } from './transactions';
 
 export const MAX_REQUEST_NOTE_LENGTH = 80;
 export const REQUEST_VALIDITY_DAYS = 30;
@@ -23,7 +24,7 @@ const paymentRequestSchema = z.object({
   note: z.string().nullable(),
   /** The public page; null once it is revoked or has expired. */
   url: z.url().nullable(),
-  /** The deposit or transfer that paid the request. */
+  /** The deposit or transfer with which the holder marked the request as paid. */
   transactionId: idSchema.nullable(),
   createdAt: timestampSchema,
   expiresAt: timestampSchema,
@@ -62,6 +63,25 @@ export const paymentRequestRoutes = {
     summary: 'Read a payment request',
     access: 'holder',
     params: idParamsSchema,
+    response: paymentRequestSchema,
+  }),
+  listMatchingPayments: defineRoute({
+    method: 'GET',
+    path: '/payment-requests/:id/matches',
+    summary:
+      "List the payments of a request's amount that arrived while it was open, newest first",
+    access: 'holder',
+    params: idParamsSchema,
+    query: pageQuerySchema,
+    response: createPageSchema(transactionSchema),
+  }),
+  markRequestPaid: defineRoute({
+    method: 'POST',
+    path: '/payment-requests/:id/payment',
+    summary: 'Mark a request as paid by one of its matching payments',
+    access: 'holder',
+    params: idParamsSchema,
+    body: z.object({ transactionId: idSchema }),
     response: paymentRequestSchema,
   }),
   revokePaymentRequest: defineRoute({

@@ -10,7 +10,7 @@ function generateUsername() {
   return `ana_${randomBytes(3).toString('hex')}`;
 }
 
-test('a request link turns paid when the money arrives', async ({
+test('a request link turns paid when the holder accepts the payment that arrived', async ({
   app,
   page,
   sandbox,
@@ -33,6 +33,7 @@ test('a request link turns paid when the money arrives', async ({
   await sandbox.request(depositCalls.sendDeposit, {
     body: { email, currency: 'EUR', amount: '42.50' },
   });
+  await getButton(page, 'Mark as paid').click();
 
   await expect(getVisibleText(page, /^Paid$/)).toBeVisible();
   await requestPage.getByRole('link', { name: 'Español' }).click();

@@ -5,7 +5,8 @@ const en = {
   formatHeading: (name: string) => `Request from ${name}`,
   open: 'Waiting for payment',
   paid: 'Paid',
-  paidMessage: 'This amount has arrived. There’s nothing more to pay.',
+  paidMessage:
+    'The person who asked has marked it as paid. There’s nothing more to pay.',
   instructionsHeading: 'How to pay',
   qrCode: 'QR code',
   qrHints: {
@@ -24,7 +25,7 @@ const en = {
     address: 'Address',
   },
   exactAmount:
-    'Send the exact amount in one payment, so that this request shows as paid.',
+    'Send the exact amount in one payment. This page shows Paid only once they confirm it, so don’t pay twice.',
   formatNetworkWarning: (currency: string, network: string) =>
     `Send only ${currency} on ${network}. Other coins or networks can be lost.`,
   formatUsernameHint: (username: string) =>
@@ -38,7 +39,8 @@ const es: typeof en = {
   formatHeading: name => `Solicitud de ${name}`,
   open: 'Pendiente de pago',
   paid: 'Pagada',
-  paidMessage: 'Este monto ya llegó. No queda nada por pagar.',
+  paidMessage:
+    'Quien hizo la solicitud la marcó como pagada. No queda nada por pagar.',
   instructionsHeading: 'Cómo pagar',
   qrCode: 'Código QR',
   qrHints: {
@@ -57,7 +59,7 @@ const es: typeof en = {
     address: 'Dirección',
   },
   exactAmount:
-    'Envía el monto exacto en un solo pago para que la solicitud figure como pagada.',
+    'Envía el monto exacto en un solo pago. La solicitud figurará como pagada cuando esa persona lo confirme, así que no pagues dos veces.',
   formatNetworkWarning: (currency, network) =>
     `Envía solo ${currency} por ${network}. Otras monedas o redes pueden perderse.`,
   formatUsernameHint: username =>

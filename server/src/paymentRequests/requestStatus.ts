@@ -1,4 +1,5 @@
 import { toAmountString } from '@orilla/contract/amount';
+import { ApiError } from '@orilla/contract/errors';
 import {
   paymentRequestRoutes,
   REQUEST_VALIDITY_DAYS,
@@ -7,7 +8,18 @@ import { addDays } from 'date-fns/addDays';
 import type { TransactionRow } from '../ledger/tables';
 import type { Ledger } from '../ledger/withLedger';
 import { sendNotice } from '../notices/sendNotice';
+import {
+  findMatchingRequest,
+  selectMatchingPayments,
+} from './matchingPayments';
 import type { PaymentRequestRow } from './tables';
+
+function publishChange(ledger: Ledger, profileId: string): void {
+  ledger.live.publish(profileId, {
+    type: 'changed',
+    paths: [paymentRequestRoutes.listPaymentRequests.path],
+  });
+}
 
 async function announceStatus(
   ledger: Ledger,
@@ -20,39 +32,50 @@ async function announceStatus(
     amount: toAmountString(amount, currency),
     currency,
   });
-  ledger.live.publish(profileId, {
-    type: 'changed',
-    paths: [paymentRequestRoutes.listPaymentRequests.path],
-  });
+  publishChange(ledger, profileId);
 }
 
-/** Marks as paid the oldest request for exactly this amount that was open when `deposit` was first seen. */
-export async function payMatchingRequest(
+/** Asks the holder whether `deposit` pays an open request of the same amount. */
+export async function announceMatchingRequest(
   ledger: Ledger,
   deposit: TransactionRow,
 ): Promise<void> {
-  const matchingId = ledger.database
-    .selectFrom('paymentRequests')
-    .select('id')
-    .where('profileId', '=', deposit.profileId)
-    .where('currency', '=', deposit.currency)
-    .where('amount', '=', deposit.amount)
-    .where('transactionId', 'is', null)
-    .where('revokedAt', 'is', null)
-    .where('createdAt', '<=', deposit.createdAt)
-    .where('expiresAt', '>', deposit.createdAt)
-    .orderBy('id')
-    .limit(1)
-    .forUpdate();
-  const request = await ledger.database
-    .updateTable('paymentRequests')
-    .set({ transactionId: deposit.id })
-    .where('id', '=', matchingId)
-    .returningAll()
-    .executeTakeFirst();
+  const request = await findMatchingRequest(ledger.database, deposit);
   if (request) {
     await announceStatus(ledger, 'request_paid', request);
   }
+}
+
+/** Runs under the holder's lock, so that a recall cannot pass between the check and the update. */
+export async function markRequestPaid(
+  ledger: Ledger,
+  request: PaymentRequestRow,
+  transactionId: string,
+): Promise<PaymentRequestRow> {
+  if (request.transactionId === transactionId) {
+    return request;
+  }
+  const payment = selectMatchingPayments(ledger.database, request).where(
+    'id',
+    '=',
+    transactionId,
+  );
+  const paidRequest = await ledger.database
+    .updateTable('paymentRequests')
+    .set({ transactionId })
+    .where('id', '=', request.id)
+    .where('transactionId', 'is', null)
+    .where(({ exists }) => exists(payment))
+    .returningAll()
+    .executeTakeFirstOrThrow(
+      () =>
+        new ApiError(
+          'not_found',
+          '"transactionId" is not a matching payment of an unpaid request',
+        ),
+    );
+  publishChange(ledger, request.profileId);
+  return paidRequest;
 }
 
 /** Reopens the request that a recalled `deposit` paid, for a full term. A revoked link stays revoked. */

@@ -3,12 +3,31 @@ import { paymentRequestRoutes as routes } from '@orilla/contract/paymentRequests
 import type { FastifyInstance } from 'fastify';
 import type { ServerContext } from '../context';
 import { mapPage, selectPageById } from '../database/pagination';
+import type { Database } from '../database/tables';
 import { registerRoute } from '../http/registerRoute';
+import { withLedger } from '../ledger/withLedger';
+import { toTransaction } from '../transactions/toTransaction';
 import { createPaymentRequest } from './createPaymentRequest';
+import { selectMatchingPayments } from './matchingPayments';
+import { markRequestPaid } from './requestStatus';
+import type { PaymentRequestRow } from './tables';
 import { toPaymentRequest } from './toPaymentRequest';
 
 function createNotFoundError(): ApiError {
   return new ApiError('not_found', 'The payment request does not exist');
+}
+
+function getOwnRequest(
+  database: Database,
+  profileId: string,
+  id: string,
+): Promise<PaymentRequestRow> {
+  return database
+    .selectFrom('paymentRequests')
+    .selectAll()
+    .where('profileId', '=', profileId)
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(createNotFoundError);
 }
 
 export function registerPaymentRequestRoutes(
@@ -16,15 +35,13 @@ export function registerPaymentRequestRoutes(
   context: ServerContext,
 ): void {
   const { database, clock } = context;
-  const selectOwnRequests = (profileId: string) =>
-    database
-      .selectFrom('paymentRequests')
-      .selectAll()
-      .where('profileId', '=', profileId);
 
   registerRoute(api, routes.listPaymentRequests, async ({ session, query }) => {
     const page = await selectPageById(
-      selectOwnRequests(session.profileId),
+      database
+        .selectFrom('paymentRequests')
+        .selectAll()
+        .where('profileId', '=', session.profileId),
       'id',
       query,
     );
@@ -37,11 +54,37 @@ export function registerPaymentRequestRoutes(
   });
 
   registerRoute(api, routes.getPaymentRequest, async ({ session, params }) => {
-    const row = await selectOwnRequests(session.profileId)
-      .where('id', '=', params.id)
-      .executeTakeFirstOrThrow(createNotFoundError);
+    const row = await getOwnRequest(database, session.profileId, params.id);
     return toPaymentRequest(context, row);
   });
+
+  registerRoute(
+    api,
+    routes.listMatchingPayments,
+    async ({ session, params, query }) => {
+      const row = await getOwnRequest(database, session.profileId, params.id);
+      const payments = selectMatchingPayments(database, row);
+      return mapPage(
+        await selectPageById(payments, 'id', query),
+        toTransaction,
+      );
+    },
+  );
+
+  registerRoute(
+    api,
+    routes.markRequestPaid,
+    async ({ session: { profileId }, params, body }) => {
+      const row = await withLedger(context, [profileId], async ledger =>
+        markRequestPaid(
+          ledger,
+          await getOwnRequest(ledger.database, profileId, params.id),
+          body.transactionId,
+        ),
+      );
+      return toPaymentRequest(context, row);
+    },
+  );
 
   registerRoute(
     api,

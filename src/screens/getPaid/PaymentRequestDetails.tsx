@@ -11,6 +11,7 @@ import StatusMedallion from '../../components/StatusMedallion';
 import Text from '../../components/Text';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { spacing } from '../../theme';
+import MatchingPayments from './MatchingPayments';
 import RequestStatusBadge from './RequestStatusBadge';
 import RevokeRequestButton from './RevokeRequestButton';
 
@@ -44,6 +45,7 @@ export default function PaymentRequestDetails({
           <RequestStatusBadge status={status} />
         </View>
       </View>
+      {status !== 'paid' && <MatchingPayments requestId={request.id} />}
       {status === 'open' && url !== null && (
         <QrCard value={url} label={t('request.qrCode')}>
           <Text variant="caption" color="muted" align="center">

@@ -12,18 +12,19 @@ function getRequestTarget({ requestId }: RequestParams): NoticeTarget {
 }
 
 export const paymentRequestNotices = {
+  // Sent on a match by amount, before the holder has marked the request as paid.
   request_paid: defineNotice<RequestParams>({
-    tone: 'success',
+    tone: 'info',
     channels: ['mail'],
     getTarget: getRequestTarget,
     text: {
       en: ({ amount, currency }, { formatAmount }) => ({
-        title: 'Request paid',
-        body: `The ${formatAmount(amount, currency)} you requested has arrived.`,
+        title: 'Is this for your request?',
+        body: `A payment of ${formatAmount(amount, currency)} arrived, the amount you requested. Check who sent it, then mark the request as paid.`,
       }),
       es: ({ amount, currency }, { formatAmount }) => ({
-        title: 'Solicitud pagada',
-        body: `Llegó el pago de ${formatAmount(amount, currency)} que solicitaste.`,
+        title: '¿Es el pago de tu solicitud?',
+        body: `Llegó un pago de ${formatAmount(amount, currency)}, el monto que solicitaste. Revisa quién lo envió y marca la solicitud como pagada.`,
       }),
     },
   }),
