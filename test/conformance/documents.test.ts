@@ -62,6 +62,29 @@ test('formulas and markup in a name stay text', async () => {
   expect(await fetchStatementText(holder)).toContain(counterparty);
 });
 
+test.each([
+  '王小明',
+  '山﨑さくら',
+  '김민준',
+  'محمد مثال',
+  'דוד כהן',
+  'Иван Петров',
+])('the name %s is printed', async fullName => {
+  const holder = await server.createHolder({ fullName });
+  await receiveDeposit(server, holder, { amount: '1', counterparty: fullName });
+
+  const text = await fetchStatementText(holder);
+
+  // As the holder, as the counterparty and in the footer.
+  expect(text.match(new RegExp(fullName, 'g'))).toHaveLength(3);
+});
+
+test('a character that no font has is printed as its code point', async () => {
+  const holder = await server.createHolder({ fullName: 'Ana அ' });
+
+  expect(await fetchStatementText(holder)).toContain('Ana [U+0B85]');
+});
+
 test("a letter's QR code holds the address of its page", async () => {
   const holder = await server.createHolder({ kycStatus: 'approved' });
   const { id, url } = await holder.request(balanceLetterRoutes.createLetter, {

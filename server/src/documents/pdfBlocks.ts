@@ -5,6 +5,7 @@ import {
   type Pdf,
   type TextStyle,
 } from './pdfStyle';
+import { drawText } from './pdfText';
 
 // Each function draws at `pdf.y` and moves it below what it drew.
 
@@ -38,10 +39,8 @@ export function drawParagraph(
   text: string,
   style: TextStyle = 'paragraph',
 ): void {
-  setTextStyle(pdf, style).text(text, PAGE.margin, pdf.y, {
-    width: PAGE.contentWidth,
-    lineGap: 3,
-  });
+  pdf.x = PAGE.margin;
+  drawText(pdf, text, style, { width: PAGE.contentWidth, lineGap: 3 });
   pdf.moveDown(0.7);
 }
 
@@ -56,9 +55,10 @@ export function drawFields(
     const top = pdf.y;
     let bottom = top;
     fields.slice(index, index + 2).forEach(({ label, value }, columnIndex) => {
-      const x = PAGE.margin + columnIndex * width;
-      setTextStyle(pdf, 'caption').text(label, x, top, options);
-      setTextStyle(pdf, 'paragraph').text(value, x, pdf.y, options);
+      pdf.x = PAGE.margin + columnIndex * width;
+      pdf.y = top;
+      drawText(pdf, label, 'caption', options);
+      drawText(pdf, value, 'paragraph', options);
       bottom = Math.max(bottom, pdf.y);
     });
     pdf.y = bottom + COLUMN_GAP;
@@ -73,11 +73,11 @@ function drawCellText(
   { width, isNumeric }: Column,
 ): void {
   const textWidth = width - COLUMN_GAP;
-  setTextStyle(pdf, style);
   if (!isNumeric) {
-    pdf.text(text, { width: textWidth });
+    drawText(pdf, text, style, { width: textWidth });
     return;
   }
+  setTextStyle(pdf, style);
   const features: PDFKit.Mixins.OpenTypeFeatures[] = ['tnum'];
   const scale = Math.min(1, textWidth / pdf.widthOfString(text, { features }));
   setTextStyle(pdf, style, scale).text(text, {

@@ -1,4 +1,4 @@
-import { resolveServerPath } from '../paths';
+import { REGULAR_FONT, SEMIBOLD_FONT } from './pdfFonts';
 
 export type Pdf = PDFKit.PDFDocument;
 
@@ -14,10 +14,7 @@ export const COLORS = {
   link: '#2468B8',
 };
 
-const REGULAR_FONT = resolveServerPath('../assets/fonts/Inter-Regular.ttf');
-const SEMIBOLD_FONT = resolveServerPath('../assets/fonts/Inter-SemiBold.ttf');
-
-const TEXT_STYLES = {
+export const TEXT_STYLES = {
   wordmark: { font: SEMIBOLD_FONT, size: 22, color: COLORS.text },
   title: { font: SEMIBOLD_FONT, size: 16, color: COLORS.text },
   heading: { font: SEMIBOLD_FONT, size: 12, color: COLORS.text },

@@ -5,6 +5,7 @@ import { SHORE_PATH, SUN_PATH } from '../logoPaths';
 import { DOCUMENT_TEXT } from './documentText';
 import { drawRule } from './pdfBlocks';
 import { COLORS, PAGE, setTextStyle, type Pdf } from './pdfStyle';
+import { drawText } from './pdfText';
 
 const FOOTER_TOP = 782;
 const PAGE_NUMBER_WIDTH = 90;
@@ -44,22 +45,19 @@ function drawFooters(pdf: Pdf, frame: PdfFrame): void {
     pdf.switchToPage(pageIndex);
     pdf.y = FOOTER_TOP;
     drawRule(pdf);
-    setTextStyle(pdf, 'caption')
-      .text(
-        `${frame.issuer}\n${frame.title} · ${frame.holderName}`,
-        PAGE.margin,
-        top,
-        {
-          width: PAGE.contentWidth - PAGE_NUMBER_WIDTH,
-          height,
-          ellipsis: true,
-        },
-      )
-      .text(formatPageNumber(pageIndex + 1, pageCount), PAGE.margin, top, {
-        width: PAGE.contentWidth,
-        height,
-        align: 'right',
-      });
+    pdf.x = PAGE.margin;
+    pdf.y = top;
+    drawText(
+      pdf,
+      `${frame.issuer}\n${frame.title} · ${frame.holderName}`,
+      'caption',
+      { width: PAGE.contentWidth - PAGE_NUMBER_WIDTH, height },
+    );
+    pdf.text(formatPageNumber(pageIndex + 1, pageCount), PAGE.margin, top, {
+      width: PAGE.contentWidth,
+      height,
+      align: 'right',
+    });
   }
 }
 

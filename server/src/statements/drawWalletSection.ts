@@ -12,7 +12,8 @@ import {
   type Column,
   type Row,
 } from '../documents/pdfBlocks';
-import { COLORS, PAGE, setTextStyle, type Pdf } from '../documents/pdfStyle';
+import { COLORS, PAGE, type Pdf } from '../documents/pdfStyle';
+import { measureTextHeight } from '../documents/pdfText';
 import type { StatementWallet } from './openStatement';
 import type { StatementLine } from './readLines';
 import { STATEMENT_TEXT } from './statementText';
@@ -103,9 +104,11 @@ async function drawLines(
 
   drawTableRow(pdf, LINE_COLUMNS, header);
   for (const line of lines) {
-    const descriptionHeight = setTextStyle(pdf, 'body').heightOfString(
+    const descriptionHeight = measureTextHeight(
+      pdf,
       line.description,
-      { width: DESCRIPTION_WIDTH },
+      'body',
+      DESCRIPTION_WIDTH,
     );
     if (ensureSpace(pdf, descriptionHeight + ROW_EXTRA_HEIGHT)) {
       // Other requests run between pages.
