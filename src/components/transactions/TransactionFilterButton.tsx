@@ -1,7 +1,7 @@
 import { CURRENCIES } from '@orilla/contract/currency';
-import type {
-  TransactionFilter,
-  TransactionType,
+import {
+  transactionTypeSchema,
+  type TransactionFilter,
 } from '@orilla/contract/transactions';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,19 +9,6 @@ import Button from '../Button';
 import ChipGroup from '../ChipGroup';
 import IconButton from '../IconButton';
 import Sheet from '../Sheet';
-
-const FILTER_TYPES: TransactionType[] = [
-  'deposit',
-  'withdrawal',
-  'transfer_out',
-  'bill',
-  'topup',
-  'exchange_out',
-  'exchange_in',
-  'card_payment',
-  'atm',
-  'refund',
-];
 
 interface TransactionFilterButtonProps {
   filter: TransactionFilter;
@@ -39,7 +26,7 @@ export default function TransactionFilterButton({
   const [isOpen, setIsOpen] = useState(false);
   const typeOptions = [
     { value: undefined, label: t('filter.allTypes') },
-    ...FILTER_TYPES.map(value => ({
+    ...transactionTypeSchema.options.map(value => ({
       value,
       label: t(`filter.types.${value}`),
     })),
