@@ -1,4 +1,6 @@
+import { paymentRequestRoutes } from '@orilla/contract/paymentRequests';
 import { SAMPLE_ACCOUNTS } from '../../dev/samples/sampleAccounts';
+import { depositCalls } from '../../dev/sandbox/deposits/contract';
 import { test } from './support/test';
 
 test('requests and the @name', async ({ app, user, capture }) => {
@@ -16,6 +18,30 @@ test('requests and the @name', async ({ app, user, capture }) => {
   await capture('request-amount');
   await user.press('continue');
   await capture('request-note-sheet');
+});
+
+test('a request with a matching payment', async ({
+  app,
+  user,
+  sandbox,
+  capture,
+}) => {
+  const holder = await sandbox.createHolder();
+  const money = { currency: 'EUR', amount: '42.50' };
+  await holder.request(paymentRequestRoutes.createPaymentRequest, {
+    body: { ...money, note: 'Cena' },
+  });
+  await sandbox.request(depositCalls.sendDeposit, {
+    body: { ...money, email: holder.email },
+  });
+  await app.openAs(holder);
+  await user.pressRow('tabs:Account', 'getPaid:title');
+  await user.press(/^Cena/);
+  await user.waitForText('getPaid:matches.title');
+  await capture('request-matched');
+  await user.press('getPaid:matches.confirm');
+  await user.waitForText('getPaid:request.viewReceipt');
+  await capture('request-paid');
 });
 
 test('a transfer to an @name', async ({ app, user, capture }) => {

@@ -7,6 +7,7 @@ import { usernameRoutes } from '@orilla/contract/usernames';
 import { deriveCbu } from '../../../dev/sandbox/accountNumbers';
 import type { TestHolder } from '../../server/createTestHolder';
 import { requestUsername } from '../../server/instantTransferRequests';
+import { receiveDeposit } from '../../server/statementRequests';
 import {
   defineEventRequest,
   defineHolderRequest,
@@ -75,6 +76,22 @@ export const DEPOSIT_REQUESTS = [
   defineHolderRequest(
     paymentRequestRoutes.revokePaymentRequest,
     selectNewPaymentRequest,
+  ),
+  defineHolderRequest(
+    paymentRequestRoutes.listMatchingPayments,
+    async holder => ({ ...(await selectNewPaymentRequest(holder)), query: {} }),
+  ),
+  defineHolderRequest(
+    paymentRequestRoutes.markRequestPaid,
+    async (holder, server) => {
+      const { params } = await selectNewPaymentRequest(holder);
+      await receiveDeposit(server, holder, { amount: PAYMENT_REQUEST.amount });
+      const { items } = await holder.request(
+        paymentRequestRoutes.listMatchingPayments,
+        { params, query: {} },
+      );
+      return { params, body: { transactionId: items[0]!.id } };
+    },
   ),
   defineLinkRequest('/pay/:token', createPaymentRequest),
 
