@@ -13,9 +13,10 @@ interface SessionRow extends Session {
 }
 
 // `limit 1` keeps the cached plan an index lookup, however small the table was when it was planned.
+// `select $1` hides the array's length, for which PostgreSQL would plan each call anew.
 const FIND_SESSIONS = `
   select token.position::int - 1 as "tokenIndex", session.*
-  from unnest($1::bytea[]) with ordinality as token (hash, position),
+  from unnest((select $1::bytea[])) with ordinality as token (hash, position),
   lateral (
     select id, email, profile_id as "profileId", stage, device_name as "deviceName",
       previous_refresh_token_hash is not null as "hasPendingRotation",

@@ -1,4 +1,4 @@
-import { createHash, createHmac, hkdfSync, randomBytes } from 'node:crypto';
+import { createHmac, hash, hkdfSync, randomBytes } from 'node:crypto';
 import type { Settings } from '../settings';
 
 const KEY_BYTES = 32;
@@ -29,5 +29,5 @@ export function generateSecret(): string {
 
 /** For values of `generateSecret`, which are too long to guess. */
 export function hashSecret(secret: string): Buffer {
-  return createHash('sha256').update(secret).digest();
+  return hash('sha256', secret, 'buffer');
 }

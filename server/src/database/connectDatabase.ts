@@ -5,6 +5,8 @@ import type { Logger } from 'pino';
 import type { Database, Tables } from './tables';
 
 const CONNECTION_TIMEOUT_MS = 30_000;
+/** A new connection has no cached catalog or plans, so one is kept through a pause in traffic. */
+const IDLE_CONNECTION_TIMEOUT_MS = 300_000;
 /** A process that freezes or loses its network would keep its holders locked for hours. */
 const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
 
@@ -33,6 +35,7 @@ export function connectDatabase(
     keepAlive: true,
     keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idleTimeoutMillis: IDLE_CONNECTION_TIMEOUT_MS,
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     ...config,
     connectionString: addDefaultUser(config.connectionString),

@@ -1,5 +1,6 @@
 import type { ServerContext } from '../context';
 import { createBatchLoader } from '../database/createBatchLoader';
+import { toRecordsetJson, toSnakeCase } from '../database/toRecordsetJson';
 import type { Account } from './account';
 import { publishTransactions, type Posting } from './posting';
 
@@ -13,25 +14,6 @@ interface OptimisticPosting<Table extends keyof Posting> {
 export type PostIfUnchanged<Table extends keyof Posting> = (
   request: OptimisticPosting<Table>,
 ) => Promise<boolean>;
-
-const snakeCaseNames = new Map<string, string>();
-
-function toSnakeCase(name: string): string {
-  let snakeCaseName = snakeCaseNames.get(name);
-  if (!snakeCaseName) {
-    snakeCaseName = name.replace(/[A-Z]/g, '_$&').toLowerCase();
-    snakeCaseNames.set(name, snakeCaseName);
-  }
-  return snakeCaseName;
-}
-
-function toColumnValues(row: object): Record<string, unknown> {
-  const columnValues: Record<string, unknown> = {};
-  for (const name in row) {
-    columnValues[toSnakeCase(name)] = row[name as keyof typeof row];
-  }
-  return columnValues;
-}
 
 /**
  * `skip locked` keeps one busy holder from stalling the batch, and batches from deadlocking.
@@ -85,14 +67,12 @@ export function createOptimisticPoster<Table extends keyof Posting>(
         version: account.version,
       }));
       const rowsByTable = tables.map(table =>
-        candidates
-          .flatMap<object>(({ posting }) => posting[table] ?? [])
-          .map(toColumnValues),
+        candidates.flatMap<object>(({ posting }) => posting[table] ?? []),
       );
       const { rows } = await pool.query<{ id: string }>({
         name: statementName,
         text,
-        values: [versions, ...rowsByTable].map(value => JSON.stringify(value)),
+        values: [versions, ...rowsByTable].map(toRecordsetJson),
       });
 
       const unchangedIds = new Set(rows.map(row => row.id));

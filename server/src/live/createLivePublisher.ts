@@ -13,6 +13,12 @@ const MAX_NOTIFY_BYTES = 7999;
 /** Sent in place of an event that NOTIFY cannot carry: it makes the client refetch. */
 const REFETCH_EVENT: LiveEvent = { type: 'ready' };
 
+// JSON has no line break, so lines need none of the escaping that array elements do.
+const NOTIFY_LINES = `
+  select count(pg_notify(channel, payload))
+  from rows from (string_to_table($1, chr(10)), string_to_table($2, chr(10)))
+    as message (channel, payload)`;
+
 /** NOTIFY takes a global lock until commit, so messages are sent in batches of their own. */
 export function createLivePublisher(pool: Pool, logger: Logger): LivePublisher {
   const channels: string[] = [];
@@ -26,8 +32,8 @@ export function createLivePublisher(pool: Pool, logger: Logger): LivePublisher {
     try {
       await pool.query({
         name: 'notify_live',
-        text: 'select count(pg_notify(channel, payload)) from unnest($1::text[], $2::text[]) as message (channel, payload)',
-        values: [channels.splice(0), payloads.splice(0)],
+        text: NOTIFY_LINES,
+        values: [channels.splice(0).join('\n'), payloads.splice(0).join('\n')],
       });
     } catch (error) {
       logger.error(error, 'Failed to publish live events');

@@ -1,5 +1,6 @@
 import { toAmountString } from '@orilla/contract/amount';
 import type { Transaction } from '@orilla/contract/transactions';
+import { toIsoString } from '../calendar/toIsoString';
 import type { TransactionRow } from '../ledger/tables';
 import { toReference } from './reference';
 
@@ -18,7 +19,7 @@ export function toTransaction(row: TransactionRow): Transaction {
     reference: toReference(row.id),
     externalRef: row.externalRef,
     exchangeId: row.exchangeId,
-    createdAt: row.createdAt.toISOString(),
-    completedAt: row.completedAt?.toISOString() ?? null,
+    createdAt: toIsoString(row.createdAt),
+    completedAt: row.completedAt && toIsoString(row.completedAt),
   };
 }
