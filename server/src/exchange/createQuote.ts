@@ -1,88 +1,17 @@
-import { Decimal, toAmountString } from '@orilla/contract/amount';
-import { ApiError } from '@orilla/contract/errors';
-import {
-  QUOTE_VALIDITY_SECONDS,
-  type Quote,
-  type QuoteRequest,
-} from '@orilla/contract/exchange';
-import {
-  convertAmount,
-  getQuoteRate,
-  getRequiredFromAmount,
-  type PricedPair,
-} from '@orilla/contract/exchangeMath';
-import { addSeconds } from 'date-fns/addSeconds';
-import { v7 as uuidv7 } from 'uuid';
+import type { Quote, QuoteRequest } from '@orilla/contract/exchange';
 import type { ServerContext } from '../context';
-import { assertStorableAmount, assertValidPrecision } from '../ledger/amounts';
-import {
-  getEuroValue,
-  getQuotablePrices,
-  requirePrice,
-} from '../rates/getPrices';
-import type { QuoteRow } from './tables';
-import { toConversion } from './toConversion';
+import { listPriceRows } from '../rates/getPrices';
+import { buildQuote } from './buildQuote';
+import { toQuote } from './toQuote';
 
-function getFromAmount(
-  { fromAmount, toAmount }: QuoteRequest,
-  pair: PricedPair,
-): string {
-  if (fromAmount !== undefined) {
-    assertValidPrecision(fromAmount, pair.from);
-    return fromAmount;
-  }
-  if (toAmount !== undefined) {
-    assertValidPrecision(toAmount, pair.to);
-    return getRequiredFromAmount(toAmount, pair);
-  }
-  throw new Error('A quote request needs "fromAmount" or "toAmount"');
-}
-
-/** Prices an exchange. Balances and limits are checked when the quote is executed. */
+/** Stores a quote as part of a larger operation. */
 export async function createQuote(
   context: Pick<ServerContext, 'database' | 'settings' | 'clock'>,
   profileId: string,
   request: QuoteRequest,
 ): Promise<Quote> {
-  const { from, to } = request;
-  const prices = await getQuotablePrices(context, request);
-  const pair = {
-    from,
-    to,
-    fromPrice: requirePrice(prices, from),
-    toPrice: requirePrice(prices, to),
-  };
-  const fromAmount = getFromAmount(request, pair);
-  const toAmount = convertAmount(fromAmount, pair);
-  assertStorableAmount(fromAmount);
-  assertStorableAmount(toAmount);
-  if (new Decimal(toAmount).eq('0')) {
-    throw new ApiError(
-      'amount_too_small',
-      `${fromAmount} ${from} rounds down to zero ${to}`,
-    );
-  }
-
-  const row: QuoteRow = {
-    id: uuidv7(),
-    profileId,
-    fromCurrency: from,
-    toCurrency: to,
-    fromAmount,
-    toAmount,
-    targetAmount: request.toAmount
-      ? toAmountString(request.toAmount, to)
-      : null,
-    rate: getQuoteRate(fromAmount, pair),
-    euroValue: getEuroValue(prices, from, fromAmount),
-    expiresAt: addSeconds(context.clock.now(), QUOTE_VALIDITY_SECONDS),
-  };
+  const priceRows = await listPriceRows(context.database);
+  const row = buildQuote(context, priceRows, profileId, request);
   await context.database.insertInto('quotes').values(row).execute();
-  return {
-    id: row.id,
-    ...toConversion(row),
-    targetAmount: row.targetAmount,
-    expiresAt: row.expiresAt.toISOString(),
-    used: false,
-  };
+  return toQuote(row);
 }

@@ -3,15 +3,13 @@ import type { FastifyInstance } from 'fastify';
 import type { ServerContext } from '../context';
 import { registerRoute } from '../http/registerRoute';
 import { createExchangeHandler } from './createExchangeHandler';
-import { createQuote } from './createQuote';
+import { createQuoteHandler } from './createQuoteHandler';
 
 export function registerExchangeRoutes(
   api: FastifyInstance,
   context: ServerContext,
 ): void {
-  registerRoute(api, exchangeRoutes.createQuote, ({ session, body }) =>
-    createQuote(context, session.profileId, body),
-  );
+  registerRoute(api, exchangeRoutes.createQuote, createQuoteHandler(context));
   registerRoute(
     api,
     exchangeRoutes.createExchange,

@@ -12,7 +12,11 @@ import {
 import type { Job } from '../jobs/job';
 import { sendNotice } from '../notices/sendNotice';
 import { getPairRate } from '../rates/getPairRate';
-import { getQuotablePrices, type Prices } from '../rates/getPrices';
+import {
+  listPriceRows,
+  toQuotablePrices,
+  type Prices,
+} from '../rates/getPrices';
 import type { RateAlertRow } from './tables';
 
 const BATCH_SIZE = 200;
@@ -59,7 +63,10 @@ async function deleteReachedAlerts(
 
 /** An alert's deletion and its notice commit together, so it fires once. Returns their count. */
 async function fireBatch(transaction: PublishingTransaction): Promise<number> {
-  const prices = await getQuotablePrices(transaction);
+  const prices = toQuotablePrices(
+    transaction,
+    await listPriceRows(transaction.database),
+  );
   const alerts = await deleteReachedAlerts(transaction.database, prices);
   for (const { profileId, base, counter, direction, targetRate } of alerts) {
     await sendNotice(transaction, profileId, {

@@ -6,7 +6,7 @@ import { sql } from 'kysely';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/tables';
 import type { Settings } from '../settings';
-import type { PriceRow } from './tables';
+import type { CurrentPriceRow, PriceRow } from './tables';
 
 /** Units per euro. */
 export type Prices = Partial<Record<Currency, string>>;
@@ -36,17 +36,18 @@ export async function getLastKnownPrices(database: Database): Promise<Prices> {
   return prices;
 }
 
+export function listPriceRows(database: Database): Promise<CurrentPriceRow[]> {
+  return database.selectFrom('prices').selectAll().execute();
+}
+
 /** For quotes and alerts. Leaves out stale prices, and those paused for their side of `pair`. */
-export async function getQuotablePrices(
-  {
-    database,
-    settings,
-    clock,
-  }: Pick<ServerContext, 'database' | 'settings' | 'clock'>,
+export function toQuotablePrices(
+  { settings, clock }: Pick<ServerContext, 'settings' | 'clock'>,
+  rows: CurrentPriceRow[],
   pair?: { from: Currency; to: Currency },
-): Promise<Prices> {
+): Prices {
   const prices: Prices = { EUR: '1' };
-  for (const row of await database.selectFrom('prices').selectAll().execute()) {
+  for (const row of rows) {
     const isPaused = row.pausedSide && pair?.[row.pausedSide] === row.currency;
     if (!isPaused && getPriceExpiry(settings, row) >= clock.now()) {
       prices[row.currency] = row.unitsPerEuro;

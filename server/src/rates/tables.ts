@@ -9,7 +9,7 @@ export interface PriceRow {
   recordedAt: Date;
 }
 
-interface CurrentPriceRow extends PriceRow {
+export interface CurrentPriceRow extends PriceRow {
   /** The side of a quote that would add to a house exposure over its limit. */
   pausedSide: 'from' | 'to' | null;
 }
