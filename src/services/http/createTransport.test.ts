@@ -6,8 +6,6 @@ import { exchangeRoutes } from '@orilla/contract/exchange';
 import { NetworkError } from '../ApiClient';
 import { createTransport, type Transport } from './createTransport';
 
-jest.useRealTimers();
-
 let transport: Transport;
 let lastRequest: IncomingMessage;
 /** Null drops the connection. */
