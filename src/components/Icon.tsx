@@ -2,7 +2,7 @@ import {
   MaterialDesignIcons,
   type MaterialDesignIconsIconName,
 } from '@react-native-vector-icons/material-design-icons/static';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTheme } from '../theme';
 
 export type IconName = MaterialDesignIconsIconName;
@@ -14,11 +14,7 @@ interface IconProps {
   color?: string;
 }
 
-export default function Icon({
-  name,
-  size = 24,
-  color,
-}: IconProps): ReactElement {
+function Icon({ name, size = 24, color }: IconProps): ReactElement {
   const { colors } = useTheme();
 
   return (
@@ -30,3 +26,5 @@ export default function Icon({
     />
   );
 }
+
+export default memo(Icon);

@@ -14,6 +14,8 @@ export interface PagedListProps<Item> {
   renderItem: ListRenderItem<Item>;
   header?: ReactElement;
   empty: ReactElement;
+  /** The rows that fill the viewport below `header`. The rest mount afterwards. */
+  initialRowCount?: number;
   /** Defaults to refetching `query`. */
   onRefresh?(): unknown;
 }
@@ -24,6 +26,7 @@ export default function PagedList<Item extends { id: string }>({
   renderItem,
   header,
   empty,
+  initialRowCount = 12,
   onRefresh = query.refetch,
 }: PagedListProps<Item>): ReactElement {
   const { data, hasNextPage, isFetching, fetchNextPage } = query;
@@ -53,7 +56,7 @@ export default function PagedList<Item extends { id: string }>({
         }
         onEndReached={() => setIsEndReached(hasNextPage)}
         onEndReachedThreshold={1}
-        initialNumToRender={12}
+        initialNumToRender={initialRowCount}
         windowSize={WINDOW_SIZE}
         refreshControl={refreshControl}
         keyboardShouldPersistTaps="handled"

@@ -59,6 +59,7 @@ export default function BillerBrowser({
       />
       <PagedList
         query={query}
+        initialRowCount={8}
         onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
         renderItem={({ item }) => <BillerRow biller={item} />}
         header={

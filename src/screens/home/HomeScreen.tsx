@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import IconButton from '../../components/IconButton';
 import ListGroup from '../../components/ListGroup';
 import QueryView from '../../components/QueryView';
 import Screen from '../../components/Screen';
@@ -11,11 +10,11 @@ import MoneyActions from '../../components/wallets/MoneyActions';
 import { useRecentTransactions } from '../../hooks/activity/useRecentTransactions';
 import { useProfile } from '../../hooks/useProfile';
 import { useWallets } from '../../hooks/wallets/useWallets';
-import { usePreferencesStore } from '../../stores/preferencesStore';
 import InboxButton from '../inbox/InboxButton';
 import HomePlanRow from '../plans/HomePlanRow';
 import DeletionNotice from './DeletionNotice';
 import FirstDepositPrompt from './FirstDepositPrompt';
+import HideBalancesButton from './HideBalancesButton';
 import HomeSkeleton from './HomeSkeleton';
 import IdentityPrompt from './IdentityPrompt';
 import RecentActivity from './RecentActivity';
@@ -27,7 +26,6 @@ export default function HomeScreen(): ReactElement {
   const walletsQuery = useWallets();
   const transactionsQuery = useRecentTransactions();
   const firstName = useProfile().data?.fullName.split(/\s/)[0];
-  const { hideBalances, toggleHideBalances } = usePreferencesStore();
   const isNewAccount = transactionsQuery.data?.length === 0;
 
   return (
@@ -36,11 +34,7 @@ export default function HomeScreen(): ReactElement {
       title={firstName ? t('greeting', { name: firstName }) : t('title')}
       headerRight={
         <>
-          <IconButton
-            icon={hideBalances ? 'eye-off-outline' : 'eye-outline'}
-            label={t(hideBalances ? 'showBalances' : 'hideBalances')}
-            onPress={toggleHideBalances}
-          />
+          <HideBalancesButton />
           <InboxButton />
         </>
       }

@@ -47,6 +47,7 @@ export default function WalletDetailScreen({
         {wallet => (
           <TransactionList
             query={transactionsQuery}
+            initialRowCount={6}
             onRefresh={() =>
               Promise.all([walletQuery.refetch(), transactionsQuery.refetch()])
             }
