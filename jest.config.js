@@ -18,6 +18,7 @@ const sharedConfig = {
     'react-native-gesture-handler/jestSetup',
     '<rootDir>/test/app/mockNativeModules.ts',
     '<rootDir>/test/app/mockDeviceModules.ts',
+    '<rootDir>/test/app/removeNodeOnlyApis.ts',
   ],
   setupFilesAfterEnv: ['<rootDir>/test/app/resetAppState.ts'],
   transformIgnorePatterns: [

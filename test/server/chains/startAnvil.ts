@@ -148,5 +148,3 @@ export async function startAnvil() {
       client.transport.request({ method: 'anvil_reorg', params: [depth, []] }),
   };
 }
-
-export type Anvil = Awaited<ReturnType<typeof startAnvil>>;
