@@ -4,15 +4,16 @@ import {
   resetGenericPassword,
 } from 'react-native-keychain';
 import { biometrics } from './biometrics';
-import androidEnrollment from './specs/NativeBiometricEnrollmentAndroid';
+import androidGuard from './specs/NativeBiometricGuardAndroid';
 
 jest.mock('react-native-keychain', () => ({
   ...jest.requireActual('react-native-keychain'),
   getGenericPassword: jest.fn(),
   resetGenericPassword: jest.fn(),
 }));
-jest.mock('./specs/NativeBiometricEnrollmentAndroid', () => ({
+jest.mock('./specs/NativeBiometricGuardAndroid', () => ({
   hasEnrollmentChanged: jest.fn(async () => false),
+  authenticateUser: jest.fn(async () => true),
 }));
 
 const PROMPT = { title: 'Confirm', cancelLabel: 'Use PIN' };
@@ -51,11 +52,18 @@ test('reports an item that iOS erased as invalidated', async () => {
 });
 
 test('erases the secret unread after a new enrolment on Android', async () => {
-  androidEnrollment.hasEnrollmentChanged.mockResolvedValueOnce(true);
+  androidGuard.hasEnrollmentChanged.mockResolvedValueOnce(true);
 
   expect(await biometrics.readSecret(PROMPT)).toEqual({
     status: 'invalidated',
   });
   expect(getGenericPassword).not.toHaveBeenCalled();
   expect(resetGenericPassword).toHaveBeenCalled();
+});
+
+test('on Android the keychain is not read unless a face or finger is accepted', async () => {
+  androidGuard.authenticateUser.mockResolvedValueOnce(false);
+
+  expect(await biometrics.readSecret(PROMPT)).toEqual({ status: 'cancelled' });
+  expect(getGenericPassword).not.toHaveBeenCalled();
 });

@@ -16,7 +16,7 @@ import type {
   BiometryKind,
 } from '../DeviceServices';
 import { getNativeErrorCode } from './getNativeErrorCode';
-import androidEnrollment from './specs/NativeBiometricEnrollmentAndroid';
+import androidGuard from './specs/NativeBiometricGuardAndroid';
 
 const SERVICE = 'biometricSecret';
 
@@ -59,7 +59,7 @@ export const biometrics: Biometrics = {
   async storeSecret(secret, prompt) {
     // A previous secret must not become readable under the new enrolment.
     await removeSecret();
-    await androidEnrollment?.recordEnrollment();
+    await androidGuard?.recordEnrollment();
     await setGenericPassword(SERVICE, secret, {
       ...buildOptions(prompt),
       accessible: ACCESSIBLE.WHEN_PASSCODE_SET_THIS_DEVICE_ONLY,
@@ -70,9 +70,17 @@ export const biometrics: Biometrics = {
   async readSecret(prompt) {
     try {
       // The library's Android keys survive a new enrolment despite BIOMETRY_CURRENT_SET.
-      if (await androidEnrollment?.hasEnrollmentChanged()) {
+      if (await androidGuard?.hasEnrollmentChanged()) {
         await removeSecret();
         return { status: 'invalidated' };
+      }
+      // They also open without a prompt for five seconds after any unlock, even by passcode.
+      // This prompt always shows, and its success is such an unlock.
+      if (
+        androidGuard &&
+        !(await androidGuard.authenticateUser(prompt.title, prompt.cancelLabel))
+      ) {
+        return { status: 'cancelled' };
       }
       const credentials = await getGenericPassword(buildOptions(prompt));
       return credentials
