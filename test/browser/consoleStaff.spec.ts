@@ -20,17 +20,22 @@ async function submitField(page, label, value) {
   await page.keyboard.press('Enter');
 }
 
+async function inviteAgent(admin) {
+  const email = `${randomUUID()}@staff.example`;
+  await admin.getByRole('button', { name: 'Add staff member' }).click();
+  await admin.getByLabel('Full name').fill('Eva Prueba');
+  await admin.getByLabel('Work e-mail').fill(email);
+  await submitDialog(admin, 'Create link');
+  return email;
+}
+
 test('an invited agent enrols by QR code and signs in with both codes', async ({
   page,
   openConsole,
   sandbox,
 }) => {
-  const email = `${randomUUID()}@staff.example`;
   const admin = await openConsole({ role: 'admin', path: '/staff' });
-  await admin.getByRole('button', { name: 'Add staff member' }).click();
-  await admin.getByLabel('Full name').fill('Eva Prueba');
-  await admin.getByLabel('Work e-mail').fill(email);
-  await submitDialog(admin, 'Create link');
+  const email = await inviteAgent(admin);
 
   await page.goto(await admin.getByLabel('Enrolment link').inputValue());
   const authenticator = URI.parse(
@@ -42,6 +47,32 @@ test('an invited agent enrols by QR code and signs in with both codes', async ({
   await submitField(page, 'Authenticator code', authenticator.generate());
 
   await expect(page.getByRole('heading', { name: 'Overview' })).toBeVisible();
+});
+
+test('a second admin vouches for a new member', async ({ openConsole }) => {
+  const sponsor = await openConsole({ role: 'admin', path: '/staff' });
+  const email = await inviteAgent(sponsor);
+
+  const admin = await openConsole({ role: 'admin', path: '/staff' });
+  const row = admin.getByRole('row', { name: email });
+  await row.getByRole('button', { name: 'Vouch' }).click();
+  await submitDialog(admin, 'Vouch');
+
+  await expect(row.getByRole('cell', { name: 'Yes' })).toBeVisible();
+});
+
+test('staff stay signed in while the server is unreachable', async ({
+  openConsole,
+}) => {
+  const agent = await openConsole({ path: '/audit-log' });
+  await agent.route('**/staff/**', route => route.abort());
+  await agent.reload();
+  await expect(agent.getByRole('alert')).toContainText('did not answer');
+
+  await agent.unrouteAll();
+  await agent.getByRole('button', { name: 'Try again' }).click();
+
+  await expect(agent.getByRole('table')).toBeVisible();
 });
 
 test('an agent has no Staff page in the menu', async ({ openConsole }) => {

@@ -53,7 +53,7 @@ export default function MemberActions({
       <ActionButton
         label="Reset authenticator"
         title={`Reset the authenticator of ${fullName}?`}
-        description="They are signed out and need a new link. First confirm, other than by e-mail, that they asked for this."
+        description="They are signed out, and need a new link and another admin to vouch for them. First confirm, other than by e-mail, that they asked for this."
         onSubmit={() =>
           sendRequest(resetAuthenticator, { params }).then(onReset)
         }

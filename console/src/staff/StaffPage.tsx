@@ -11,6 +11,7 @@ import { formatEnumValue } from '../format';
 import InvitationDialog from './InvitationDialog';
 import InviteButton from './InviteButton';
 import MemberActions from './MemberActions';
+import VouchStatus from './VouchStatus';
 
 const Column = DataTable.Col<StaffMember>;
 
@@ -20,7 +21,7 @@ export default function StaffPage(): ReactElement {
   return (
     <Page
       title="Staff"
-      subtitle="Agents run operations. Admins also manage this list."
+      subtitle="Until another admin vouches for someone you add or reset, you count as one person in approvals."
       actions={<InviteButton onInvite={setInvitation} />}
     >
       <PagedTable emptyMessage="There are no staff members.">
@@ -42,6 +43,10 @@ export default function StaffPage(): ReactElement {
         <Column
           label="Status"
           render={member => <StatusBadge status={member.status} />}
+        />
+        <Column
+          label="Vouched for"
+          render={member => <VouchStatus member={member} />}
         />
         <Column
           label="Last sign-in"

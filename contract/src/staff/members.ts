@@ -29,6 +29,8 @@ export const staffMemberSchema = z.object({
   role: staffRoleSchema,
   /** `locked` follows too many wrong authenticator codes, and ends with a new enrolment. */
   status: z.enum(['invited', 'active', 'locked', 'disabled']),
+  /** The admins who may hold this member's credentials. Empty once an independent admin has vouched. */
+  sponsorIds: z.array(idSchema),
   lastSignInAt: timestampSchema.nullable(),
 });
 export type StaffMember = z.infer<typeof staffMemberSchema>;
@@ -77,5 +79,14 @@ export const staffMemberRoutes = {
     access: 'admin',
     params: idParamsSchema,
     response: invitationSchema,
+  }),
+  vouchForMember: defineRoute({
+    method: 'POST',
+    path: '/staff/members/:id/vouch',
+    summary:
+      'Confirm that a staff member is a different person from the admins who enrolled them',
+    access: 'admin',
+    params: idParamsSchema,
+    response: staffMemberSchema,
   }),
 };

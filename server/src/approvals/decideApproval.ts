@@ -3,6 +3,7 @@ import type { ApprovalDecision } from '@orilla/contract/staff/approvals';
 import { recordAudit } from '../audit/recordAudit';
 import type { ServerContext } from '../context';
 import { withLedger } from '../ledger/withLedger';
+import { assertIndependent } from '../staff/sponsors';
 import type { StaffSession } from '../staff/StaffSession';
 import { getApprovalKind } from './kinds';
 import { isPendingAt } from './listApprovals';
@@ -42,6 +43,7 @@ export async function decideApproval(
           ),
       );
     if (decision === 'approved') {
+      await assertIndependent(ledger.database, requesterId, session.staffId);
       const kind = getApprovalKind(approval.kind);
       await kind.applyAction(ledger, approval.payload, approval);
     }

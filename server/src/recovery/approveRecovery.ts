@@ -8,6 +8,7 @@ import { isEmailTaken } from '../profiles/replaceContacts';
 import { getPendingChanges } from '../security/getPendingChanges';
 import { getLockPageUrl } from '../security/lockCodes';
 import { sendSecurityAlert } from '../security/securityAlerts';
+import { assertIndependent } from '../staff/sponsors';
 import type { StaffSession } from '../staff/StaffSession';
 import { findFirstCheck, updateRecovery } from './recoveryRecords';
 import type { RecoveryRow } from './tables';
@@ -29,6 +30,9 @@ async function requireApprovable(
       'conflict',
       'Another staff member must give the second approval',
     );
+  }
+  if (firstApproverId) {
+    await assertIndependent(database, firstApproverId, staffId);
   }
   if (await isEmailTaken(database, profileId, email)) {
     throw new ApiError(

@@ -12,7 +12,8 @@ import { recordAudit, type Actor } from '../audit/recordAudit';
 import { generateSecret, hashSecret } from '../auth/secrets';
 import type { ServerContext } from '../context';
 import type { TransactionContext } from '../database/withTransaction';
-import { toStaffMember, updateMember } from './memberRecords';
+import { lockMember, toStaffMember, updateMember } from './memberRecords';
+import { computeSponsorIds } from './sponsors';
 import { endStaffSessions } from './staffSessions';
 import type { StaffMemberRow } from './tables';
 import { generateEncryptedTotpSecret, getTotp } from './totp';
@@ -61,6 +62,7 @@ export async function inviteMember(
       id,
       ...details,
       ...buildEnrolmentColumns(transaction, id, token),
+      sponsorIds: await computeSponsorIds(transaction.database, actor),
     })
     .onConflict(conflict => conflict.column('email').doNothing())
     .returningAll()
@@ -81,11 +83,11 @@ export async function resetAuthenticator(
 ): Promise<Invitation> {
   const { database } = transaction;
   const token = generateSecret();
-  const row = await updateMember(
-    database,
-    staffId,
-    buildEnrolmentColumns(transaction, staffId, token),
-  );
+  const { sponsorIds } = await lockMember(database, staffId);
+  const row = await updateMember(database, staffId, {
+    ...buildEnrolmentColumns(transaction, staffId, token),
+    sponsorIds: await computeSponsorIds(database, actor, sponsorIds),
+  });
   await endStaffSessions(database, { staffId });
   await recordAudit(transaction, actor, {
     action: 'authenticator_reset',

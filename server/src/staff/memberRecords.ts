@@ -21,6 +21,7 @@ export function toStaffMember(row: StaffMemberRow): StaffMember {
     fullName: row.fullName,
     role: row.role,
     status: getStatus(row),
+    sponsorIds: row.sponsorIds,
     lastSignInAt: row.lastSignInAt?.toISOString() ?? null,
   };
 }

@@ -13,6 +13,7 @@ import { changeAccess, lockForManagement } from './manageMembers';
 import { toStaffMember } from './memberRecords';
 import { clearSessionCookie, setSessionCookie } from './sessionCookie';
 import { verifyAuthenticatorCode, verifyEmailCode } from './signIn';
+import { vouchForMember } from './sponsors';
 import { endStaffSessions } from './staffSessions';
 
 export function registerStaffAuthRoutes(
@@ -110,5 +111,12 @@ export function registerStaffMemberRoutes(
         );
         return resetAuthenticator(transaction, session, params.id);
       }),
+  );
+
+  registerRoute(api, staffMemberRoutes.vouchForMember, ({ session, params }) =>
+    withTransaction(context, async transaction => {
+      await lockForManagement(transaction.database, session.staffId, params.id);
+      return vouchForMember(transaction, session, params.id);
+    }),
   );
 }

@@ -13,6 +13,7 @@ interface StaffMembersTable {
   enrolmentTokenHash: Buffer | null;
   enrolmentExpiresAt: Date;
   lastSignInAt: Date | null;
+  sponsorIds: Generated<string[]>;
 }
 export type StaffMemberRow = Selectable<StaffMembersTable>;
 
