@@ -11,7 +11,7 @@ const sendPage = compilePage(`
   <h1><%= it.title %></h1>
   <p class="notice success"><%= it.message %></p>
   <% for (const fields of it.cards) { %>
-    <dl class="card copyable-rows">
+    <dl class="card stacked-rows">
       <% for (const [label, value] of fields) { %>
         <div><dt><%= label %></dt><dd><%= value %></dd></div>
       <% } %>
@@ -23,10 +23,10 @@ export function registerLetterPage(
   api: FastifyInstance,
   context: ServerContext,
 ): void {
-  registerLinkPage(api, {
+  registerLinkPage(api, context, {
     path: LETTER_PAGE_PATH,
     sendPage,
-    async loadData(tokenHash, locale) {
+    async loadData(tokenHash, { locale }) {
       const row = await findLetterByTokenHash(context, tokenHash);
       if (!row) {
         return undefined;

@@ -4,9 +4,7 @@ import {
 } from '@orilla/contract/amountFormat';
 import type { Locale } from '@orilla/contract/common';
 import type { Currency } from '@orilla/contract/currency';
-import { getSeparators } from '../notices/createMailFormatter';
-
-const INTL_LOCALES: Record<Locale, string> = { en: 'en-GB', es: 'es' };
+import { getSeparators, INTL_LOCALES } from '../notices/createMailFormatter';
 
 export interface DocumentFormatter {
   /** Writes every decimal place, and a dash for an unknown amount. */

@@ -71,11 +71,12 @@ function toErrorBody(error: RequestError): ErrorBody {
   };
 }
 
-export function sendError(
+/** Logs a server failure, sets the status and headers of `reply`, and returns the body to send. */
+export function prepareErrorReply(
   logger: Logger,
   reply: FastifyReply,
   error: RequestError,
-): void {
+): ErrorBody {
   const body = toErrorBody(error);
   const status = ERROR_STATUS[body.code];
   if (status >= 500) {
@@ -87,7 +88,16 @@ export function sendError(
   if (body.details?.retryAfterSeconds) {
     reply.header('retry-after', body.details.retryAfterSeconds);
   }
-  reply.status(status).type('application/json').send(body);
+  reply.status(status).type('application/json');
+  return body;
+}
+
+export function sendError(
+  logger: Logger,
+  reply: FastifyReply,
+  error: RequestError,
+): void {
+  reply.send(prepareErrorReply(logger, reply, error));
 }
 
 /** Answers a request that Node's HTTP parser rejected, such as one with oversized headers. */

@@ -6,6 +6,9 @@ import {
 import type { Locale } from '@orilla/contract/common';
 import type { NoticeFormatter } from '@orilla/contract/notices/defineNotice';
 
+/** English dates put the day first, as the app's do. */
+export const INTL_LOCALES: Record<Locale, string> = { en: 'en-GB', es: 'es' };
+
 export function getSeparators(country: string): Separators {
   const { language } = new Intl.Locale(`und-${country}`).maximize();
   const sample = new Intl.NumberFormat(`${language}-${country}`).format(0.5);
@@ -20,7 +23,7 @@ export function createMailFormatter(
   residenceCountry: string,
 ): NoticeFormatter {
   const separators = getSeparators(residenceCountry);
-  const dateTimeFormat = new Intl.DateTimeFormat(locale, {
+  const dateTimeFormat = new Intl.DateTimeFormat(INTL_LOCALES[locale], {
     dateStyle: 'long',
     timeStyle: 'short',
     timeZone: 'UTC',

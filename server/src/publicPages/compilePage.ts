@@ -12,23 +12,28 @@ export type PageSender = <Data extends { title: string }>(
   data: Data,
 ) => FastifyReply;
 
-const STYLE_HASH = createHash('sha256').update(STYLE_SHEET).digest('base64');
+function toHashSource(content: string): string {
+  return `'sha256-${createHash('sha256').update(content).digest('base64')}'`;
+}
 
-/** The policy allows no script and no request to another origin. */
-const PAGE_HEADERS = {
-  'cache-control': 'no-store',
-  'content-security-policy': [
-    "default-src 'none'",
-    `style-src 'sha256-${STYLE_HASH}'`,
-    "font-src 'self'",
-    'img-src data:',
-    "form-action 'self'",
-    "base-uri 'none'",
-    "frame-ancestors 'none'",
-  ].join('; '),
-  'content-type': 'text/html; charset=utf-8',
-  'x-robots-tag': 'noindex',
-};
+/** The policy allows no script but `script`, and no request to another origin. */
+function buildHeaders(script: string | undefined): Record<string, string> {
+  return {
+    'cache-control': 'no-store',
+    'content-security-policy': [
+      "default-src 'none'",
+      `style-src ${toHashSource(STYLE_SHEET)}`,
+      ...(script ? [`script-src ${toHashSource(script)}`] : []),
+      "font-src 'self'",
+      'img-src data:',
+      "form-action 'self'",
+      "base-uri 'none'",
+      "frame-ancestors 'none'",
+    ].join('; '),
+    'content-type': 'text/html; charset=utf-8',
+    'x-robots-tag': 'noindex',
+  };
+}
 
 const OTHER_LANGUAGES: Record<Locale, { locale: Locale; name: string }> = {
   en: { locale: 'es', name: 'Español' },
@@ -57,20 +62,23 @@ const layoutTemplate = eta.compile(`<!doctype html>
     <a href="?lang=<%= it.otherLanguage.locale %>" lang="<%= it.otherLanguage.locale %>"><%= it.otherLanguage.name %></a>
   </header>
   <main><%~ it.content %></main>
+  <% if (it.script) { %><script><%~ it.script %></script><% } %>
 </body>
 </html>`);
 
 /** Compiles an Eta template for a page's content. `<%= %>` escapes its value. */
-export function compilePage(source: string): PageSender {
+export function compilePage(source: string, script?: string): PageSender {
+  const headers = buildHeaders(script);
   const contentTemplate = eta.compile(source);
   return (reply, data) => {
     const locale = getPageLocale(reply.request);
-    return reply.headers(PAGE_HEADERS).send(
+    return reply.headers(headers).send(
       eta.render(layoutTemplate, {
         locale,
         otherLanguage: OTHER_LANGUAGES[locale],
         title: data.title,
         styleSheet: STYLE_SHEET,
+        script,
         content: eta.render(contentTemplate, data),
       }),
     );

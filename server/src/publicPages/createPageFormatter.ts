@@ -1,11 +1,19 @@
+import { Decimal } from '@orilla/contract/amount';
+import { formatAmount } from '@orilla/contract/amountFormat';
 import type { Locale } from '@orilla/contract/common';
 import type { Currency } from '@orilla/contract/currency';
-import type { NoticeFormatter } from '@orilla/contract/notices/defineNotice';
-import { createMailFormatter } from '../notices/createMailFormatter';
+import { getSeparators, INTL_LOCALES } from '../notices/createMailFormatter';
+import type { PageReader } from './getPageReader';
 
 interface Region {
   country: string;
   timeZone: string;
+}
+
+interface PageFormatter {
+  /** Writes two decimal places or all of them. Three could be read as a thousands group. */
+  formatAmount(amount: string, currency: Currency): string;
+  formatDateTime(timestamp: string): string;
 }
 
 const CURRENCY_REGIONS: Partial<Record<Currency, Region>> = {
@@ -13,30 +21,34 @@ const CURRENCY_REGIONS: Partial<Record<Currency, Region>> = {
   PEN: { country: 'PE', timeZone: 'America/Lima' },
 };
 
-const DEFAULT_REGIONS: Record<Locale, Region> = {
-  en: { country: 'IE', timeZone: 'UTC' },
-  es: { country: 'ES', timeZone: 'UTC' },
-};
+function getDefaultCountry(locale: Locale, region: Region | undefined): string {
+  return locale === 'es' ? (region?.country ?? 'ES') : 'GB';
+}
 
-/** A page runs no script, so it takes the reader's region from the payment's `currency`. */
+/** Numbers follow the reader's country. A request names no time zone, so that follows `pageCurrency`. */
 export function createPageFormatter(
-  locale: Locale,
-  currency: Currency,
-): NoticeFormatter {
-  const { country, timeZone } =
-    CURRENCY_REGIONS[currency] ?? DEFAULT_REGIONS[locale];
-  const dateTimeFormat = new Intl.DateTimeFormat(locale, {
+  { locale, country }: PageReader,
+  pageCurrency: Currency,
+): PageFormatter {
+  const region = CURRENCY_REGIONS[pageCurrency];
+  const separators = getSeparators(
+    country ?? getDefaultCountry(locale, region),
+  );
+  const dateTimeFormat = new Intl.DateTimeFormat(INTL_LOCALES[locale], {
     day: 'numeric',
     month: 'short',
     year: 'numeric',
     hour: 'numeric',
     minute: '2-digit',
     hourCycle: 'h23',
-    timeZone,
+    timeZone: region?.timeZone ?? 'UTC',
     timeZoneName: 'short',
   });
   return {
-    ...createMailFormatter(locale, country),
+    formatAmount: (amount, currency) =>
+      formatAmount(amount, currency, separators, {
+        precision: new Decimal(amount).round(2).eq(amount) ? 'trimmed' : 'full',
+      }),
     formatDateTime: timestamp => dateTimeFormat.format(new Date(timestamp)),
   };
 }

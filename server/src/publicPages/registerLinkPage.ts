@@ -1,8 +1,10 @@
 import type { Locale } from '@orilla/contract/common';
 import type { FastifyInstance } from 'fastify';
 import { hashSecret } from '../auth/secrets';
+import type { ServerContext } from '../context';
 import { compilePage, type PageSender } from './compilePage';
-import { getPageLocale } from './getPageLocale';
+import { createPageRouteOptions } from './createPageRouteOptions';
+import { getPageReader, type PageReader } from './getPageReader';
 
 interface LinkPage {
   path: string;
@@ -10,7 +12,7 @@ interface LinkPage {
   /** Returns undefined unless the link is active. */
   loadData(
     tokenHash: Buffer,
-    locale: Locale,
+    reader: PageReader,
   ): Promise<{ title: string } | undefined>;
 }
 
@@ -34,17 +36,21 @@ const sendUnavailablePage = compilePage(`
 /** Serves the URLs of `buildLinkUrl`. Unknown, revoked and expired tokens get the same answer. */
 export function registerLinkPage(
   api: FastifyInstance,
+  { logger }: ServerContext,
   { path, sendPage, loadData }: LinkPage,
 ): void {
   api.get<{ Params: { token: string } }>(
     `${path}/:token`,
-    { schema: { hide: true } },
+    createPageRouteOptions(logger),
     async (request, reply) => {
-      const locale = getPageLocale(request);
-      const data = await loadData(hashSecret(request.params.token), locale);
+      const reader = getPageReader(request);
+      const data = await loadData(hashSecret(request.params.token), reader);
       return data
         ? sendPage(reply, data)
-        : sendUnavailablePage(reply.status(404), UNAVAILABLE_TEXT[locale]);
+        : sendUnavailablePage(
+            reply.status(404),
+            UNAVAILABLE_TEXT[reader.locale],
+          );
     },
   );
 }

@@ -18,7 +18,7 @@ export const STYLE_SHEET = `
     --primary: #f0b90b; --on-primary: #000; --link: #7db4f5;
     --success: #4cd4a0; --success-fill: #0f2a21;
     --warning: #f5b759; --warning-fill: #2f2310;
-    --error: #ff8a9b; --error-fill: #33161b;
+    --error: #ff8a9b; --error-fill: #35171d;
   }
 }
 
@@ -61,12 +61,18 @@ button:active { opacity: 0.7; }
 .summary .amount { font-size: clamp(26px, 9vw, 36px); line-height: 1.2; font-weight: 600; }
 .qr-code { padding: 16px; border: 1px solid var(--hairline); border-radius: 16px; text-align: center; }
 .qr-code img { border-radius: 12px; }
-.detail-rows, .copyable-rows { display: grid; gap: 12px; }
+.detail-rows, .stacked-rows { display: grid; gap: 12px; }
 .detail-rows div { display: flex; justify-content: space-between; gap: 16px; }
 .detail-rows dt { flex: none; color: var(--muted); }
 .detail-rows dd { text-align: right; }
-.copyable-rows dt { color: var(--muted); font-size: 14px; }
-.copyable-rows dd { font-weight: 600; -webkit-user-select: all; user-select: all; }
+.stacked-rows div { display: grid; grid-template-columns: 1fr auto; }
+.stacked-rows dt { color: var(--muted); font-size: 14px; }
+.stacked-rows dt + dd { grid-column: 1; font-weight: 600; -webkit-user-select: all; user-select: all; }
+.stacked-rows span { display: inline-block; margin-right: 0.25em; }
+.copy { grid-area: 1 / 2 / 3; align-self: center; margin-right: -12px; }
+.copy button { min-width: 84px; min-height: 44px; background: none; color: var(--link); font-size: 14px; text-align: right; }
+@media (scripting: none) { .copy { display: none; } }
+@media (max-width: 600px) { .desktop-only { display: none; } }
 .timeline li { position: relative; margin-left: 0; padding-left: 32px; list-style: none; }
 .timeline li::before {
   content: "✓"; position: absolute; top: 2px; left: 0; box-sizing: border-box; width: 20px; height: 20px;

@@ -3,12 +3,11 @@ import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 import type { ServerContext } from '../context';
 import { compilePage } from '../publicPages/compilePage';
+import { createPageRouteOptions } from '../publicPages/createPageRouteOptions';
 import { getPageLocale } from '../publicPages/getPageLocale';
 import { lockAccount } from './lockAccount';
 import { findProfileIdByLockCode, LOCK_PAGE_PATH } from './lockCodes';
 import { LOCK_PAGE_TEXT } from './lockPageText';
-
-const ROUTE_OPTIONS = { schema: { hide: true } };
 
 const formSchema = z.object({ code: z.string() }).catch({ code: '' });
 
@@ -43,14 +42,15 @@ export async function registerLockPage(
   api: FastifyInstance,
   context: ServerContext,
 ): Promise<void> {
+  const routeOptions = createPageRouteOptions(context.logger);
   await api.register(formBody);
 
-  api.get(LOCK_PAGE_PATH, ROUTE_OPTIONS, async (request, reply) => {
+  api.get(LOCK_PAGE_PATH, routeOptions, async (request, reply) => {
     const { form } = LOCK_PAGE_TEXT[getPageLocale(request)];
     return sendFormPage(reply, { ...form, code: '' });
   });
 
-  api.post(LOCK_PAGE_PATH, ROUTE_OPTIONS, async (request, reply) => {
+  api.post(LOCK_PAGE_PATH, routeOptions, async (request, reply) => {
     const { form, result } = LOCK_PAGE_TEXT[getPageLocale(request)];
     const { code } = formSchema.parse(request.body);
     const profileId = await findProfileIdByLockCode(context.database, code);

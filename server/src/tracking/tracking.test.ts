@@ -38,10 +38,30 @@ test("the page shows the amount, the reference and the sender's short name", asy
 
   const { body } = await server.api.inject(url);
 
-  expect(body).toContain('4.500,00');
+  expect(body).toContain('4,500.00');
   expect(body).toContain(payment.reference);
   expect(body).toContain('Payment from Ana E.');
 });
+
+test.each([
+  ['en-US,es-AR;q=0.8', '4,500.00'],
+  ['en-DE', '4.500,00'],
+  ['es-AR', '4.500,00'],
+  ['es-PE', '4,500.00'],
+  ['es-419,en-US;q=0.8', '4.500,00'],
+])(
+  'a browser that accepts %s sees pesos as %s',
+  async (languages, expected) => {
+    const { url } = await createTrackedPayment();
+
+    const { body } = await server.api.inject({
+      url,
+      headers: { 'accept-language': languages },
+    });
+
+    expect(body).toContain(expected);
+  },
+);
 
 test("the page omits the sender's surname, the beneficiary's name and the full account", async () => {
   const { holder, payment, url } = await createTrackedPayment();

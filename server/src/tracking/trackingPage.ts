@@ -1,4 +1,3 @@
-import type { Locale } from '@orilla/contract/common';
 import type { TransactionStatus } from '@orilla/contract/transactions';
 import type { FastifyInstance } from 'fastify';
 import type { ServerContext } from '../context';
@@ -7,6 +6,7 @@ import { getProfile } from '../profiles/getProfile';
 import { shortenName } from '../profiles/shortenName';
 import { compilePage } from '../publicPages/compilePage';
 import { createPageFormatter } from '../publicPages/createPageFormatter';
+import type { PageReader } from '../publicPages/getPageReader';
 import { registerLinkPage } from '../publicPages/registerLinkPage';
 import { getReceipt } from '../transactions/getReceipt';
 import { getProgress } from './getProgress';
@@ -51,7 +51,7 @@ const sendPage = compilePage(`
 async function loadPageData(
   { database, settings, clock }: ServerContext,
   tokenHash: Buffer,
-  locale: Locale,
+  reader: PageReader,
 ) {
   const link = await database
     .selectFrom('trackingLinks')
@@ -68,9 +68,9 @@ async function loadPageData(
     link.transactionId,
   );
   const { fullName } = await getProfile(database, link.profileId);
-  const text = TRACKING_PAGE_TEXT[locale];
+  const text = TRACKING_PAGE_TEXT[reader.locale];
   const { formatAmount, formatDateTime } = createPageFormatter(
-    locale,
+    reader,
     receipt.currency,
   );
   const { status, steps } = getProgress(receipt);
@@ -102,9 +102,9 @@ export function registerTrackingPage(
   api: FastifyInstance,
   context: ServerContext,
 ): void {
-  registerLinkPage(api, {
+  registerLinkPage(api, context, {
     path: TRACKING_PAGE_PATH,
     sendPage,
-    loadData: (tokenHash, locale) => loadPageData(context, tokenHash, locale),
+    loadData: (tokenHash, reader) => loadPageData(context, tokenHash, reader),
   });
 }

@@ -32,7 +32,7 @@ const LAYOUT = `<!doctype html>
         <div style="width:24px;height:12px;margin:0 4px 2px;border-radius:12px 12px 0 0;background:#F0B90B"></div>
         <div style="width:32px;height:3px;border-radius:2px;background:#1E2329"></div>
       </td>
-      <td style="padding-left:8px;font-size:20px;font-weight:700">Orilla</td>
+      <td style="padding-left:8px;font-size:22px;font-weight:600">orilla</td>
     </tr></table>
     <h1 style="margin:32px 0 16px;font-size:24px;line-height:32px"><%= it.subject %></h1>
     <% if (it.code) { %>
