@@ -4,7 +4,10 @@ import { Route } from 'react-router-dom';
 import { authProvider } from './api/authProvider';
 import { createDataProvider } from './api/createDataProvider';
 import { queryClient } from './api/queryClient';
+import AccessDeniedPage from './layout/AccessDeniedPage';
 import ConsoleLayout from './layout/ConsoleLayout';
+import NotFoundPage from './layout/NotFoundPage';
+import UnreachablePage from './layout/UnreachablePage';
 import OverviewPage from './overview/OverviewPage';
 import { RESOURCES } from './resources';
 import EnrolmentPage from './signIn/EnrolmentPage';
@@ -22,13 +25,22 @@ export default function ConsoleApp(): ReactElement {
       layout={ConsoleLayout}
       loginPage={SignInPage}
       dashboard={OverviewPage}
+      catchAll={NotFoundPage}
+      accessDenied={AccessDeniedPage}
+      authenticationError={UnreachablePage}
       lightTheme={lightTheme}
       darkTheme={darkTheme}
       requireAuth
       disableTelemetry
     >
-      {RESOURCES.map(({ name, list, show }) => (
-        <Resource key={name} name={name} list={list} show={show} />
+      {RESOURCES.map(({ name, menu, list, show }) => (
+        <Resource
+          key={name}
+          name={name}
+          list={list}
+          show={show}
+          options={{ label: menu?.label }}
+        />
       ))}
       <CustomRoutes noLayout>
         <Route path="/enrol/:token" element={<EnrolmentPage />} />

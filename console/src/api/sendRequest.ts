@@ -13,14 +13,18 @@ interface RequestParts {
   body?: object;
 }
 
+export function createUnreachableError(): ApiError {
+  return new ApiError(
+    'service_unavailable',
+    'The server did not answer. Check your connection and try again',
+  );
+}
+
 function toApiError(error: { body?: unknown }): ApiError {
   const refusal = errorBodySchema.safeParse(error.body).data;
   return refusal
     ? new ApiError(refusal.code, refusal.message, refusal.details)
-    : new ApiError(
-        'service_unavailable',
-        'The server did not answer. Check your connection and try again',
-      );
+    : createUnreachableError();
 }
 
 /** Calls a route of the contract with the session cookie. Rejects with an `ApiError`. */

@@ -9,7 +9,7 @@ import { useRouteQuery } from '../api/useRouteQuery';
 import ColumnGrid from '../components/ColumnGrid';
 import Detail from '../components/Detail';
 import Page from '../components/Page';
-import QueryView from '../components/QueryView';
+import RecordQueryView from '../components/RecordQueryView';
 import Section from '../components/Section';
 import Timestamp from '../components/Timestamp';
 import BankFileActions from './BankFileActions';
@@ -59,7 +59,7 @@ export default function BankFilePage(): ReactElement {
   );
 
   return (
-    <QueryView query={query}>
+    <RecordQueryView query={query}>
       {file => (
         <Page
           title={`Bank file ${file.reference}`}
@@ -99,6 +99,6 @@ export default function BankFilePage(): ReactElement {
           )}
         </Page>
       )}
-    </QueryView>
+    </RecordQueryView>
   );
 }

@@ -3,12 +3,17 @@ import { Box, Link, Stack, Typography } from '@mui/material';
 import type { ReactElement, ReactNode } from 'react';
 import { Link as RouterLink } from 'react-router-dom';
 
+export interface BackLink {
+  to: string;
+  label: string;
+}
+
 interface PageProps {
   title: string;
   subtitle?: ReactNode;
-  backLink?: { to: string; label: string };
+  backLink?: BackLink;
   actions?: ReactNode;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 export default function Page({

@@ -2,7 +2,7 @@ import { staffKycRoutes } from '@orilla/contract/staff/kyc';
 import type { ReactElement } from 'react';
 import { useParams } from 'react-router-dom';
 import { useRouteQuery } from '../api/useRouteQuery';
-import QueryView from '../components/QueryView';
+import RecordQueryView from '../components/RecordQueryView';
 import CheckReview from './CheckReview';
 
 export default function CheckPage(): ReactElement {
@@ -10,9 +10,9 @@ export default function CheckPage(): ReactElement {
   const checkQuery = useRouteQuery(staffKycRoutes.getCheck, { params: { id } });
 
   return (
-    <QueryView query={checkQuery}>
+    <RecordQueryView query={checkQuery}>
       {/* The key keeps one check's selection from carrying over to the next. */}
       {check => <CheckReview key={check.id} check={check} />}
-    </QueryView>
+    </RecordQueryView>
   );
 }

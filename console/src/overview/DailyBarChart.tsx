@@ -6,6 +6,7 @@ import { formatCalendarDate } from '../format';
 
 const compactNumberFormat = new Intl.NumberFormat('en', {
   notation: 'compact',
+  maximumSignificantDigits: 3,
 });
 const dayFormat = new Intl.DateTimeFormat('en-GB', {
   day: 'numeric',
@@ -52,6 +53,7 @@ export default function DailyBarChart({
         {...axisProps}
         width={48}
         allowDecimals={false}
+        niceTicks="snap125"
         tickFormatter={compactNumberFormat.format}
       />
       <Tooltip

@@ -25,12 +25,12 @@ function toAttentionItems(counts: Record<string, number>): AttentionItem[] {
 }
 
 export function useAttentionItems(): QueryState<AttentionItem[]> {
-  const { data, error, refetch } = useRouteQuery(
+  const { data, error } = useRouteQuery(
     overviewRoutes.getAttentionCounts,
     {},
     { refetchInterval: POLL_INTERVAL_MS },
   );
-  return { data: data && toAttentionItems(data), error, refetch };
+  return { data: data && toAttentionItems(data), error };
 }
 
 export function formatAttentionCount(count: number): string {

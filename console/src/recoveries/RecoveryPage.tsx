@@ -9,7 +9,7 @@ import ColumnGrid from '../components/ColumnGrid';
 import Detail from '../components/Detail';
 import ImageViewer from '../components/ImageViewer';
 import Page from '../components/Page';
-import QueryView from '../components/QueryView';
+import RecordQueryView from '../components/RecordQueryView';
 import Section from '../components/Section';
 import { formatDateTime } from '../format';
 import CurrentProfileSection from './CurrentProfileSection';
@@ -24,7 +24,7 @@ export default function RecoveryPage(): ReactElement {
   });
 
   return (
-    <QueryView query={query}>
+    <RecordQueryView query={query}>
       {recovery => (
         <Page
           title={recovery.holderName ?? 'No account'}
@@ -70,6 +70,6 @@ export default function RecoveryPage(): ReactElement {
           </Box>
         </Page>
       )}
-    </QueryView>
+    </RecordQueryView>
   );
 }

@@ -8,7 +8,7 @@ import ColumnGrid from '../components/ColumnGrid';
 import Detail from '../components/Detail';
 import HolderLink from '../components/HolderLink';
 import Page from '../components/Page';
-import QueryView from '../components/QueryView';
+import RecordQueryView from '../components/RecordQueryView';
 import RecordLink from '../components/RecordLink';
 import Section from '../components/Section';
 import Timestamp from '../components/Timestamp';
@@ -29,7 +29,7 @@ export default function StuckPaymentPage(): ReactElement {
   );
 
   return (
-    <QueryView query={query}>
+    <RecordQueryView query={query}>
       {payment => (
         <Page
           title={`Payment ${payment.reference}`}
@@ -72,6 +72,6 @@ export default function StuckPaymentPage(): ReactElement {
           <PaymentHistory events={payment.events} />
         </Page>
       )}
-    </QueryView>
+    </RecordQueryView>
   );
 }

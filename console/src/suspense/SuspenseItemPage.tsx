@@ -9,7 +9,7 @@ import ColumnGrid from '../components/ColumnGrid';
 import Detail from '../components/Detail';
 import HolderLink from '../components/HolderLink';
 import Page from '../components/Page';
-import QueryView from '../components/QueryView';
+import RecordQueryView from '../components/RecordQueryView';
 import Section from '../components/Section';
 import Timestamp from '../components/Timestamp';
 import { REASONS } from './reasons';
@@ -21,7 +21,7 @@ export default function SuspenseItemPage(): ReactElement {
   const query = useRouteQuery(suspenseRoutes.getItem, { params: { id } });
 
   return (
-    <QueryView query={query}>
+    <RecordQueryView query={query}>
       {item => (
         <Page
           title={`Unmatched payment ${item.reference}`}
@@ -80,6 +80,6 @@ export default function SuspenseItemPage(): ReactElement {
           )}
         </Page>
       )}
-    </QueryView>
+    </RecordQueryView>
   );
 }

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useParams } from 'react-router-dom';
 import { useRouteQuery } from '../api/useRouteQuery';
 import Page from '../components/Page';
-import QueryView from '../components/QueryView';
+import RecordQueryView from '../components/RecordQueryView';
 import Section from '../components/Section';
 import Timestamp from '../components/Timestamp';
 import MessageBubble from './MessageBubble';
@@ -24,7 +24,7 @@ export default function TicketPage(): ReactElement {
   );
 
   return (
-    <QueryView query={query}>
+    <RecordQueryView query={query}>
       {ticket => (
         <Page
           title={TOPIC_LABELS[ticket.topic]}
@@ -61,6 +61,6 @@ export default function TicketPage(): ReactElement {
           </Box>
         </Page>
       )}
-    </QueryView>
+    </RecordQueryView>
   );
 }

@@ -11,7 +11,7 @@ import ColumnGrid from '../components/ColumnGrid';
 import Detail from '../components/Detail';
 import { ERASED_HOLDER_NAME } from '../components/HolderLink';
 import Page from '../components/Page';
-import QueryView from '../components/QueryView';
+import RecordQueryView from '../components/RecordQueryView';
 import Section from '../components/Section';
 import { formatEnumValue } from '../format';
 import { formatTransactionType } from './formatTransactionType';
@@ -42,7 +42,7 @@ export default function ReceiptPage(): ReactElement {
   const query = useRouteQuery(holderRoutes.getReceipt, { params: { id } });
 
   return (
-    <QueryView query={query}>
+    <RecordQueryView query={query}>
       {receipt => (
         <Page
           title={`Transaction ${receipt.reference}`}
@@ -77,6 +77,6 @@ export default function ReceiptPage(): ReactElement {
           {renderSections(receipt)}
         </Page>
       )}
-    </QueryView>
+    </RecordQueryView>
   );
 }
