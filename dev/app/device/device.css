@@ -50,6 +50,11 @@
   color: white;
 }
 
+.shared-text {
+  overflow-wrap: anywhere;
+  white-space: pre-line;
+}
+
 .crop-preview {
   width: 100%;
   border-radius: 8px;

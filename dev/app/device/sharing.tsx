@@ -1,6 +1,8 @@
 import { captureRef } from 'react-native-view-shot';
 import type { Sharing } from '../../../src/services/DeviceServices';
 import { downloadedFiles } from './downloads';
+import { openDialog } from './openDialog';
+import ShareDialog from './ShareDialog';
 
 function downloadFile(url: string, fileName: string): void {
   const link = document.createElement('a');
@@ -10,12 +12,8 @@ function downloadFile(url: string, fileName: string): void {
 }
 
 export const sharing: Sharing = {
-  async shareText(text) {
-    downloadFile(
-      `data:text/plain;charset=utf-8,${encodeURIComponent(text)}`,
-      'orilla.txt',
-    );
-  },
+  shareText: text =>
+    openDialog<void>(close => <ShareDialog text={text} onClose={close} />),
 
   async shareFile({ uri }) {
     downloadFile(uri, downloadedFiles.get(uri)!.name);

@@ -37,6 +37,7 @@ export type Account = z.infer<typeof accountSchema>;
 const accountSummarySchema = z.object({
   email: z.string(),
   fullName: z.string(),
+  pendingCheckId: idSchema.nullable(),
 });
 export type AccountSummary = z.infer<typeof accountSummarySchema>;
 

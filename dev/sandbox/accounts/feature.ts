@@ -12,6 +12,13 @@ function listAccounts(database: Database): Promise<AccountSummary[]> {
     .selectFrom('profiles')
     .leftJoin('sessions', 'sessions.profileId', 'profiles.id')
     .select(['profiles.email', 'profiles.fullName'])
+    .select(({ selectFrom }) =>
+      selectFrom('kycChecks')
+        .select('kycChecks.id')
+        .whereRef('kycChecks.profileId', '=', 'profiles.id')
+        .where('kycChecks.status', '=', 'pending')
+        .as('pendingCheckId'),
+    )
     .groupBy('profiles.id')
     .orderBy(
       ({ fn }) => fn.max('sessions.createdAt'),

@@ -35,6 +35,7 @@ const purchaseSchema = z.object({
   amount: z.string(),
   /** Of the last event: `approved`, a decline reason, or the kind of an event that is not decided. */
   outcome: z.string(),
+  lastEvent: z.object({ type: z.string() }),
 });
 export type Purchase = z.infer<typeof purchaseSchema>;
 

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { accountCalls } from '../accounts/contract';
+import PendingCheckNotice from './components/PendingCheckNotice';
 import BillsPanel from './panels/BillsPanel';
 import CardsPanel from './panels/CardsPanel';
 import DepositPanel from './panels/DepositPanel';
@@ -11,13 +12,20 @@ import RatesPanel from './panels/RatesPanel';
 import SecurityPanel from './panels/SecurityPanel';
 import { useSandboxQuery } from './sandboxQueries';
 
-export default function Controls(): ReactElement {
+interface ControlsProps {
+  consoleUrl: string;
+}
+
+export default function Controls({ consoleUrl }: ControlsProps): ReactElement {
   const { data } = useSandboxQuery(accountCalls.listAccounts, {});
   const latestEmail = data?.items[0]?.email;
   // A selection lasts until another holder signs in.
   const [selection, setSelection] = useState({ latestEmail, email: '' });
   const email =
     selection.latestEmail === latestEmail ? selection.email : latestEmail;
+  const pendingCheckId = data?.items.find(
+    account => account.email === email,
+  )?.pendingCheckId;
 
   return (
     <aside className="column" aria-label="Outside world">
@@ -39,16 +47,15 @@ export default function Controls(): ReactElement {
           </select>
         </label>
       </header>
-      {email && (
-        <>
-          <DepositPanel email={email} />
-          <PayoutsPanel email={email} />
-          <PlansPanel email={email} />
-          <CardsPanel email={email} />
-        </>
+      {pendingCheckId && (
+        <PendingCheckNotice checkId={pendingCheckId} consoleUrl={consoleUrl} />
       )}
+      {email && <DepositPanel email={email} />}
       <PayeesPanel />
+      {email && <PayoutsPanel email={email} />}
+      {email && <CardsPanel email={email} />}
       <BillsPanel />
+      {email && <PlansPanel email={email} />}
       <PhonePanel />
       <RatesPanel />
       <SecurityPanel />

@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { usePhoneStore } from './phoneStore';
 
 interface PhoneFrameProps {
@@ -8,6 +8,7 @@ interface PhoneFrameProps {
 export default function PhoneFrame({ appUrl }: PhoneFrameProps): ReactElement {
   const frame = useRef<HTMLIFrameElement>(null);
   const settings = usePhoneStore();
+  const [isLoaded, setIsLoaded] = useState(false);
 
   function sendSettings(): void {
     // Until the app has loaded, the frame's origin is not `appUrl`.
@@ -25,8 +26,14 @@ export default function PhoneFrame({ appUrl }: PhoneFrameProps): ReactElement {
         title="Orilla app"
         src={appUrl}
         allow="camera; clipboard-read; clipboard-write"
-        onLoad={sendSettings}
+        onLoad={() => {
+          setIsLoaded(true);
+          sendSettings();
+        }}
       />
+      {!isLoaded && (
+        <p className="muted">Loading the app. The first time takes longest.</p>
+      )}
     </div>
   );
 }

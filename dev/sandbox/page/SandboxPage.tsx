@@ -43,7 +43,7 @@ export default function SandboxPage(): ReactElement {
               App in its own tab
             </a>
             <a href={`${urls.api}/lock`} target="_blank">
-              Lock page
+              Lost-phone page
             </a>
             <a href={`${urls.api}/openapi.json`} target="_blank">
               OpenAPI
@@ -59,7 +59,7 @@ export default function SandboxPage(): ReactElement {
           />
         )}
       </main>
-      <Controls />
+      {urls && <Controls consoleUrl={urls.console} />}
     </div>
   );
 }

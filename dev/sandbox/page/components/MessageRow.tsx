@@ -2,6 +2,7 @@ import { format } from 'date-fns';
 import { useState, type ReactElement } from 'react';
 import { findCode, type Message } from '../../messages/contract';
 import CopyButton from './CopyButton';
+import Icon from './Icon';
 
 interface MessageRowProps {
   message: Message;
@@ -20,15 +21,19 @@ export default function MessageRow({
       <div className="row">
         <button
           type="button"
-          className="plain grow"
+          className="plain grow row"
           aria-expanded={isExpanded}
           onClick={() => setIsExpanded(!isExpanded)}
         >
-          <strong className="truncate">{message.to}</strong>
-          <span className="muted truncate">
-            {format(message.receivedAt, 'HH:mm')} ·{' '}
-            {message.subject ?? 'Text message'}
+          <span className="grow">
+            <strong className="truncate">
+              {message.subject ?? 'Text message'}
+            </strong>
+            <span className="muted truncate">
+              {format(message.receivedAt, 'HH:mm')} · {message.to}
+            </span>
           </span>
+          {!code && <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} />}
         </button>
         {code && (
           <CopyButton text={code} variant={isNewest ? 'accent' : 'code'} />

@@ -1,21 +1,8 @@
 import { purchaseEvents } from '@orilla/contract/partner/cards';
-import { useState, type FormEvent, type ReactElement } from 'react';
-import { cardCalls, type Purchase } from '../../cards/contract';
+import type { ReactElement } from 'react';
+import type { Purchase } from '../../cards/contract';
 import { MERCHANTS } from '../../cards/merchants';
-import { useSandboxMutation } from '../sandboxQueries';
-import AmountInput from './AmountInput';
-import ErrorNotice from './ErrorNotice';
-
-const ACTIONS = {
-  clearing: { label: 'Clear', hasAmount: true },
-  increment: { label: 'Add to hold', hasAmount: true },
-  partial_reversal: { label: 'Reverse part', hasAmount: true },
-  reversal: { label: 'Reverse all', hasAmount: false },
-  expiry: { label: 'Expire hold', hasAmount: false },
-  refund: { label: 'Refund', hasAmount: true },
-  repeat: { label: 'Repeat last event', hasAmount: false },
-};
-type ActionName = keyof typeof ACTIONS;
+import PurchaseEventForm from './PurchaseEventForm';
 
 interface PurchaseRowProps {
   cardId: string;
@@ -26,25 +13,12 @@ export default function PurchaseRow({
   cardId,
   purchase,
 }: PurchaseRowProps): ReactElement {
-  const { id, merchantId, outcome } = purchase;
+  const { merchantId, outcome, lastEvent } = purchase;
   const { name, currency } = MERCHANTS[merchantId];
-  const nextEvent = useSandboxMutation(cardCalls.sendEvent);
-  const repeat = useSandboxMutation(cardCalls.repeatEvent);
-  const [action, setAction] = useState<ActionName>('clearing');
-  const [amount, setAmount] = useState(purchase.amount);
   const isDeclined = outcome !== 'approved' && !(outcome in purchaseEvents);
-
-  function submitAction(event: FormEvent): void {
-    event.preventDefault();
-    if (action === 'repeat') {
-      repeat.mutate({ params: { id } });
-    } else {
-      nextEvent.mutate({
-        params: { id: cardId },
-        body: { kind: action, merchantId, amount, purchaseId: id },
-      });
-    }
-  }
+  // A declined increment leaves the first hold, which can still be cleared.
+  const isFinal =
+    isDeclined && lastEvent.type === purchaseEvents.authorization.type;
 
   return (
     <li className="stack">
@@ -58,26 +32,7 @@ export default function PurchaseRow({
           {outcome.replaceAll('_', ' ')}
         </span>
       </p>
-      <form className="inline-form" onSubmit={submitAction}>
-        <label className="grow">
-          Next event
-          <select
-            value={action}
-            onChange={event => setAction(event.target.value as ActionName)}
-          >
-            {Object.entries(ACTIONS).map(([value, { label }]) => (
-              <option key={value} value={value}>
-                {label}
-              </option>
-            ))}
-          </select>
-        </label>
-        {ACTIONS[action].hasAmount && (
-          <AmountInput label={currency} value={amount} onChange={setAmount} />
-        )}
-        <button disabled={nextEvent.isPending}>Apply</button>
-      </form>
-      <ErrorNotice error={nextEvent.error ?? repeat.error} />
+      {!isFinal && <PurchaseEventForm cardId={cardId} purchase={purchase} />}
     </li>
   );
 }

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { staffCalls } from '../../staff/contract';
-import { useSandboxMutation, useSandboxQuery } from '../sandboxQueries';
+import { useSandboxQuery } from '../sandboxQueries';
 import CopyButton from './CopyButton';
+import OpenConsoleButton from './OpenConsoleButton';
 
 interface StaffRowProps {
   email: string;
@@ -15,28 +16,21 @@ export default function StaffRow({
   const { data } = useSandboxQuery(staffCalls.getAuthenticatorCode, {
     query: { email },
   });
-  const signIn = useSandboxMutation(staffCalls.signInStaff);
 
   return (
     <li className="row">
       <div className="grow">
         <strong>{email}</strong>
-        <p className="muted">
-          Authenticator {data && <CopyButton text={data.code} variant="code" />}
-        </p>
+        <p className="muted">Authenticator {data?.code}</p>
       </div>
-      <button
-        type="button"
+      {data && <CopyButton text={data.code} />}
+      <OpenConsoleButton
+        staffEmail={email}
+        url={consoleUrl}
         aria-label={`Open the console as ${email}`}
-        onClick={() =>
-          signIn.mutate(
-            { body: { email } },
-            { onSuccess: () => window.open(consoleUrl) },
-          )
-        }
       >
         Open
-      </button>
+      </OpenConsoleButton>
     </li>
   );
 }

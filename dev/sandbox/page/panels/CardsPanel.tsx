@@ -46,6 +46,11 @@ export default function CardsPanel({ email }: CardsPanelProps): ReactElement {
             )}
           </div>
           <ErrorNotice error={shipment.error} />
+          {card.status === 'shipped' && (
+            <p className="notice">
+              The card has arrived. Activate it in the app before paying.
+            </p>
+          )}
           <CardTerminal key={card.id} cardId={card.id} />
         </>
       ) : (

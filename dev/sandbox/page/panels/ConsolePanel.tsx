@@ -13,7 +13,7 @@ export default function ConsolePanel({
   return (
     <Panel title="Operations console" icon="monitor-dashboard" initiallyOpen>
       <p className="muted">
-        Open it as sample staff, or{' '}
+        Review identities and answer tickets as sample staff, or{' '}
         <a href={`${consoleUrl}#/login`} target="_blank">
           sign in with both codes
         </a>

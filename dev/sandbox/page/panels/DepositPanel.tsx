@@ -9,6 +9,7 @@ import AmountInput from '../components/AmountInput';
 import ErrorNotice from '../components/ErrorNotice';
 import Panel from '../components/Panel';
 import PillSwitch from '../components/PillSwitch';
+import SuccessNotice from '../components/SuccessNotice';
 import { formatAmount } from '../formatAmount';
 import { useSandboxMutation } from '../sandboxQueries';
 
@@ -57,12 +58,12 @@ export default function DepositPanel({
         </button>
       </form>
       <ErrorNotice error={deposit.error} />
-      {deposit.isSuccess && (
-        <p className="notice success" role="status">
+      {deposit.variables && (
+        <SuccessNotice mutation={deposit}>
           Sent {formatAmount(deposit.variables.body.amount, currency)} to{' '}
           {deposit.variables.body.email}.
           {isStablecoin(currency) && ' The network confirms it in seconds.'}
-        </p>
+        </SuccessNotice>
       )}
     </Panel>
   );

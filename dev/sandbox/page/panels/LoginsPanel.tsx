@@ -17,7 +17,10 @@ export default function LoginsPanel({
       icon="account-multiple-outline"
       initiallyOpen
     >
-      <p className="muted">Open one of these, or sign up with any address.</p>
+      <p className="muted">
+        Open one of these, or sign up with any e-mail address and mobile number.
+        No message leaves this page.
+      </p>
       <ul className="rows">
         {Object.values(SAMPLE_ACCOUNTS).map(account => (
           <li key={account.email} className="row">

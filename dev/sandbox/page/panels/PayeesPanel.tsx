@@ -19,7 +19,7 @@ export default function PayeesPanel(): ReactElement {
               <strong>
                 {payee.currency} · {getAccountLabel(payee)}
               </strong>
-              <p className="muted truncate">{payee.accountRef}</p>
+              <p className="muted">{payee.accountRef}</p>
             </div>
             <CopyButton text={payee.accountRef} />
           </li>

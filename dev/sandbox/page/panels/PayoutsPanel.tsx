@@ -71,10 +71,10 @@ export default function PayoutsPanel({
       />
       <ul className="rows">
         {data?.items.map(({ id, amount, currency, payeeName, status }) => (
-          <li key={id} className="row">
+          <li key={id} className="row payout">
             <div className="grow">
               <strong>{formatAmount(amount, currency)}</strong>
-              <p className="muted truncate">
+              <p className="muted">
                 <span className={`badge ${STATUS_VIEWS[status].tone}`}>
                   {STATUS_VIEWS[status].label}
                 </span>{' '}
@@ -87,7 +87,7 @@ export default function PayoutsPanel({
                 title="Make it overdue, so that it shows under Stuck payments"
                 onClick={() => overdue.mutate({ params: { id } })}
               >
-                Late
+                Make overdue
               </button>
             )}
             {STATUS_VIEWS[status].actions.map(action => (

@@ -77,8 +77,7 @@ export default function PhonePanel(): ReactElement {
         onChange={cameraPermission => updatePhone({ cameraPermission })}
       />
       <p className="muted">
-        The browser has no share sheet, so shared links and files are
-        downloaded.
+        The browser has no share sheet, so shared files are downloaded.
       </p>
     </Panel>
   );

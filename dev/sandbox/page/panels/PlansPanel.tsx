@@ -20,13 +20,13 @@ export default function PlansPanel({ email }: PlansPanelProps): ReactElement {
         type="button"
         onClick={() => mutate({ body: { email, step: 'reminder' } })}
       >
-        It is the day before
+        Send the reminder now
       </button>
       <button
         type="button"
         onClick={() => mutate({ body: { email, step: 'run' } })}
       >
-        The plan is due
+        Run the plan now
       </button>
       <ErrorNotice error={error} />
     </Panel>

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { securityCalls } from '../../security/contract';
 import ErrorNotice from '../components/ErrorNotice';
 import Panel from '../components/Panel';
+import SuccessNotice from '../components/SuccessNotice';
 import { useSandboxMutation } from '../sandboxQueries';
 
 export default function SecurityPanel(): ReactElement {
@@ -20,11 +21,9 @@ export default function SecurityPanel(): ReactElement {
         Skip the wait
       </button>
       <ErrorNotice error={skip.error} />
-      {skip.isSuccess && (
-        <p className="notice success" role="status">
-          Every wait in progress is over.
-        </p>
-      )}
+      <SuccessNotice mutation={skip}>
+        Every wait in progress is over.
+      </SuccessNotice>
     </Panel>
   );
 }

@@ -28,6 +28,7 @@
 .grow {
   flex: 1;
   min-width: 0;
+  overflow-wrap: anywhere;
 }
 
 .truncate {

@@ -29,6 +29,7 @@ main {
 }
 
 .phone {
+  position: relative;
   width: 410px;
   height: min(864px, 100dvh - 32px);
   padding: 10px;
@@ -43,6 +44,12 @@ main {
   border: 0;
   border-radius: 30px;
   background: var(--surface);
+}
+
+.phone p {
+  position: absolute;
+  inset: 50% 32px auto;
+  text-align: center;
 }
 
 .brand {
@@ -116,11 +123,24 @@ main {
 
 /* The margin and padding leave room for focus outlines. */
 .rows.inbox {
-  max-height: 440px;
+  max-height: 200px;
   margin: -4px;
   padding: 4px;
   overflow-y: auto;
   scrollbar-width: thin;
+}
+
+/* Several buttons would leave no room for the payee's name. */
+.payout:has(button + button) {
+  flex-wrap: wrap;
+}
+
+.payout:has(button + button) > .grow {
+  flex-basis: 100%;
+}
+
+.rows.inbox:has([aria-expanded='true']) {
+  max-height: 560px;
 }
 
 .message iframe {
