@@ -1,37 +1,36 @@
-import { test } from './support/test';
-import { CONSOLE_TARGET } from './support/variants';
+import { SAMPLE_AGENT } from '../../dev/samples/sampleStaff';
+import { submitDialog } from '../browser/support/consoleSteps';
+import { test } from './support/consoleTest';
 
-const PAGES = [
-  'approvals',
-  'recoveries',
-  'reconciliation',
-  'treasury',
-  'maintenance',
-  'audit-log',
-  'staff',
-];
-const PAGES_WITH_RECORDS = ['identity', 'tickets', 'holders'];
-
-test('sign-in', async ({ page, urls, createPageCapture }) => {
-  const capture = createPageCapture(page, CONSOLE_TARGET);
-  await page.goto(urls.console);
-  await page.getByRole('textbox').first().waitFor();
-  await capture('sign-in');
+test('the front page and the lists', async ({ openStaffPage }) => {
+  const { page, capture, captureDialog } = await openStaffPage();
+  await capture('overview');
+  for (const name of ['identity', 'holders', 'audit-log', 'maintenance']) {
+    await page.goto(`#/${name}`);
+    await capture(name);
+  }
+  await captureDialog('New maintenance', 'maintenance');
 });
 
-test('each page', async ({ openConsole, createPageCapture }) => {
-  const admin = await openConsole({ role: 'admin' });
-  const capture = createPageCapture(admin, CONSOLE_TARGET);
-  await admin.getByRole('heading', { level: 1 }).waitFor();
-  await capture('overview');
-  for (const name of PAGES) {
-    await admin.goto(`#/${name}`);
-    await capture(name);
-  }
-  for (const name of PAGES_WITH_RECORDS) {
-    await admin.goto(`#/${name}`);
-    await capture(name);
-    await admin.locator('tbody td').last().click();
-    await capture(`${name}-record`);
-  }
+test('a ticket', async ({ openStaffPage }) => {
+  const { page, capture } = await openStaffPage({ path: '/tickets' });
+  await capture('tickets');
+  await page.locator('tbody tr').first().locator('td').last().click();
+  await capture('ticket');
+});
+
+test('a price that needs approval', async ({ openStaffPage }) => {
+  const { page, capture, captureDialog } = await openStaffPage({
+    path: '/treasury',
+  });
+  await captureDialog('Record trade', 'trade');
+  await page.getByRole('button', { name: 'Set price' }).first().click();
+  await page.getByRole('textbox', { name: 'ARS per euro' }).fill('2000');
+  await capture('price-dialog');
+  await submitDialog(page, 'Set price');
+  await capture('treasury');
+
+  const agent = await openStaffPage({ ...SAMPLE_AGENT, path: '/approvals' });
+  await agent.capture('approvals');
+  await agent.captureDialog('Approve', 'approval');
 });

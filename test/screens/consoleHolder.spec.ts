@@ -1,31 +1,38 @@
 import { SAMPLE_ACCOUNTS } from '../../dev/samples/sampleAccounts';
-import { test } from './support/test';
-import { CONSOLE_TARGET } from './support/variants';
+import { submitDialog } from '../browser/support/consoleSteps';
+import { test } from './support/consoleTest';
 
-test('a holder’s tabs, a dialog and a receipt', async ({
-  openConsole,
-  createPageCapture,
-}) => {
+test('a holder’s tabs, dialogs and a receipt', async ({ openStaffPage }) => {
   const { email, fullName } = SAMPLE_ACCOUNTS.lucia;
-  const admin = await openConsole({ role: 'admin', path: '/holders' });
-  const capture = createPageCapture(admin, CONSOLE_TARGET);
-  await admin.getByLabel('Search holders').fill(email);
-  await admin.locator('tbody tr:only-child').waitFor();
-  await capture('search');
-  await admin.getByRole('link', { name: fullName }).click();
-  for (const name of [
-    'Cards',
-    'Tickets',
-    'Identity',
-    'Restrictions',
-    'Transactions',
-  ]) {
-    await admin.getByRole('tab', { name }).click();
-    await capture(name);
+  const { page, capture, captureDialog } = await openStaffPage({
+    path: '/holders',
+  });
+  await page.getByLabel('Search holders').fill('nobody');
+  await capture('search-empty');
+  await page.getByLabel('Search holders').fill(email);
+  await page.getByRole('link', { name: fullName }).click();
+  await captureDialog('Freeze all', 'freeze');
+  await captureDialog('Correct', 'correction');
+  for (const name of ['Cards', 'Tickets', 'Identity', 'Transactions']) {
+    await page.getByRole('tab', { name }).click();
+    await capture(name.toLowerCase());
   }
-  await admin.getByRole('button', { name: 'Freeze all' }).click();
-  await capture('freeze-dialog');
-  await admin.getByRole('button', { name: 'Cancel' }).click();
-  await admin.getByRole('cell', { name: 'Marta Ejemplo' }).first().click();
+  await page.getByRole('cell', { name: 'Marta Ejemplo' }).first().click();
   await capture('receipt');
+});
+
+test('a holder with a wallet in maintenance', async ({
+  sandbox,
+  openStaffPage,
+}) => {
+  const { profileId } = await sandbox.createHolder({
+    balances: { EUR: '100' },
+  });
+  const { page, capture } = await openStaffPage({
+    path: `/holders/${profileId}/show`,
+  });
+  await page.getByRole('button', { name: 'Maintenance' }).first().click();
+  await submitDialog(page, 'Set maintenance');
+  await page.getByRole('tab', { name: 'Restrictions' }).click();
+  await capture('restrictions');
 });

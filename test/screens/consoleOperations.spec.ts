@@ -1,23 +1,45 @@
 import { payoutCalls } from '../../dev/sandbox/payouts/contract';
 import { createPendingTransfer } from '../browser/support/createPendingTransfer';
-import { test } from './support/test';
-import { CONSOLE_TARGET } from './support/variants';
+import { test } from './support/consoleTest';
 
-test('each queue of money, with one record', async ({
-  sandbox,
-  openConsole,
-  createPageCapture,
-}) => {
+function openLastRecord(page) {
+  return page.locator('tbody td').last().click();
+}
+
+test('a stuck payment', async ({ sandbox, openStaffPage }) => {
   const holder = await sandbox.createHolder({ balances: { ARS: '10000' } });
   const { id } = await createPendingTransfer(sandbox, holder);
   await sandbox.request(payoutCalls.makeOverdue, { params: { id } });
-  const agent = await openConsole();
-  const capture = createPageCapture(agent, CONSOLE_TARGET);
+  const { page, capture, captureDialog } = await openStaffPage({
+    path: '/stuck-payments',
+  });
+  await capture('stuck-payments');
+  await openLastRecord(page);
+  await capture('stuck-payment');
+  await captureDialog('Settle by hand', 'settlement');
+});
 
-  for (const name of ['stuck-payments', 'suspense', 'bank-files']) {
-    await agent.getByRole('navigation').locator(`a[href="#/${name}"]`).click();
-    await capture(name);
-    await agent.locator('tbody td').last().click();
-    await capture(`${name}-record`);
-  }
+test('unmatched money', async ({ openStaffPage }) => {
+  const { page, capture, captureDialog } = await openStaffPage({
+    path: '/suspense',
+  });
+  await capture('suspense');
+  await page
+    .getByRole('row', { name: '+' })
+    .first()
+    .locator('td')
+    .last()
+    .click();
+  await capture('suspense-item');
+  await captureDialog('Assign to a holder', 'assignment');
+});
+
+test('a bank file', async ({ openStaffPage }) => {
+  const { page, capture, captureDialog } = await openStaffPage({
+    path: '/bank-files',
+  });
+  await capture('bank-files');
+  await captureDialog('Upload a file', 'upload');
+  await openLastRecord(page);
+  await capture('bank-file');
 });

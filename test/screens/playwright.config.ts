@@ -1,7 +1,7 @@
 import { defineConfig } from '@playwright/test';
 import type { ScreenOptions } from './support/test';
 
-const CONSOLE_FLOWS = 'console*.spec.ts';
+const CONSOLE_FLOWS = ['console*.spec.ts', 'sandbox.spec.ts'];
 
 export default defineConfig<ScreenOptions>({
   globalSetup: './support/startSampleStack.ts',

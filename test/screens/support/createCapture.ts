@@ -77,6 +77,7 @@ export function createCapture(
       await page.screenshot({
         path: path.join(outputDirectory, fileName),
         animations: 'disabled',
+        fullPage: variant.isFullLength,
       });
       for (const text of await findOverflowingTexts(page)) {
         onProblem(`${fileName} overflow: ${text}`);

@@ -59,12 +59,32 @@ export const CONSOLE_TARGET: Target = {
       name: 'light-1360',
       colorScheme: 'light',
       viewport: DESKTOP,
+      isFullLength: true,
       audits: [auditAllRules],
     },
     {
       name: 'dark-1360',
       colorScheme: 'dark',
       viewport: DESKTOP,
+      audits: [auditContrast],
+    },
+  ],
+};
+
+export const PAGE_TARGET: Target = {
+  variants: [
+    {
+      name: 'light-390',
+      colorScheme: 'light',
+      viewport: PHONE,
+      isFullLength: true,
+      audits: [auditAllRules],
+    },
+    {
+      name: 'dark-320',
+      colorScheme: 'dark',
+      viewport: SMALL_PHONE,
+      isFullLength: true,
       audits: [auditContrast],
     },
   ],
