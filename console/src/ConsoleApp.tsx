@@ -7,7 +7,6 @@ import { queryClient } from './api/queryClient';
 import AccessDeniedPage from './layout/AccessDeniedPage';
 import ConsoleLayout from './layout/ConsoleLayout';
 import NotFoundPage from './layout/NotFoundPage';
-import UnreachablePage from './layout/UnreachablePage';
 import OverviewPage from './overview/OverviewPage';
 import { RESOURCES } from './resources';
 import EnrolmentPage from './signIn/EnrolmentPage';
@@ -27,7 +26,6 @@ export default function ConsoleApp(): ReactElement {
       dashboard={OverviewPage}
       catchAll={NotFoundPage}
       accessDenied={AccessDeniedPage}
-      authenticationError={UnreachablePage}
       lightTheme={lightTheme}
       darkTheme={darkTheme}
       requireAuth

@@ -31,3 +31,10 @@ export const RESOURCES: ConsoleResource[] = [
   auditResource,
   staffResource,
 ];
+
+export function isForAdmins(resourceName: string): boolean {
+  return RESOURCES.some(
+    ({ name, listRoute }) =>
+      name === resourceName && listRoute?.access === 'admin',
+  );
+}

@@ -69,7 +69,7 @@ test('an identity check, then a recovery of that account', async ({
   await submitRecovery(sandbox, holder, files);
   await page.goto('#/recoveries');
   await capture('queue');
-  await page.getByRole('link', { name: PASSPORT.fullName }).click();
+  await page.getByRole('link', { name: holder.email }).click();
   await capture('review');
   await page.getByRole('button', { name: 'Approve' }).click();
   await capture('approve-dialog');

@@ -4,7 +4,7 @@ import {
   type StaffIdentity,
 } from '@orilla/contract/staff/auth';
 import type { AuthProvider } from 'react-admin';
-import { RESOURCES } from '../resources';
+import { isForAdmins } from '../resources';
 import { queryClient } from './queryClient';
 import { sendRequest } from './sendRequest';
 
@@ -45,8 +45,13 @@ export const authProvider: AuthProvider = {
     }
   },
   async canAccess({ resource }) {
-    const access = RESOURCES.find(({ name }) => name === resource)?.listRoute
-      ?.access;
-    return access !== 'admin' || (await getIdentity()).role === 'admin';
+    if (!isForAdmins(resource)) {
+      return true;
+    }
+    // A rejection leaves the page. The server checks the role too, and the page shows its error.
+    return getIdentity().then(
+      ({ role }) => role === 'admin',
+      () => true,
+    );
   },
 };

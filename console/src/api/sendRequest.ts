@@ -13,18 +13,14 @@ interface RequestParts {
   body?: object;
 }
 
-export function createUnreachableError(): ApiError {
-  return new ApiError(
-    'service_unavailable',
-    'The server did not answer. Check your connection and try again',
-  );
-}
-
 function toApiError(error: { body?: unknown }): ApiError {
   const refusal = errorBodySchema.safeParse(error.body).data;
   return refusal
     ? new ApiError(refusal.code, refusal.message, refusal.details)
-    : createUnreachableError();
+    : new ApiError(
+        'service_unavailable',
+        'The server did not answer. Check your connection and try again',
+      );
 }
 
 /** Calls a route of the contract with the session cookie. Rejects with an `ApiError`. */

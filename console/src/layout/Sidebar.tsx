@@ -3,10 +3,10 @@ import LogoutIcon from '@mui/icons-material/Logout';
 import DashboardIcon from '@mui/icons-material/SpaceDashboardOutlined';
 import { Box, IconButton, Stack, Tooltip, Typography } from '@mui/material';
 import type { ReactElement } from 'react';
-import { CanAccess, useGetIdentity, useLogout, useTheme } from 'react-admin';
+import { useGetIdentity, useLogout, useTheme } from 'react-admin';
 import { formatEnumValue } from '../format';
 import { useAttentionItems } from '../overview/useAttentionItems';
-import { RESOURCES } from '../resources';
+import { isForAdmins, RESOURCES } from '../resources';
 import Brand from './Brand';
 import MenuLink from './MenuLink';
 
@@ -35,14 +35,14 @@ export default function Sidebar({ onNavigate }: SidebarProps): ReactElement {
         <MenuLink to="/" label="Overview" icon={DashboardIcon} />
         {RESOURCES.map(
           ({ name, menu }) =>
-            menu && (
-              <CanAccess key={name} resource={name} action="list">
-                <MenuLink
-                  to={`/${name}`}
-                  {...menu}
-                  attentionCount={getAttentionCount(name)}
-                />
-              </CanAccess>
+            menu &&
+            (!isForAdmins(name) || identity?.role === 'admin') && (
+              <MenuLink
+                key={name}
+                to={`/${name}`}
+                {...menu}
+                attentionCount={getAttentionCount(name)}
+              />
             ),
         )}
       </Box>

@@ -27,7 +27,7 @@ export default function RecoveryQueuePage(): ReactElement {
           <ChoiceFilter source="status" values={recoveryStatusSchema.options} />
         }
         refetchInterval={POLL_INTERVAL_MS}
-        emptyMessage="There are no such requests."
+        emptyMessage="No recovery request has this status."
         rowClick="show"
       >
         <Column

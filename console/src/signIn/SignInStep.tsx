@@ -30,7 +30,7 @@ export default function SignInStep({
         noValidate
         onSubmit={(values: FieldValues) => submission.mutate(values.value)}
       >
-        <Stack spacing={1}>
+        <Stack spacing={1} mt={1}>
           <TextInput {...input} source="value" size="medium" autoFocus />
           <ErrorAlert error={submission.error} />
           <Button

@@ -18,6 +18,9 @@ function createConsoleTheme(palette: PaletteOptions): Theme {
       button: { fontWeight: 600, textTransform: 'none' },
     },
     components: {
+      MuiAlert: {
+        styleOverrides: { action: { alignItems: 'center', paddingTop: 0 } },
+      },
       MuiButton: {
         defaultProps: { disableElevation: true },
         styleOverrides: {

@@ -34,10 +34,12 @@ const sendPage = compilePage(
         <div>
           <dt id="field-<%= index %>"><%= label %></dt>
           <dd><% for (const group of groupedValue?.split(' ') ?? [value]) { %><span><%= group %></span><% } %></dd>
-          <dd class="copy">
-            <button type="button" data-value="<%= value %>" data-copied-label="<%= payment.copyLabels.copied %>"
-              aria-describedby="field-<%= index %>" aria-live="polite"><%= payment.copyLabels.copy %></button>
-          </dd>
+          <% if (label !== text.fields.network) { %>
+            <dd class="copy">
+              <button type="button" data-value="<%= value %>" data-copied-label="<%= payment.copyLabels.copied %>"
+                aria-describedby="field-<%= index %>" aria-live="polite"><%= payment.copyLabels.copy %></button>
+            </dd>
+          <% } %>
         </div>
       <% } %>
     </dl>

@@ -70,5 +70,6 @@ export const STAFF_REQUESTS = [
     body: { isDisabled: true },
   })),
   defineStaffRequest(staffMemberRoutes.resetAuthenticator, selectNewMember),
+  defineStaffRequest(staffMemberRoutes.vouchForMember, selectNewMember),
   defineStaffRequest(auditRoutes.listEntries),
 ];
