@@ -50,6 +50,7 @@ export default function ActionDialog<Values>({
     >
       <Form
         noValidate
+        disableInvalidFormNotification
         record={EMPTY_RECORD}
         defaultValues={defaultValues}
         onSubmit={(values: FieldValues) =>

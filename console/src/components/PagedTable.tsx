@@ -37,7 +37,8 @@ export default function PagedTable({
     <InfiniteListBase
       {...listProps}
       perPage={DEFAULT_PAGE_SIZE}
-      queryOptions={{ refetchInterval }}
+      // The default `onError` would repeat the page's error in a notification.
+      queryOptions={{ refetchInterval, onError() {} }}
       disableSyncWithLocation={listProps.resource !== undefined}
       // Search text is personal data, which must not reach local storage.
       storeKey={false}

@@ -1,7 +1,8 @@
-import { Skeleton } from '@mui/material';
 import type { ReactElement, ReactNode } from 'react';
+import { isNotFound } from '../api/isNotFound';
 import { retryFailedQueries } from '../api/queryClient';
 import ErrorAlert from './ErrorAlert';
+import LoadingState from './LoadingState';
 
 export interface QueryState<Data> {
   data: Data | undefined;
@@ -20,17 +21,11 @@ export default function QueryView<Data>({
 }: QueryViewProps<Data>): ReactElement {
   return (
     <>
-      <ErrorAlert error={error} onRetry={retryFailedQueries} />
-      {data === undefined
-        ? !error && (
-            <Skeleton
-              role="progressbar"
-              aria-label="Loading"
-              variant="rounded"
-              height={160}
-            />
-          )
-        : children(data)}
+      <ErrorAlert
+        error={error}
+        onRetry={isNotFound(error) ? undefined : retryFailedQueries}
+      />
+      {data === undefined ? !error && <LoadingState /> : children(data)}
     </>
   );
 }

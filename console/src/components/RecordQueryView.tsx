@@ -1,16 +1,9 @@
-import { ApiError } from '@orilla/contract/errors';
 import type { ReactElement } from 'react';
+import { isNotFound } from '../api/isNotFound';
 import NotFoundPage from '../layout/NotFoundPage';
 import { useParentLink } from '../layout/useParentLink';
 import Page from './Page';
 import QueryView, { type QueryViewProps } from './QueryView';
-
-function isUnknownId(error: Error | null): boolean {
-  return (
-    error instanceof ApiError &&
-    (error.code === 'not_found' || error.code === 'invalid_request')
-  );
-}
 
 /** A `QueryView` whose children render a whole `Page`. It supplies the header until they can. */
 export default function RecordQueryView<Data>(
@@ -22,7 +15,7 @@ export default function RecordQueryView<Data>(
   if (data !== undefined) {
     return <QueryView {...props} />;
   }
-  if (isUnknownId(error)) {
+  if (isNotFound(error)) {
     return <NotFoundPage />;
   }
   return (

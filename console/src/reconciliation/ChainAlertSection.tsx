@@ -1,4 +1,4 @@
-import { Alert, Stack } from '@mui/material';
+import { Alert } from '@mui/material';
 import {
   chainAlertRoutes,
   type AlertResolution,
@@ -9,6 +9,7 @@ import { required, SelectInput } from 'react-admin';
 import { sendRequest } from '../api/sendRequest';
 import EvidenceInput from '../approvals/EvidenceInput';
 import RequestApprovalButton from '../approvals/RequestApprovalButton';
+import ColumnGrid from '../components/ColumnGrid';
 import Detail from '../components/Detail';
 import Section from '../components/Section';
 import { formatDateTime, formatMoney } from '../format';
@@ -60,15 +61,15 @@ export default function ChainAlertSection({
         signing on this network has stopped. Unless a restore or your own
         treasury explains it, treat the key as stolen.
       </Alert>
-      <Stack spacing={2} sx={{ overflowWrap: 'anywhere' }}>
+      <ColumnGrid minColumnWidth={400}>
         <Detail label="Noticed">{formatDateTime(createdAt)}</Detail>
         <Detail label="Amount">
           {transfer && formatMoney(transfer.amount, transfer.currency)}
         </Detail>
         <Detail label="From">{sender}</Detail>
         <Detail label="To">{transfer?.recipient}</Detail>
-        <Detail label="Hash">{transfer?.hash}</Detail>
-      </Stack>
+      </ColumnGrid>
+      <Detail label="Hash">{transfer?.hash}</Detail>
     </Section>
   );
 }

@@ -6,9 +6,11 @@ import {
   type ResumeConditions,
 } from '@orilla/contract/staff/restore';
 import type { ReactElement } from 'react';
+import { retryFailedQueries } from '../api/queryClient';
 import { sendRequest } from '../api/sendRequest';
 import { useRouteQuery } from '../api/useRouteQuery';
 import RequestApprovalButton from '../approvals/RequestApprovalButton';
+import ErrorAlert from '../components/ErrorAlert';
 import Section from '../components/Section';
 import StatusBadge from '../components/StatusBadge';
 
@@ -27,10 +29,10 @@ const CONDITION_LABELS: [keyof ResumeConditions, string][] = [
   ['areRailsMatched', 'Every rail matches the books'],
 ];
 
-export default function RestoreSection(): ReactElement | null {
-  const { data: pause } = useRouteQuery(restoreRoutes.getPause, {});
+export default function RestoreSection(): ReactElement {
+  const { data: pause, error } = useRouteQuery(restoreRoutes.getPause, {});
   if (!pause?.isPaused) {
-    return null;
+    return <ErrorAlert error={error} onRetry={retryFailedQueries} />;
   }
 
   return (

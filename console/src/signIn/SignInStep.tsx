@@ -28,6 +28,7 @@ export default function SignInStep({
       <Typography color="textSecondary">{description}</Typography>
       <Form
         noValidate
+        disableInvalidFormNotification
         onSubmit={(values: FieldValues) => submission.mutate(values.value)}
       >
         <Stack spacing={1} mt={1}>

@@ -11,7 +11,7 @@ export const lightPalette: PaletteOptions = {
   divider: '#E5E5EA',
   info: { main: '#2468B8' },
   success: { main: '#02774E' },
-  warning: { main: '#9A5700' },
+  warning: { main: '#9A5700', light: '#FF9500' },
   error: { main: '#B9253E' },
 };
 

@@ -19,7 +19,9 @@ function createConsoleTheme(palette: PaletteOptions): Theme {
     },
     components: {
       MuiAlert: {
-        styleOverrides: { action: { alignItems: 'center', paddingTop: 0 } },
+        styleOverrides: {
+          action: { flexShrink: 0, alignItems: 'center', paddingTop: 0 },
+        },
       },
       MuiButton: {
         defaultProps: { disableElevation: true },
