@@ -2,7 +2,7 @@ import { Alert } from '@mui/material';
 import type { ReactElement } from 'react';
 import { useParams } from 'react-router-dom';
 import Page from '../components/Page';
-import QueryView from '../components/QueryView';
+import RecordQueryView from '../components/RecordQueryView';
 import Section from '../components/Section';
 import { formatDateTime } from '../format';
 import FreezeButton from '../restrictions/FreezeButton';
@@ -20,7 +20,7 @@ export default function HolderPage(): ReactElement {
   const { id = '' } = useParams();
 
   return (
-    <QueryView query={useHolder(id)}>
+    <RecordQueryView query={useHolder(id)}>
       {holder =>
         holder.erasedAt ? (
           <ErasedHolderPage holder={holder} erasedAt={holder.erasedAt} />
@@ -57,6 +57,6 @@ export default function HolderPage(): ReactElement {
           </Page>
         )
       }
-    </QueryView>
+    </RecordQueryView>
   );
 }

@@ -33,21 +33,6 @@ export default function RecoveryPage(): ReactElement {
           actions={<RecoveryActions recovery={recovery} />}
         >
           <RecoveryGuidance recovery={recovery} />
-          <Section
-            title="Request"
-            actions={<RecoveryStatusBadge recovery={recovery} />}
-          >
-            <ColumnGrid>
-              <Detail label="Account e-mail">{recovery.accountEmail}</Detail>
-              <Detail label="New e-mail, verified">{recovery.email}</Detail>
-              <Detail label="New phone, verified">
-                {formatPhone(recovery.phone)}
-              </Detail>
-            </ColumnGrid>
-          </Section>
-          {recovery.profileId && (
-            <CurrentProfileSection profileId={recovery.profileId} />
-          )}
           <Box
             display="grid"
             gap={2}
@@ -68,6 +53,21 @@ export default function RecoveryPage(): ReactElement {
               </Fragment>
             ))}
           </Box>
+          <Section
+            title="Request"
+            actions={<RecoveryStatusBadge recovery={recovery} />}
+          >
+            <ColumnGrid>
+              <Detail label="Account e-mail">{recovery.accountEmail}</Detail>
+              <Detail label="New e-mail, verified">{recovery.email}</Detail>
+              <Detail label="New phone, verified">
+                {formatPhone(recovery.phone)}
+              </Detail>
+            </ColumnGrid>
+          </Section>
+          {recovery.profileId && (
+            <CurrentProfileSection profileId={recovery.profileId} />
+          )}
         </Page>
       )}
     </RecordQueryView>

@@ -10,8 +10,8 @@ const en = {
   instructionsHeading: 'How to pay',
   qrCode: 'QR code',
   qrHints: {
-    iban: 'Scan it with your bank’s app, or use the details below.',
-    crypto: 'Scan it with your wallet, or use the address below.',
+    iban: 'Or scan this with your bank’s app.',
+    crypto: 'Or scan this with your wallet.',
     ar_cbu: 'Scan it to open this page on your phone.',
     pe_cci: 'Scan it to open this page on your phone.',
   },
@@ -44,8 +44,8 @@ const es: typeof en = {
   instructionsHeading: 'Cómo pagar',
   qrCode: 'Código QR',
   qrHints: {
-    iban: 'Escanéalo con la app de tu banco o usa los datos de abajo.',
-    crypto: 'Escanéalo con tu billetera o usa la dirección de abajo.',
+    iban: 'O escanea este código con la app de tu banco.',
+    crypto: 'O escanea este código con tu billetera.',
     ar_cbu: 'Escanéalo para abrir esta página en tu teléfono.',
     pe_cci: 'Escanéalo para abrir esta página en tu teléfono.',
   },
