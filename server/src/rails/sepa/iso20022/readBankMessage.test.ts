@@ -91,6 +91,7 @@ test.each([
     ),
     'add up to 1',
   ],
+  ['an empty file', '', 'The file is empty'],
   ['Latin-1 bytes', Buffer.from(XML, 'latin1'), 'not UTF-8'],
 ])('refuses %s', async (_name, text, expectedMessage) => {
   await expect(readText(text)).rejects.toThrow(expectedMessage);

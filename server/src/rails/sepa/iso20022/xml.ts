@@ -93,9 +93,12 @@ export async function readXml(
   content: Buffer,
   handlers: ElementHandlers,
 ): Promise<void> {
+  if (content.length === 0) {
+    throw createFileError('The file is empty');
+  }
   if (!isUtf8(content)) {
     throw createFileError(
-      'The file is not UTF-8 text, which ISO 20022 requires. Use the file as the bank sent it',
+      'The file is not UTF-8 text, which ISO 20022 requires. Use the XML file as the bank wrote it, not a PDF or a ZIP archive',
     );
   }
   const parser = createParser(handlers);
