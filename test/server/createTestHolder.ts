@@ -11,6 +11,8 @@ import {
 import { createRequester, type Requester } from './createRequester';
 import { fundWallets, type Balances } from './fundWallets';
 
+export const TEST_PIN = '482915';
+
 export interface TestHolderOptions extends Partial<NewProfile> {
   balances?: Balances;
   kycStatus?: KycStatus;
@@ -34,7 +36,7 @@ export async function createTestHolder(
   api: FastifyInstance,
   {
     email = `${randomUUID()}@example.com`,
-    pin = '482915',
+    pin = TEST_PIN,
     balances = {},
     kycStatus = 'none',
     ...details

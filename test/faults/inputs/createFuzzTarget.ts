@@ -6,14 +6,16 @@ import { afterAll, expect } from 'vitest';
 import type { Feature } from '../../../server/src/Feature';
 import { FEATURES } from '../../../server/src/features';
 import { createRouteServer } from '../../routes/createRouteServer';
-import { toInjectOptions } from '../../routes/ValidRequest';
-import { createRowReader } from './storedRows';
+import { toInjectOptions, type ValidRequest } from '../../routes/ValidRequest';
+import { createRowReader, findIdentifiers } from './storedRows';
 import { MARKUP } from './values';
 
 const INTERNALS_PATTERN =
   /node_modules|\.ts:\d+|\$argon2|violates .*constraint/;
 const PUBLIC_LINK_PATTERN = /"https:\/\/orilla\.example(\/[^"]+)"/g;
 const APPROVAL_PATTERN = /"approvalId":"([^"]+)"/;
+
+export type FuzzTarget = Awaited<ReturnType<typeof createFuzzTarget>>;
 
 /** Also collects the routes that the contract does not define, such as public pages. */
 function observeRoutes(routeNames: Set<string>): Feature[] {
@@ -36,6 +38,7 @@ export async function createFuzzTarget() {
     features: observeRoutes(routeNames),
   });
   afterAll(server.close);
+  const rowReader = await createRowReader(server.context.pool);
 
   async function approveRequest(id: string) {
     const { cookie } = await server.createStaff();
@@ -78,10 +81,24 @@ export async function createFuzzTarget() {
     return response;
   }
 
-  return {
-    server,
-    routeNames,
-    sendRequest,
-    ...(await createRowReader(server.context.pool)),
-  };
+  /** A holder's response may only quote the identifiers of others that the request named. */
+  async function sendAsCaller(
+    { callerId }: ValidRequest,
+    options: InjectOptions,
+  ) {
+    const response = await sendRequest(options);
+    const requestText = decodeURIComponent(options.url) + options.body;
+    const identifiers = findIdentifiers(response.body).filter(
+      identifier => !requestText.includes(identifier),
+    );
+    if (callerId && identifiers.length > 0) {
+      expect(
+        await rowReader.filterForeignIdentifiers(identifiers, callerId),
+        requestText,
+      ).toEqual([]);
+    }
+    return response;
+  }
+
+  return { server, routeNames, sendAsCaller, ...rowReader };
 }

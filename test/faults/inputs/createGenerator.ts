@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { ValidRequest } from '../../routes/ValidRequest';
+import { TEST_PIN } from '../../server/createTestHolder';
 import type { Random } from '../createRandom';
 import { listLeaves } from './listLeaves';
 import { EDGE_TIMESTAMPS, EDGE_VALUES } from './values';
@@ -26,7 +27,7 @@ export function createGenerator(
   { params, query, body }: ValidRequest,
   storedIds: string[],
 ): Generator {
-  const leaves = listLeaves([params, query, body]);
+  const leaves = listLeaves([params, query, body, { pin: TEST_PIN }]);
 
   function listKnownValues(name: string) {
     if (name === 'cursor') {

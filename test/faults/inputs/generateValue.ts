@@ -68,9 +68,9 @@ export function generateValue(
     return generateChild(schema.in);
   }
   if (schema instanceof z.ZodEnum) {
-    // Favouring the first option makes related fields, such as two currencies, agree.
+    // Favouring the known value makes related fields, such as two currencies, agree.
     return random.drawItem([
-      schema.options[0],
+      ...generator.listKnownValues(name),
       random.drawItem(schema.options),
     ]);
   }

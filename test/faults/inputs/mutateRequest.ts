@@ -31,9 +31,7 @@ function mutateLeaf(
     ...EDGE_VALUES,
     ...listKnownValues(leaf.name),
     ...Array.from({ length: 20 }, () => mutateText(random, String(leaf.value))),
-  ]
-    .filter(candidate => candidate !== leaf.value)
-    .map(leaf.replace);
+  ].map(leaf.replace);
   const accepted = random.drawBoolean()
     ? candidates.filter(candidate => schema?.safeParse(candidate).success)
     : [];
@@ -57,7 +55,9 @@ function listPartMutations(
   schema?: z.ZodType,
 ): Mutation[] {
   const mutators = [
-    ...(request[part] ? [mutateLeaf, mutateLeaf] : []),
+    ...(listLeaves(request[part] ?? {}).length > 0
+      ? [mutateLeaf, mutateLeaf]
+      : []),
     ...(schema
       ? [regenerateField, generator => generateValue(generator, schema)]
       : []),
@@ -117,5 +117,11 @@ export function mutateRequest(
     mutations.length === 0 || random.drawBoolean(0.08)
       ? mutateHeader
       : random.drawItem(mutations);
-  return toInjectOptions(mutate(generator, request));
+  const mutated = mutate(generator, request);
+  const isUnchanged =
+    mutated.files === request.files &&
+    JSON.stringify(mutated) === JSON.stringify(request);
+  return isUnchanged
+    ? mutateRequest(generator, request, schemas)
+    : toInjectOptions(mutated);
 }

@@ -33,7 +33,7 @@ export async function createRowReader(pool: Pool) {
     selects: string[],
     values = [],
   ): Promise<string[]> {
-    const text = `(${selects.join(') union all (')}) order by 1`;
+    const text = `(${selects.join(') union all (')})`;
     const { rows } = await pool.query({ name, text, values, rowMode: 'array' });
     return rows.flat();
   }
@@ -47,17 +47,19 @@ export async function createRowReader(pool: Pool) {
         ),
       ),
 
-    listOwnedRows: (profileId: string) =>
-      selectUnion(
-        'owned_rows',
-        [
-          'select t::text from profiles t where id = $1',
-          ...ownedTables.map(
-            table => `select t::text from ${table} t where profile_id = $1`,
-          ),
-        ],
-        [profileId],
-      ),
+    listOwnedRows: async (profileId: string) =>
+      (
+        await selectUnion(
+          'owned_rows',
+          [
+            'select t::text from profiles t where id = $1',
+            ...ownedTables.map(
+              table => `select t::text from ${table} t where profile_id = $1`,
+            ),
+          ],
+          [profileId],
+        )
+      ).sort(),
 
     /** Returns those of `identifiers` that belong to another holder than `profileId`. */
     filterForeignIdentifiers: (identifiers: string[], profileId: string) =>

@@ -1,3 +1,4 @@
+import { Decimal } from '@orilla/contract/amount';
 import { expect } from 'vitest';
 import { verifyLedger } from '../../../server/src/ledger/verifyLedger';
 import { fetchWallets } from '../../server/moneyRequests';
@@ -32,7 +33,10 @@ export async function checkSettledLedger({
   const listPaid = records =>
     records
       .filter(({ status }) => status === 'completed')
-      .map(({ id, currency, amount }) => `${id} ${Number(amount)} ${currency}`)
+      .map(
+        ({ id, currency, amount }) =>
+          `${id} ${new Decimal(amount)} ${currency}`,
+      )
       .sort();
   const expectedPayments = [...payments.values()].map(payment => ({
     ...payment,

@@ -66,7 +66,7 @@ async function fundEmptyWallets(simulation: Simulation) {
   }
 }
 
-/** Each operation appears as many times as its weight. */
+/** Each operation appears as many times as its weight. One that can be refused resolves to its `Outcome`. */
 const OPERATIONS = [
   [exchangeMoney, 50],
   [reportDeposit, 35],

@@ -9,6 +9,7 @@ import type { Simulation } from '../createSimulation';
 import { findOutflowRefusal } from '../model';
 import type { Payment } from './payments';
 
+/** Ignores a status that repeats or contradicts the first outcome, as the server must. */
 export function applyStatus(payment: Payment, status: TransactionStatus) {
   const wallet = payment.holder.wallets[payment.currency];
   if (payment.status === 'pending' && status !== 'pending') {

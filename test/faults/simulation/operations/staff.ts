@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { Currency } from '@orilla/contract/currency';
 import { depositReceivedEvent } from '@orilla/contract/partner/deposits';
 import { approvalRoutes } from '@orilla/contract/staff/approvals';
 import { correctionRoutes } from '@orilla/contract/staff/corrections';
@@ -15,8 +16,8 @@ const message = { en: 'Back soon', es: 'Volvemos pronto' };
 
 async function startMaintenance(
   { requestAsAgent }: Simulation,
-  profileId,
-  currency,
+  profileId: string,
+  currency: Currency,
 ) {
   const params = await requestAsAgent(restrictionRoutes.startMaintenance, {
     body: { profileId, currency, message },
@@ -29,8 +30,8 @@ async function startMaintenance(
 
 async function freezeWallet(
   { requestAsAgent }: Simulation,
-  profileId,
-  currency,
+  profileId: string,
+  currency: Currency,
 ) {
   const input = {
     params: { id: profileId },
