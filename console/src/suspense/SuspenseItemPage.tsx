@@ -12,6 +12,7 @@ import Page from '../components/Page';
 import RecordQueryView from '../components/RecordQueryView';
 import Section from '../components/Section';
 import Timestamp from '../components/Timestamp';
+import { formatRailName } from '../reconciliation/formatRailName';
 import { REASONS } from './reasons';
 import ResolutionButtons from './ResolutionButtons';
 import SuspenseStatusBadge from './SuspenseStatusBadge';
@@ -43,7 +44,7 @@ export default function SuspenseItemPage(): ReactElement {
               <Detail label="Counterparty">{item.counterparty}</Detail>
               <Detail label="Sender’s account">{item.senderAccount}</Detail>
               <Detail label="Description">{item.description}</Detail>
-              <Detail label="Rail">{item.rail}</Detail>
+              <Detail label="Rail">{formatRailName(item.rail)}</Detail>
               <Detail label="External reference">{item.externalRef}</Detail>
               <Detail label="Reported">
                 <Timestamp value={item.createdAt} />

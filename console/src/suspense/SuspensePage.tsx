@@ -10,6 +10,7 @@ import Page from '../components/Page';
 import PagedTable from '../components/PagedTable';
 import RecordLink from '../components/RecordLink';
 import Timestamp from '../components/Timestamp';
+import { formatRailName } from '../reconciliation/formatRailName';
 import { REASONS } from './reasons';
 import SuspenseStatusBadge from './SuspenseStatusBadge';
 
@@ -40,7 +41,7 @@ export default function SuspensePage(): ReactElement {
           label="Reported"
           render={item => <Timestamp value={item.createdAt} />}
         />
-        <Column label="Rail" render={item => item.rail} />
+        <Column label="Rail" render={item => formatRailName(item.rail)} />
         <Column label="Counterparty" render={item => item.counterparty} />
         <Column label="Reason" render={item => REASONS[item.reason].label} />
         <Column
