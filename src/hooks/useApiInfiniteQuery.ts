@@ -10,6 +10,7 @@ import type { z } from 'zod';
 import { useApi } from '../contexts/ApiContext';
 import type { RequestOptions } from '../services/ApiClient';
 import { getQueryKey, type ReadRoute } from '../services/query/queryKeys';
+import { useFreshQueryResult } from './useFreshQueryResult';
 
 type ListRoute = ReadRoute & {
   query: z.ZodType;
@@ -32,6 +33,7 @@ export function useApiInfiniteQuery<R extends ListRoute>(
   },
 ): UseInfiniteQueryResult<ListItem<R>[]> {
   const api = useApi();
+  useFreshQueryResult();
   return useInfiniteQuery({
     ...options,
     queryKey: [...getQueryKey<R>(route, input), 'pages'],

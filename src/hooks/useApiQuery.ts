@@ -7,6 +7,7 @@ import {
 import { useApi } from '../contexts/ApiContext';
 import type { RequestOptions } from '../services/ApiClient';
 import { getQueryKey, type ReadRoute } from '../services/query/queryKeys';
+import { useFreshQueryResult } from './useFreshQueryResult';
 
 /** Reads a route through the cache. `dataUpdatedAt` is the data's "as of" time. */
 export function useApiQuery<R extends ReadRoute, Data = RouteOutput<R>>(
@@ -18,6 +19,7 @@ export function useApiQuery<R extends ReadRoute, Data = RouteOutput<R>>(
   >,
 ): UseQueryResult<Data> {
   const api = useApi();
+  useFreshQueryResult();
   return useQuery({
     ...options,
     queryKey: getQueryKey(route, input),

@@ -8,6 +8,7 @@ import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
 import { useApi } from '../../contexts/ApiContext';
 import type { ApiClient } from '../../services/ApiClient';
 import type { Bill } from '../../types/Bill';
+import { useFreshQueryResult } from '../useFreshQueryResult';
 
 /** Not a path, so that live events never replace an amount under review. */
 const BILL_ENQUIRY_KEY = 'billEnquiry';
@@ -27,6 +28,7 @@ export function getEnquiryOptions(
 
 /** Asks the biller when a screen opens, unless it answered in the last two minutes. */
 export function useBillEnquiry(bill: Bill): UseQueryResult<BillEnquiry> {
+  useFreshQueryResult();
   return useQuery({
     ...getEnquiryOptions(useApi(), bill),
     refetchOnWindowFocus: false,
