@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import type { QueryState } from '../types/QueryState';
-import QueryFallback from './QueryFallback';
+import QueryFallback, { type QueryFallbackProps } from './QueryFallback';
 
-interface QueryViewProps<Data> {
+interface QueryViewProps<Data> extends QueryFallbackProps {
   query: QueryState<Data>;
-  skeleton?: ReactNode;
   isEmpty?(data: Data): boolean;
   empty?: ReactNode;
   children(data: Data): ReactNode;
@@ -13,13 +12,13 @@ interface QueryViewProps<Data> {
 /** Renders a query's data. Cached data stays on screen when a refetch fails. */
 export default function QueryView<Data>({
   query,
-  skeleton,
   isEmpty,
   empty,
   children,
+  ...fallbackProps
 }: QueryViewProps<Data>): ReactNode {
   if (query.data === undefined) {
-    return <QueryFallback query={query} skeleton={skeleton} />;
+    return <QueryFallback query={query} {...fallbackProps} />;
   }
   return isEmpty?.(query.data) ? empty : children(query.data);
 }

@@ -48,7 +48,7 @@ export function createDateFormat(t: TFunction, language: string): DateFormat {
   }
 
   function formatTime(timestamp: string): string {
-    return formatIso(timestamp, uses24HourClock() ? 'HH:mm' : 'h:mm a');
+    return formatIso(timestamp, uses24HourClock() ? 'HH:mm' : 'h:mm\u00a0a');
   }
 
   return {

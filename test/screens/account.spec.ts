@@ -43,9 +43,9 @@ test('deleting an empty account', async ({ app, user, capture }) => {
   );
   await user.press('privacy:deletion.stages.unrequested.action');
   await user.waitForText('privacy:deletion.stages.ready.title');
-  await capture('deletion-ready');
-  await user.press('privacy:deletion.stages.ready.action');
   await capture('deletion-sheet');
+  await user.press('close');
+  await capture('deletion-ready');
 });
 
 test('a scheduled deletion', async ({ app, sandbox, user, capture }) => {

@@ -21,6 +21,7 @@ test('signing in while offline', async ({ app, page, user, capture }) => {
 test('a response that fails to render', async ({
   app,
   page,
+  pageErrors,
   user,
   capture,
 }) => {
@@ -30,4 +31,6 @@ test('a response that fails to render', async ({
   await app.openAsNewHolder();
   await user.waitForText('errors:crash.message');
   await capture('crash');
+  // React also reports the intended render error to the page.
+  pageErrors.length = 0;
 });

@@ -1,6 +1,7 @@
 import { paymentRequestRoutes } from '@orilla/contract/paymentRequests';
 import { SAMPLE_ACCOUNTS } from '../../dev/samples/sampleAccounts';
 import { depositCalls } from '../../dev/sandbox/deposits/contract';
+import { depositCalls } from '../../dev/sandbox/deposits/contract';
 import { test } from './support/test';
 
 test('requests and the @name', async ({ app, user, capture }) => {
@@ -13,11 +14,25 @@ test('requests and the @name', async ({ app, user, capture }) => {
   await capture('request');
   await user.press('getPaid:cancelRequest.action');
   await capture('cancel-request-sheet');
-  await user.press('close', 'back', 'getPaid:form.title');
+});
+
+test('a request that is paid', async ({ app, sandbox, user, capture }) => {
+  const { email } = await app.openAsNewHolder();
+  await user.pressRow('tabs:Account', 'getPaid:title', 'getPaid:form.title');
   await app.pressKeys('42');
   await capture('request-amount');
   await user.press('continue');
   await capture('request-note-sheet');
+  await user.press('getPaid:form.create');
+  await user.waitForText('getPaid:request.matching');
+  await sandbox.request(depositCalls.sendDeposit, {
+    body: { email, currency: 'EUR', amount: '42' },
+  });
+  await user.waitForText('getPaid:matches.confirm');
+  await capture('request-with-payment');
+  await user.press('getPaid:matches.confirm');
+  await user.waitForText('getPaid:request.viewReceipt');
+  await capture('request-paid');
 });
 
 test('a request with a matching payment', async ({

@@ -63,7 +63,7 @@ test('a rejected identity check', async ({
     failOnStatusCode: true,
   });
   await app.openAs(holder);
-  await user.pressRow('identity:verify');
+  await user.pressRow('identity:title');
   await user.waitForText('identity:rejected.title');
   await capture('rejected');
   await app.setPhone({ cameraPermission: 'blocked' });

@@ -86,6 +86,9 @@ for (const { title, blockedUrlPattern, lists } of GROUPS) {
       }),
     );
     await app.openAs(SAMPLE_ACCOUNTS.lucia);
-    await visitLists(user, lists, name => capture(`${name}-error`));
+    await visitLists(user, lists, async name => {
+      await user.waitForText('loadFailed');
+      await capture(`${name}-error`);
+    });
   });
 }

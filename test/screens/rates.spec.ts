@@ -11,3 +11,16 @@ test('rate history and alerts', async ({ app, user, capture }) => {
   await user.press('rates:newAlert.title');
   await capture('alert-sheet');
 });
+
+test('a saved alert', async ({ app, user, capture }) => {
+  await app.openAsNewHolder({ homeCountry: 'AR', balances: { EUR: '100' } });
+  await user.press(
+    'wallets:actions.exchange',
+    'rates:open',
+    'rates:newAlert.title',
+  );
+  await user.fillField(/ARS/, '1900');
+  await user.press('rates:newAlert.save');
+  await user.waitForText('rates:alerts.above');
+  await capture('alert-saved');
+});

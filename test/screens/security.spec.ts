@@ -64,3 +64,13 @@ test('the app lock and the ways back in', async ({
   await user.waitForText('security:pending.pinReset.title');
   await capture('reset-pin-on-home');
 });
+
+test('a locked PIN', async ({ app, page, user, capture }) => {
+  await app.openAsNewHolder();
+  await user.waitForText('home:total.label');
+  await page.reload();
+  await user.waitForText('auth:unlock.title');
+  await app.pressKeys('000000'.repeat(5));
+  await user.waitForText('auth:pin.locked');
+  await capture('pin-locked');
+});

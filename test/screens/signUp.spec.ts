@@ -14,6 +14,10 @@ test('from Welcome to an empty account', async ({
   await page.goto('/');
   await user.waitForText('auth:welcome.start');
   await capture('welcome');
+  for (const slideNumber of [2, 3]) {
+    await user.press('auth:welcome.nextSlide');
+    await capture(`welcome-${slideNumber}`);
+  }
   await user.pressRow('account:language');
   await capture('language-sheet');
   await user.press('close', 'auth:welcome.start');

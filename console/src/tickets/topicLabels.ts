@@ -1,7 +1,7 @@
 import type { TicketTopic } from '@orilla/contract/tickets';
 
 export const TOPIC_LABELS: Record<TicketTopic, string> = {
-  payment: 'Send or withdrawal',
+  payment: 'Transfer or withdrawal',
   deposit: 'Deposit',
   exchange: 'Exchange',
   wallet: 'Wallet',

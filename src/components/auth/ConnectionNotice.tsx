@@ -24,7 +24,7 @@ export default function ConnectionNotice({
   return (
     <Notice
       tone="warning"
-      icon="wifi-off"
+      icon="cloud-off-outline"
       title={t('common:offline.title')}
       message={t('offline.message')}
       action={{

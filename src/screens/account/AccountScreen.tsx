@@ -33,7 +33,11 @@ export default function AccountScreen(): ReactElement {
 
   return (
     <Screen variant="large" title={t('title')}>
-      <QueryView query={profileQuery} skeleton={<Skeleton height={156} />}>
+      <QueryView
+        variant="section"
+        query={profileQuery}
+        skeleton={<Skeleton height={156} />}
+      >
         {profile => <ProfileSummary profile={profile} />}
       </QueryView>
       <ListGroup>

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import QueryView from '../../components/QueryView';
 import Screen from '../../components/Screen';
@@ -10,9 +11,10 @@ import BillDetailList from './BillDetailList';
 import InvoiceReview from './InvoiceReview';
 
 export default function BillInvoicesScreen({
+  navigation,
   route,
 }: ScreenProps<'BillInvoices'>): ReactElement {
-  const { t } = useTranslation('bills');
+  const { t } = useTranslation(['bills', 'common']);
   const { bill } = route.params;
   const query = useBillEnquiry(bill);
   const [selectedNumber, setSelectedNumber] = useState<string>();
@@ -35,7 +37,15 @@ export default function BillInvoicesScreen({
   }
 
   return (
-    <Screen title={bill.nickname ?? bill.biller.name} onRefresh={query.refetch}>
+    <Screen
+      title={bill.nickname ?? bill.biller.name}
+      onRefresh={query.refetch}
+      footer={
+        query.data && (
+          <Button label={t('common:done')} onPress={navigation.popToTop} />
+        )
+      }
+    >
       <QueryView query={query}>
         {({ invoices, customerName }) => {
           const isPending = invoices.length > 0;

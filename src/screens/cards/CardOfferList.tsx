@@ -35,7 +35,7 @@ export default function CardOfferList(): ReactElement {
   }
 
   return (
-    <QueryView query={query}>
+    <QueryView variant="section" query={query}>
       {offers => <ListGroup>{offers.map(renderOffer)}</ListGroup>}
     </QueryView>
   );

@@ -51,7 +51,7 @@ export default function CardOfferScreen({
     >
       <CardFace program={program} />
       <SectionHeader title={t('offers.conditionsTitle')} />
-      <QueryView query={query}>
+      <QueryView variant="section" query={query}>
         {() => offer && <CardConditions offer={offer} />}
       </QueryView>
       <SectionHeader title={t('offers.termsTitle')} />

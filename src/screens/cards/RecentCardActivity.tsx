@@ -31,7 +31,7 @@ export default function RecentCardActivity({
         title={t('activity.title')}
         action={query.data?.length ? seeAll : undefined}
       />
-      <QueryView query={query}>
+      <QueryView variant="section" query={query}>
         {transactions => (
           <ListGroup>
             {transactions.length === 0 && (

@@ -16,7 +16,11 @@ export default function UsernameCard(): ReactElement {
   const [isEditing, setIsEditing] = useState(false);
 
   return (
-    <QueryView query={query} skeleton={<Skeleton height={72} />}>
+    <QueryView
+      variant="section"
+      query={query}
+      skeleton={<Skeleton height={72} />}
+    >
       {({ username }) => (
         <>
           <ListGroup>

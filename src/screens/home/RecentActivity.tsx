@@ -29,7 +29,7 @@ export default function RecentActivity({
           onPress: () => navigate('Tabs', { screen: 'Activity' }),
         }}
       />
-      <QueryView query={query}>
+      <QueryView variant="section" query={query}>
         {transactions => (
           <View>
             {transactions.slice(0, ROW_COUNT).map(transaction => (

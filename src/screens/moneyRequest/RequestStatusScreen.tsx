@@ -51,7 +51,9 @@ export default function RequestStatusScreen({
         title={t('checking.title')}
         message={t('checking.message')}
       />
-      {!isOnline && <Notice icon="wifi-off" message={t('checking.offline')} />}
+      {!isOnline && (
+        <Notice icon="cloud-off-outline" message={t('checking.offline')} />
+      )}
     </Screen>
   );
 }

@@ -50,6 +50,7 @@ export default function AlertList(): ReactElement {
         <Notice tone="error" message={getErrorMessage(deletion.error)} />
       )}
       <QueryView
+        variant="section"
         query={query}
         skeleton={<Skeleton height={68} />}
         isEmpty={({ items }) => items.length === 0}
