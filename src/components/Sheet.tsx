@@ -1,4 +1,4 @@
-import { createContext, useContext, type ReactElement } from 'react';
+import { createContext, useContext, useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -24,7 +24,7 @@ export default function Sheet({
   visible,
   onHidden,
   ...panelProps
-}: SheetProps): ReactElement {
+}: SheetProps): ReactElement | null {
   const frame = useSafeAreaFrame();
   const timing = useReducedMotion() ? REDUCED_MOTION_DURATION : duration.fast;
   // A modal draws above the app lock, so it is withdrawn until the app is unlocked.
@@ -40,6 +40,15 @@ export default function Sheet({
       onHidden?.();
     }
   });
+
+  // Most sheets are never opened, and even a closed modal holds listeners and re-renders.
+  const [wasRequested, setWasRequested] = useState(isRequested);
+  if (isRequested && !wasRequested) {
+    setWasRequested(true);
+  }
+  if (!wasRequested) {
+    return null;
+  }
 
   return (
     <Modal

@@ -1,5 +1,4 @@
 import {
-  BILL_COUNTRIES,
   type BillCountry,
   type BillerCategory,
 } from '@orilla/contract/billers';
@@ -12,12 +11,12 @@ import EmptyState from '../../components/EmptyState';
 import ListGroup from '../../components/ListGroup';
 import ListRow from '../../components/ListRow';
 import PagedList from '../../components/PagedList';
-import PillSwitch from '../../components/PillSwitch';
 import SearchBar from '../../components/SearchBar';
 import { useBillerSearch } from '../../hooks/bills/useBillerSearch';
 import { spacing } from '../../theme';
 import BillerRow from './BillerRow';
 import CategoryTabs from './CategoryTabs';
+import CountrySwitch from './CountrySwitch';
 import SavedBillList from './SavedBillList';
 
 interface BillerBrowserProps {
@@ -36,19 +35,11 @@ export default function BillerBrowser({
   const [category, setCategory] = useState<BillerCategory>();
   const [searchText, setSearchText] = useState('');
   const query = useBillerSearch({ country, category, q: searchText });
-  const countries = [
-    homeCountry,
-    ...BILL_COUNTRIES.filter(value => value !== homeCountry),
-  ];
 
   return (
     <>
-      <PillSwitch<BillCountry>
-        label={t('country')}
-        options={countries.map(value => ({
-          value,
-          label: t(`countries.${value}`),
-        }))}
+      <CountrySwitch
+        homeCountry={homeCountry}
         value={country}
         onChange={setCountry}
       />
