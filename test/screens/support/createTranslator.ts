@@ -21,7 +21,7 @@ export async function createTranslator(language: string): Promise<Translate> {
       path.basename(fileName, '.json'),
       JSON.parse(readFileSync(path.join(directory, fileName), 'utf8')),
     ]);
-  return createInstance().init({
+  const t = await createInstance().init({
     lng: language,
     defaultNS: 'common',
     resources: { [language]: Object.fromEntries(namespaces) },
@@ -30,4 +30,5 @@ export async function createTranslator(language: string): Promise<Translate> {
       throw new Error(`No "${language}" text has the key "${key}"`);
     },
   });
+  return t as Translate;
 }
