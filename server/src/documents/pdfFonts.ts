@@ -22,11 +22,26 @@ const FALLBACK_FONTS = [
 const INVISIBLE_PATTERN = /[\n\p{Default_Ignorable_Code_Point}]/gu;
 
 const charactersByFont = new Map<string, Set<string>>();
+const sharedFonts = new Map<string, Font>();
+
+function readFont(font: string): Font {
+  return parseFont(readFileSync(font)) as Font;
+}
+
+/** Given a path, PDFKit would parse Inter for each document, which costs more than drawing it. */
+export function registerSharedFonts(pdf: PDFKit.PDFDocument): void {
+  for (const font of [REGULAR_FONT, SEMIBOLD_FONT]) {
+    const parsedFont = sharedFonts.get(font) ?? readFont(font);
+    sharedFonts.set(font, parsedFont);
+    // @ts-expect-error PDFKit accepts a parsed font, which @types/pdfkit does not declare.
+    pdf.registerFont(font, parsedFont);
+  }
+}
 
 function getCharacters(font: string): Set<string> {
   let characters = charactersByFont.get(font);
   if (!characters) {
-    const { characterSet } = parseFont(readFileSync(font)) as Font;
+    const { characterSet } = readFont(font);
     characters = new Set(characterSet.map(code => String.fromCodePoint(code)));
     charactersByFont.set(font, characters);
   }

@@ -4,6 +4,7 @@ import PDFDocument from 'pdfkit';
 import { SHORE_PATH, SUN_PATH } from '../logoPaths';
 import { DOCUMENT_TEXT } from './documentText';
 import { drawRule } from './pdfBlocks';
+import { registerSharedFonts } from './pdfFonts';
 import { COLORS, PAGE, setTextStyle, type Pdf } from './pdfStyle';
 import { drawText } from './pdfText';
 
@@ -77,6 +78,7 @@ export async function renderPdf(
       CreationDate: frame.issuedAt,
     },
   });
+  registerSharedFonts(pdf);
   drawLetterhead(pdf, frame.title);
   await drawContent(pdf);
   drawFooters(pdf, frame);
