@@ -60,7 +60,7 @@ export async function buildSearchIndex(
   const index: SearchIndex = {
     entries: [],
     entryIndexById: new Map(),
-    postingsByPrefix: new Map([['', [...billers.keys()]]]),
+    postingsByPrefix: new Map(),
     bitsetsByPrefix: new Map(),
   };
   const tieredPostings = new Map<string, TieredPostings>();
@@ -85,6 +85,7 @@ export async function buildSearchIndex(
     const nameWords = splitWords(biller.name);
     index.entries.push({ biller, nameText: ` ${nameWords.join(' ')}` });
     index.entryIndexById.set(biller.id, entryIndex);
+    addPosting('', 0, entryIndex);
     const wordTiers = getWordTiers(nameWords, biller);
     for (const [tierIndex, words] of wordTiers.entries()) {
       for (const word of words) {

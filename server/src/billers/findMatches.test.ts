@@ -7,7 +7,10 @@ const billers = SAMPLE_BILLERS.filter(({ country }) => country === 'AR');
 const index = await buildSearchIndex(billers);
 
 function searchIndex(q, options = {}) {
-  return findMatches(index, { q, preferredIds: [], limit: 30, ...options });
+  const request = { q, preferredIds: [], startPosition: 0, limit: 30 };
+  return findMatches(index, { ...request, ...options }).map(
+    match => match.biller,
+  );
 }
 
 function listDistinct(matches, field) {
@@ -80,6 +83,26 @@ test('leaves out a preferred biller that does not match', () => {
 test.each(['zzzzzz', '%', '💡'])('"%s" finds nothing', q => {
   expect(searchIndex(q)).toEqual([]);
 });
+
+test.each(['', 'c', 'de luz', 'cox'])(
+  'the pages of "%s" list each match once, in order',
+  q => {
+    const preferredIds = [billers[700].id, billers[5].id, billers[700].id];
+    const listed = [];
+    let startPosition = 0;
+    let page;
+
+    do {
+      page = findMatches(index, { q, preferredIds, startPosition, limit: 30 });
+      listed.push(...page.map(match => match.biller));
+      startPosition = page.at(-1)?.position + 1;
+    } while (page.length === 30);
+
+    const expected = searchIndex(q, { preferredIds, limit: billers.length });
+    expect(listed.length).toBeGreaterThan(100);
+    expect(listed).toEqual([...new Set(expected)]);
+  },
+);
 
 test('building the index lets other work run', async () => {
   let hasRun = false;

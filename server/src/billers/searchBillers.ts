@@ -1,7 +1,7 @@
 import type { BillerFilter, BillerMatch } from '@orilla/contract/billers';
 import type { Page, PageQuery } from '@orilla/contract/common';
 import { z } from 'zod';
-import { buildPage, decodeCursor } from '../database/pagination';
+import { buildPage, decodeCursor, mapPage } from '../database/pagination';
 import type { Database } from '../database/tables';
 import type { SearchIndex } from './buildSearchIndex';
 import { findMatches } from './findMatches';
@@ -28,15 +28,17 @@ export async function searchBillers(
   profileId: string,
   { q, category, cursor, limit }: BillerFilter & PageQuery,
 ): Promise<Page<BillerMatch>> {
-  const offset = cursor ? decodeCursor(cursor, z.int().min(0)) : 0;
   const recentIds = await listRecentBillerIds(database, profileId);
   const matches = findMatches(index, {
     q,
     category,
     preferredIds: recentIds,
-    limit: offset + limit + 1,
-  })
-    .slice(offset)
-    .map(biller => ({ ...biller, isRecent: recentIds.includes(biller.id) }));
-  return buildPage(matches, limit, () => offset + limit);
+    startPosition: cursor ? decodeCursor(cursor, z.int().min(0)) : 0,
+    limit: limit + 1,
+  });
+  const page = buildPage(matches, limit, match => match.position + 1);
+  return mapPage(page, ({ biller }) => ({
+    ...biller,
+    isRecent: recentIds.includes(biller.id),
+  }));
 }
