@@ -1,4 +1,4 @@
-import type { SelectQueryBuilder } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Database, Tables } from '../database/tables';
 import type { TransactionRow } from '../ledger/tables';
 import type { PaymentRequestRow } from './tables';
@@ -10,16 +10,23 @@ export function selectMatchingPayments(
   database: Database,
   request: PaymentRequestRow,
 ): SelectQueryBuilder<Tables, 'transactions', TransactionRow> {
-  return database
+  const payments = database
     .selectFrom('transactions')
-    .selectAll()
     .where('profileId', '=', request.profileId)
     .where('currency', '=', request.currency)
     .where('type', 'in', ['deposit', 'transfer_in'])
     .where('status', '=', 'completed')
     .where('amount', '=', request.amount)
     .where('createdAt', '>=', request.createdAt)
-    .where('createdAt', '<', request.revokedAt ?? request.expiresAt)
+    .where('createdAt', '<', request.revokedAt ?? request.expiresAt);
+  // The subquery reads only the index of monthly totals, so that only its matches are fetched.
+  return payments
+    .selectAll()
+    .where(
+      'createdAt',
+      '=',
+      sql<Date>`any (array${payments.select('createdAt')})`,
+    )
     .where(({ not, exists, selectFrom }) =>
       not(
         exists(
