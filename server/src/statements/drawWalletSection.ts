@@ -104,6 +104,8 @@ async function drawLines(
 
   drawTableRow(pdf, LINE_COLUMNS, header);
   for (const line of lines) {
+    // Shaping a line's text takes milliseconds, so other requests run between lines.
+    await setImmediate();
     const descriptionHeight = measureTextHeight(
       pdf,
       line.description,
@@ -111,8 +113,6 @@ async function drawLines(
       DESCRIPTION_WIDTH,
     );
     if (ensureSpace(pdf, descriptionHeight + ROW_EXTRA_HEIGHT)) {
-      // Other requests run between pages.
-      await setImmediate();
       drawTableRow(pdf, LINE_COLUMNS, header);
     }
     drawTableRow(pdf, LINE_COLUMNS, {
