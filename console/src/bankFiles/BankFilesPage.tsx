@@ -53,7 +53,7 @@ export default function BankFilesPage(): ReactElement {
           )}
         />
         <Column
-          label="Code"
+          label="Reference"
           sx={{ whiteSpace: 'nowrap' }}
           render={file => file.reference}
         />

@@ -8,11 +8,12 @@ import {
 } from '@orilla/contract/staff/reconciliation';
 import type { Wallet } from '@orilla/contract/wallets';
 import type { ReactElement } from 'react';
-import { required, SelectInput } from 'react-admin';
+import { SelectInput } from 'react-admin';
 import { sendRequest } from '../api/sendRequest';
 import EvidenceInput from '../approvals/EvidenceInput';
 import RequestApprovalButton from '../approvals/RequestApprovalButton';
 import { formatRailName } from '../reconciliation/formatRailName';
+import { createRequiredValidator } from '../validation';
 import CorrectionInputs from './CorrectionInputs';
 
 interface CorrectWalletButtonProps {
@@ -45,7 +46,7 @@ export default function CorrectWalletButton({
         label="Book against"
         helperText="Choose a rail only if the money moved on it and the books lack it."
         choices={[{ id: 'house', name: 'Orilla’s own funds' }, ...railChoices]}
-        validate={required()}
+        validate={createRequiredValidator('Choose an account')}
       />
       <EvidenceInput />
     </RequestApprovalButton>

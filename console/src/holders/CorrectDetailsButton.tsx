@@ -7,10 +7,10 @@ import {
 } from '@orilla/contract/profile';
 import { holderRoutes } from '@orilla/contract/staff/holders';
 import type { ReactElement } from 'react';
-import { AutocompleteInput, DateInput, required, TextInput } from 'react-admin';
+import { AutocompleteInput, DateInput, TextInput } from 'react-admin';
 import { sendRequest } from '../api/sendRequest';
 import ActionButton from '../components/ActionButton';
-import { createValidator } from '../validation';
+import { createRequiredValidator, createValidator } from '../validation';
 
 const COUNTRY_CHOICES = COUNTRY_CODES.map(id => ({
   id,
@@ -61,26 +61,29 @@ export default function CorrectDetailsButton({
         source="fullName"
         label="Full name"
         readOnly={isVerified}
-        validate={[required(), validateName]}
+        validate={[createRequiredValidator('Enter their name'), validateName]}
       />
       <DateInput
         source="birthDate"
         size="medium"
         label="Date of birth"
         readOnly={isVerified}
-        validate={[required(), validateBirthDate]}
+        validate={[
+          createRequiredValidator('Enter their date of birth'),
+          validateBirthDate,
+        ]}
       />
       <AutocompleteInput
         source="residenceCountry"
         label="Lives in"
         choices={COUNTRY_CHOICES}
-        validate={required()}
+        validate={createRequiredValidator('Choose a country')}
       />
       <AutocompleteInput
         source="homeCountry"
         label="Home country"
         choices={COUNTRY_CHOICES}
-        validate={required()}
+        validate={createRequiredValidator('Choose a country')}
       />
     </ActionButton>
   );

@@ -5,7 +5,7 @@ import {
   type ChainAlert,
 } from '@orilla/contract/staff/chainAlerts';
 import type { ReactElement } from 'react';
-import { required, SelectInput } from 'react-admin';
+import { SelectInput } from 'react-admin';
 import { sendRequest } from '../api/sendRequest';
 import EvidenceInput from '../approvals/EvidenceInput';
 import RequestApprovalButton from '../approvals/RequestApprovalButton';
@@ -13,6 +13,7 @@ import ColumnGrid from '../components/ColumnGrid';
 import Detail from '../components/Detail';
 import Section from '../components/Section';
 import { formatDateTime, formatMoney } from '../format';
+import { createRequiredValidator } from '../validation';
 import { formatRailName } from './formatRailName';
 
 interface ChainAlertSectionProps {
@@ -49,7 +50,7 @@ export default function ChainAlertSection({
               label="Payout that it paid"
               choices={matchingPayouts}
               optionText="reference"
-              validate={required()}
+              validate={createRequiredValidator('Choose a payout')}
             />
           )}
           <EvidenceInput />

@@ -6,11 +6,12 @@ import {
 } from '@orilla/contract/staff/restrictions';
 import type { Wallet } from '@orilla/contract/wallets';
 import type { ReactElement } from 'react';
-import { required, SelectInput } from 'react-admin';
+import { SelectInput } from 'react-admin';
 import { sendRequest } from '../api/sendRequest';
 import ActionButton from '../components/ActionButton';
 import ColumnGrid from '../components/ColumnGrid';
 import TimestampInput from '../components/TimestampInput';
+import { createRequiredValidator } from '../validation';
 import ExpectedEndInput from './ExpectedEndInput';
 import MessageInputs from './MessageInputs';
 
@@ -52,7 +53,7 @@ export default function StartMaintenanceButton({
         <SelectInput
           source="currency"
           choices={[...CURRENCIES]}
-          validate={required()}
+          validate={createRequiredValidator('Choose a currency')}
         />
       )}
       <MessageInputs />

@@ -5,7 +5,7 @@ import {
   type StuckPayment,
 } from '@orilla/contract/staff/stuckPayments';
 import type { ReactElement } from 'react';
-import { RadioButtonGroupInput, required } from 'react-admin';
+import { RadioButtonGroupInput } from 'react-admin';
 import { sendRequest } from '../api/sendRequest';
 import { useAction } from '../api/useAction';
 import AwaitingApprovalAlert from '../approvals/AwaitingApprovalAlert';
@@ -13,6 +13,7 @@ import EvidenceInput from '../approvals/EvidenceInput';
 import RequestApprovalButton from '../approvals/RequestApprovalButton';
 import ErrorAlert from '../components/ErrorAlert';
 import Section from '../components/Section';
+import { createRequiredValidator } from '../validation';
 
 const ADVICE_BY_STATUS: Partial<Record<StuckPayment['status'], string>> = {
   pending:
@@ -28,7 +29,9 @@ const OUTCOME_CHOICES = [
   { id: 'not_paid', name: 'Not paid, and never will be: the holder keeps it' },
 ];
 
-const validateOutcome = required('Choose what the rail confirmed');
+const validateOutcome = createRequiredValidator(
+  'Choose what the rail confirmed',
+);
 
 interface SettlementSectionProps {
   payment: StuckPayment;
