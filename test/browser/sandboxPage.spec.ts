@@ -3,6 +3,7 @@ import { createJsonClient } from '../../dev/createJsonClient';
 import { SAMPLE_ACCOUNTS } from '../../dev/samples/sampleAccounts';
 import { SANDBOX_PIN } from '../../dev/sandbox/accounts/contract';
 import { pressKeys } from './support/createAppDriver';
+import { submitIdentityCheck } from './support/submitIdentityCheck';
 import { expect, test } from './support/test';
 
 test.use({ viewport: { width: 1440, height: 900 } });
@@ -66,4 +67,23 @@ test('a sample account opens in one click', async ({ page, sandbox, urls }) => {
 
   const framedApp = page.getByTitle('Orilla app').contentFrame();
   await expect(framedApp.getByText('Hi, Lucía')).toBeVisible();
+});
+
+test('a pending identity check opens in the console', async ({
+  page,
+  sandbox,
+  urls,
+}) => {
+  await submitIdentityCheck(
+    await sandbox.createHolder({ fullName: 'Irene Prueba' }),
+  );
+  await page.goto(urls.sandbox);
+
+  const popup = page.waitForEvent('popup');
+  await page.getByRole('button', { name: 'Review it' }).click();
+  const agent = await popup;
+  await agent.getByRole('radio', { name: 'Approve' }).check();
+  await agent.keyboard.press('Enter');
+
+  await expect(agent.getByText('Decision on Irene Prueba saved')).toBeVisible();
 });

@@ -1,6 +1,7 @@
 import { SAMPLE_AGENT } from '../../dev/samples/sampleStaff';
 import { submitDialog } from '../browser/support/consoleSteps';
 import { test } from './support/consoleTest';
+import { PAGE_TARGET } from './support/variants';
 
 test('the front page and the lists', async ({ openStaffPage }) => {
   const { page, capture, captureDialog } = await openStaffPage();
@@ -33,4 +34,15 @@ test('a price that needs approval', async ({ openStaffPage }) => {
   const agent = await openStaffPage({ ...SAMPLE_AGENT, path: '/approvals' });
   await agent.capture('approvals');
   await agent.captureDialog('Approve', 'approval');
+});
+
+test('on a phone', async ({ openConsole, createPageCapture }) => {
+  const page = await openConsole(SAMPLE_AGENT);
+  const capture = createPageCapture(page, PAGE_TARGET);
+  await page.getByText('Money in').waitFor();
+  await capture('phone-overview');
+  await page.goto('#/tickets');
+  await capture('phone-tickets');
+  await page.getByRole('button', { name: 'Open menu' }).click();
+  await capture('phone-menu');
 });

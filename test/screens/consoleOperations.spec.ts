@@ -1,4 +1,5 @@
 import { payoutCalls } from '../../dev/sandbox/payouts/contract';
+import { submitDialog } from '../browser/support/consoleSteps';
 import { createPendingTransfer } from '../browser/support/createPendingTransfer';
 import { test } from './support/consoleTest';
 
@@ -32,6 +33,9 @@ test('unmatched money', async ({ openStaffPage }) => {
     .click();
   await capture('suspense-item');
   await captureDialog('Assign to a holder', 'assignment');
+  await page.getByRole('button', { name: 'Write off' }).click();
+  await submitDialog(page, 'Request approval');
+  await capture('awaiting-approval');
 });
 
 test('a bank file', async ({ openStaffPage }) => {

@@ -1,21 +1,18 @@
-import { kycRoutes } from '@orilla/contract/kyc';
 import { recoveryRoutes } from '@orilla/contract/recovery';
 import { drawSpecimens } from '../../dev/samples/drawSpecimens';
 import { submitDialog } from '../browser/support/consoleSteps';
 import { NEW_PIN } from '../browser/support/securitySteps';
+import {
+  PASSPORT,
+  submitIdentityCheck,
+} from '../browser/support/submitIdentityCheck';
 import { test } from './support/consoleTest';
 
-const PASSPORT = {
-  fullName: 'Irene Prueba',
-  birthDate: '1992-05-17',
-  expiryDate: '2035-02-09',
-};
 const NEW_EMAIL = 'irene.new@example.com';
 
 async function submitRecovery(
   sandbox,
   { request, email: accountEmail, phone },
-  files,
 ) {
   const email = NEW_EMAIL;
   await request(recoveryRoutes.requestEmailCode, { body: { email } });
@@ -37,7 +34,7 @@ async function submitRecovery(
       phoneProof,
       newPin: NEW_PIN,
     },
-    files,
+    files: await drawSpecimens(PASSPORT),
   });
 }
 
@@ -49,14 +46,7 @@ test('an identity check, then a recovery of that account', async ({
     ...PASSPORT,
     email: 'irene@example.com',
   });
-  const files = await drawSpecimens(PASSPORT);
-  const check = await holder.request(kycRoutes.submitCheck, {
-    body: {
-      location: { latitude: 41.39, longitude: 2.17 },
-      locationConsent: true,
-    },
-    files,
-  });
+  const check = await submitIdentityCheck(holder);
   const checkPath = `/identity/${check.id}/show`;
   const { page, capture } = await openStaffPage({ path: checkPath });
   await page.getByRole('radio', { name: 'Approve' }).check();
@@ -66,7 +56,7 @@ test('an identity check, then a recovery of that account', async ({
   await page.goto(`#${checkPath}`);
   await capture('check-decided');
 
-  await submitRecovery(sandbox, holder, files);
+  await submitRecovery(sandbox, holder);
   await page.goto('#/recoveries');
   await capture('queue');
   await page.getByRole('link', { name: holder.email }).click();

@@ -1,6 +1,7 @@
 import { authRoutes } from '@orilla/contract/auth';
 import { SAMPLE_ACCOUNTS } from '../../dev/samples/sampleAccounts';
 import { createPendingTransfer } from '../browser/support/createPendingTransfer';
+import { submitIdentityCheck } from '../browser/support/submitIdentityCheck';
 import { test } from './support/test';
 import { CONSOLE_TARGET } from './support/variants';
 
@@ -22,13 +23,19 @@ test('the sandbox page', async ({ page, sandbox, urls, createPageCapture }) => {
 
   const holder = await sandbox.createHolder({ balances: { ARS: '10000' } });
   await createPendingTransfer(sandbox, holder);
+  await submitIdentityCheck(holder);
   await holder.request(authRoutes.requestCode, {
     body: { email: holder.email },
   });
   await page.goto(urls.sandbox);
+  await page
+    .getByTitle('Orilla app')
+    .contentFrame()
+    .getByText('Continue with email')
+    .waitFor();
   await holderSelect.selectOption(holder.email);
   await page.getByRole('button', { name: 'Send EUR' }).click();
-  await capture('pending-payout');
+  await capture('pending');
 
   await page.getByRole('button', { name: 'Open the app as Lucía' }).click();
   await holderSelect.selectOption(SAMPLE_ACCOUNTS.lucia.email);
