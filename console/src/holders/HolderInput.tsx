@@ -1,10 +1,9 @@
 import { Autocomplete, TextField } from '@mui/material';
 import { holderRoutes, type HolderMatch } from '@orilla/contract/staff/holders';
 import { useState, type ReactElement } from 'react';
-import { useInput } from 'react-admin';
+import { required, useInput } from 'react-admin';
 import { getErrorMessage } from '../api/getErrorMessage';
 import { useRouteQuery } from '../api/useRouteQuery';
-import { createRequiredValidator } from '../validation';
 
 const MAX_OPTION_COUNT = 8;
 
@@ -16,10 +15,7 @@ interface HolderInputProps {
 export default function HolderInput({
   source,
 }: HolderInputProps): ReactElement {
-  const { field, fieldState } = useInput({
-    source,
-    validate: createRequiredValidator('Choose a holder'),
-  });
+  const { field, fieldState } = useInput({ source, validate: required() });
   const [searchText, setSearchText] = useState('');
   const { data, error, isFetching } = useRouteQuery(
     holderRoutes.searchHolders,

@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+import path from 'node:path';
 import { approvalRoutes } from '@orilla/contract/staff/approvals';
 import { staffMemberRoutes } from '@orilla/contract/staff/members';
 import { staffRecoveryRoutes } from '@orilla/contract/staff/recoveries';
@@ -6,6 +8,7 @@ import { afterAll, describe, expect, test } from 'vitest';
 import { createRecoveryRequests } from '../../../test/server/createRecoveryRequests';
 import { createTestServer } from '../../../test/server/createTestServer';
 import { generateEmail } from '../../../test/server/signIn';
+import { MIGRATIONS_DIRECTORY } from '../database/migrateDatabase';
 import { withTransaction } from '../database/withTransaction';
 import { enrolAdmin } from './enrolAdmin';
 
@@ -168,4 +171,19 @@ describe('vouching is refused from', () => {
       FORBIDDEN,
     );
   });
+});
+
+test('a member who was invited before the migration can still approve', async () => {
+  const { pool } = server.context;
+  const invitee = await inviteAdmin(admin);
+  await pool.query('alter table staff_members drop column sponsor_ids');
+
+  await pool.query(
+    await readFile(
+      path.join(MIGRATIONS_DIRECTORY, '0194_staff_sponsors.sql'),
+      'utf8',
+    ),
+  );
+
+  await expect(requestAndDecide(admin, invitee)).resolves.toEqual({});
 });
