@@ -101,7 +101,7 @@ test('editing the message of maintenance keeps its expected end', async ({
   await agent.getByLabel('Expected end').fill('2099-03-04T10:30');
   await submitDialog(agent, 'Set maintenance');
 
-  await agent.getByRole('button', { name: 'Edit' }).click();
+  await agent.getByRole('button', { name: 'Edit', exact: true }).click();
   await agent.getByLabel('Message in English').fill('Nearly done.');
   await submitDialog(agent, 'Save');
 

@@ -78,6 +78,15 @@ test('a pending identity check opens in the console', async ({
     await sandbox.createHolder({ fullName: 'Irene Prueba' }),
   );
   await page.goto(urls.sandbox);
+  // The page links to the console's development server, which tests don't start.
+  await page
+    .context()
+    .route(
+      '**/console/',
+      route =>
+        route.fulfill({ status: 302, headers: { location: urls.console } }),
+      { times: 1 },
+    );
 
   const popup = page.waitForEvent('popup');
   await page.getByRole('button', { name: 'Review it' }).click();

@@ -47,7 +47,7 @@ export default function TotalsTable({
         label="Closing balance"
         align="right"
         render={({ closingBalance }) =>
-          closingBalance && formatTotal(closingBalance)
+          closingBalance ? formatTotal(closingBalance) : '—'
         }
       />
     </RecordTable>
