@@ -2,12 +2,8 @@ import { readFile } from 'node:fs/promises';
 import { balanceLetterRoutes } from '@orilla/contract/balanceLetters';
 import type { Page } from '@playwright/test';
 import { getButton, getVisibleText } from './support/moneySteps';
+import { openAccountRows } from './support/securitySteps';
 import { expect, test } from './support/test';
-
-async function openAccountRow(page: Page, name: RegExp) {
-  await page.getByRole('tab', { name: 'Account' }).click();
-  await getButton(page, name).click();
-}
 
 async function downloadFile(page: Page, buttonName: string) {
   const downloadEvent = page.waitForEvent('download');
@@ -44,7 +40,7 @@ test('a download shows its progress and can be cancelled', async ({
 }) => {
   await app.openAsNewHolder();
   await page.route('**/statements/pdf?*', () => {});
-  await openAccountRow(page, /^Statements/);
+  await openAccountRows(page, 'Statements');
 
   await getButton(page, 'Download statement').click();
   await expect(getVisibleText(page, /^Downloading/)).toBeVisible();
@@ -62,7 +58,7 @@ test("a balance letter's page confirms it until the holder revokes it", async ({
     kycStatus: 'approved',
     balances: { EUR: '950.25' },
   });
-  await openAccountRow(page, /^Balance letter/);
+  await openAccountRows(page, 'Balance letter');
   const pdf = await downloadFile(page, 'Create letter');
   const { items } = await holder.request(balanceLetterRoutes.listLetters, {
     query: {},
