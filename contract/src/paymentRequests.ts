@@ -10,7 +10,6 @@ import {
 } from './common';
 import { currencySchema, networkSchema } from './currency';
 import { defineRoute } from './route';
-import { transactionSchema } from './transactions';
 
 export const MAX_REQUEST_NOTE_LENGTH = 80;
 export const REQUEST_VALIDITY_DAYS = 30;
@@ -24,7 +23,7 @@ const paymentRequestSchema = z.object({
   note: z.string().nullable(),
   /** The public page; null once it is revoked or has expired. */
   url: z.url().nullable(),
-  /** The deposit or transfer with which the holder marked the request as paid. */
+  /** The deposit or transfer that paid the request. */
   transactionId: idSchema.nullable(),
   createdAt: timestampSchema,
   expiresAt: timestampSchema,
@@ -65,22 +64,14 @@ export const paymentRequestRoutes = {
     params: idParamsSchema,
     response: paymentRequestSchema,
   }),
-  listMatchingPayments: defineRoute({
-    method: 'GET',
-    path: '/payment-requests/:id/matches',
-    summary:
-      "List the payments of a request's amount that arrived while it was open, newest first",
-    access: 'holder',
-    params: idParamsSchema,
-    query: pageQuerySchema,
-    response: createPageSchema(transactionSchema),
-  }),
-  markRequestPaid: defineRoute({
+  reopenPaymentRequest: defineRoute({
     method: 'POST',
-    path: '/payment-requests/:id/payment',
-    summary: 'Mark a request as paid by one of its matching payments',
+    path: '/payment-requests/:id/reopen',
+    summary:
+      'Reopen a request that an unrelated payment of its amount has paid',
     access: 'holder',
     params: idParamsSchema,
+    // It names the payment, so that a repeat cannot undo a later one.
     body: z.object({ transactionId: idSchema }),
     response: paymentRequestSchema,
   }),

@@ -10,7 +10,7 @@ function generateUsername() {
   return `ana_${randomBytes(3).toString('hex')}`;
 }
 
-test('a request link turns paid when the holder accepts the payment that arrived', async ({
+test('a request link turns paid when the money arrives', async ({
   app,
   page,
   sandbox,
@@ -33,11 +33,33 @@ test('a request link turns paid when the holder accepts the payment that arrived
   await sandbox.request(depositCalls.sendDeposit, {
     body: { email, currency: 'EUR', amount: '42.50' },
   });
-  await getButton(page, 'Mark as paid').click();
 
   await expect(getVisibleText(page, /^Paid$/)).toBeVisible();
   await requestPage.getByRole('link', { name: 'Español' }).click();
   await expect(requestPage.getByText('Pagada', { exact: true })).toBeVisible();
+});
+
+test('the holder reopens a request that an unrelated payment matched', async ({
+  app,
+  page,
+  sandbox,
+}) => {
+  const { email } = await app.openAsNewHolder();
+  await getButton(page, 'Deposit').first().click();
+  await getButton(page, /^Get paid/).click();
+  await getButton(page, 'Request money').click();
+  await app.pressKeys('40');
+  await getButton(page, 'Continue').click();
+  await getButton(page, 'Create link').click();
+  await expect(getButton(page, 'Copy link')).toBeVisible();
+  await sandbox.request(depositCalls.sendDeposit, {
+    body: { email, currency: 'EUR', amount: '40' },
+  });
+
+  await getButton(page, 'Not this payment?').click();
+  await getButton(page, 'Reopen request').click();
+
+  await expect(getButton(page, 'Copy link')).toBeVisible();
 });
 
 test('a chosen @name can be found by another holder', async ({

@@ -26,11 +26,10 @@ test('a request that is paid', async ({ app, sandbox, user, capture }) => {
   await sandbox.request(depositCalls.sendDeposit, {
     body: { email, currency: 'EUR', amount: '42' },
   });
-  await user.waitForText('getPaid:matches.confirm');
-  await capture('request-with-payment');
-  await user.press('getPaid:matches.confirm');
   await user.waitForText('getPaid:request.viewReceipt');
   await capture('request-paid');
+  await user.press('getPaid:reopenRequest.action');
+  await capture('reopen-request-sheet');
 });
 
 test('a transfer to an @name', async ({ app, user, capture }) => {

@@ -3,7 +3,7 @@ import { postJournal } from '../ledger/posting';
 import type { HouseAccount, TransactionRow } from '../ledger/tables';
 import type { Ledger } from '../ledger/withLedger';
 import { sendTransactionNotice } from '../notices/moneyNotices';
-import { announceMatchingRequest } from '../paymentRequests/requestStatus';
+import { payMatchingRequest } from '../paymentRequests/requestStatus';
 
 /** Adds a deposit to its wallet's balance, straight from its rail or after it was queued. */
 export async function creditDeposit(
@@ -14,6 +14,6 @@ export async function creditDeposit(
   const { currency, amount } = transaction;
   await postJournal(ledger, { from, to: transaction, currency, amount });
   await sendTransactionNotice(ledger, 'money_received', transaction);
-  await announceMatchingRequest(ledger, transaction);
+  await payMatchingRequest(ledger, transaction);
   await convertOnArrival(ledger, transaction);
 }

@@ -55,73 +55,71 @@ async function fetchStatuses(holder) {
   return items.map(request => request.status).toReversed();
 }
 
-async function fetchMatchIds(holder, { id }) {
-  const { items } = await holder.request(routes.listMatchingPayments, {
-    params: { id },
-    query: {},
-  });
-  return items.map(payment => payment.id);
-}
-
-function markPaid(holder, { id }, payment) {
-  return holder.request(routes.markRequestPaid, {
-    params: { id },
-    body: { transactionId: payment.id },
-  });
-}
-
 describe('matching', () => {
-  test('a deposit of the same amount is announced, and leaves the request open', async () => {
+  test('one deposit pays only the oldest matching request', async () => {
     const holder = await server.createHolder();
-    const request = await createRequest(holder);
+    await createRequest(holder);
+    await createRequest(holder);
+    const deposit = buildDeposit(holder);
 
-    const payment = await completeDeposit(context, buildDeposit(holder));
+    await Promise.all([
+      completeDeposit(context, deposit),
+      completeDeposit(context, deposit),
+    ]);
 
-    expect(await fetchStatuses(holder)).toEqual(['open']);
-    expect(await fetchMatchIds(holder, request)).toEqual([payment.id]);
-    expect(await fetchNoticeKinds(holder)).toContain('request_paid');
+    expect(await fetchStatuses(holder)).toEqual(['paid', 'open']);
+  });
+
+  test('concurrent deposits pay one request each', async () => {
+    const holder = await server.createHolder();
+    await createRequest(holder);
+    await createRequest(holder);
+
+    await Promise.all([
+      completeDeposit(context, buildDeposit(holder)),
+      completeDeposit(context, buildDeposit(holder)),
+    ]);
+
+    expect(await fetchStatuses(holder)).toEqual(['paid', 'paid']);
   });
 
   test('another amount, currency or holder does not match', async () => {
     const holder = await server.createHolder();
-    const request = await createRequest(holder);
+    await createRequest(holder);
 
     await completeDeposit(context, buildDeposit(holder, { amount: '39.99' }));
     await completeDeposit(context, buildDeposit(holder, { currency: 'PEN' }));
     await completeDeposit(context, buildDeposit(await server.createHolder()));
 
-    expect(await fetchMatchIds(holder, request)).toEqual([]);
-    expect(await fetchNoticeKinds(holder)).not.toContain('request_paid');
+    expect(await fetchStatuses(holder)).toEqual(['open']);
   });
 
-  test('a deposit first seen before the request does not match', async () => {
+  test('a deposit first seen before the request does not pay it', async () => {
     const holder = await server.createHolder();
     const deposit = buildDeposit(holder);
     await recordDeposit(context, deposit);
     server.clock.advance({ seconds: 1 });
-    const request = await createRequest(holder);
+    await createRequest(holder);
 
     await completeDeposit(context, deposit);
 
-    expect(await fetchMatchIds(holder, request)).toEqual([]);
+    expect(await fetchStatuses(holder)).toEqual(['open']);
   });
 
-  test('a deposit after the cancellation does not match', async () => {
+  test('a cancelled request is not paid', async () => {
     const holder = await server.createHolder();
-    const request = await createRequest(holder);
-    await holder.request(routes.revokePaymentRequest, {
-      params: { id: request.id },
-    });
+    const { id } = await createRequest(holder);
+    await holder.request(routes.revokePaymentRequest, { params: { id } });
 
     await completeDeposit(context, buildDeposit(holder));
 
-    expect(await fetchMatchIds(holder, request)).toEqual([]);
+    expect(await fetchStatuses(holder)).toEqual(['cancelled']);
   });
 
-  test('an instant transfer matches', async () => {
+  test('an instant transfer pays a request', async () => {
     const holder = await server.createHolder();
     const sender = await server.createHolder({ balances: { EUR: '40' } });
-    const request = await createRequest(holder);
+    await createRequest(holder);
 
     await requestInstantTransfer(
       sender,
@@ -129,66 +127,59 @@ describe('matching', () => {
       { currency: 'EUR', amount: '40' },
     );
 
-    expect(await fetchMatchIds(holder, request)).toHaveLength(1);
+    expect(await fetchStatuses(holder)).toEqual(['paid']);
   });
-});
 
-describe('marking as paid', () => {
-  test('pays the request that the holder chose, not the oldest', async () => {
+  test('a recall reopens the request and tells the holder', async () => {
     const holder = await server.createHolder();
     await createRequest(holder);
-    const request = await createRequest(holder);
-    const payment = await completeDeposit(context, buildDeposit(holder));
-
-    await markPaid(holder, request, payment);
-
-    expect(await fetchStatuses(holder)).toEqual(['open', 'paid']);
-  });
-
-  test('can be repeated after a lost reply', async () => {
-    const holder = await server.createHolder();
-    const request = await createRequest(holder);
-    const payment = await completeDeposit(context, buildDeposit(holder));
-
-    const paidRequest = await markPaid(holder, request, payment);
-
-    expect(await markPaid(holder, request, payment)).toEqual(paidRequest);
-  });
-
-  test('lets one payment pay one request', async () => {
-    const holder = await server.createHolder();
-    const requests = [await createRequest(holder), await createRequest(holder)];
-    const payment = await completeDeposit(context, buildDeposit(holder));
-
-    const outcomes = await countOutcomes(
-      requests.map(request => markPaid(holder, request, payment)),
-    );
-
-    expect(outcomes).toEqual({ ok: 1, not_found: 1 });
-  });
-
-  test("refuses another holder's payment", async () => {
-    const holder = await server.createHolder();
-    const request = await createRequest(holder);
-    const otherHolder = await server.createHolder();
-    const payment = await completeDeposit(context, buildDeposit(otherHolder));
-
-    await expect(markPaid(holder, request, payment)).rejects.toMatchObject({
-      code: 'not_found',
-    });
-  });
-
-  test('is undone by a recall, and the holder is told', async () => {
-    const holder = await server.createHolder();
-    const request = await createRequest(holder);
     const deposit = buildDeposit(holder);
-    await markPaid(holder, request, await completeDeposit(context, deposit));
+    await completeDeposit(context, deposit);
 
     await recallDeposit(context, deposit);
 
     expect(await fetchStatuses(holder)).toEqual(['open']);
-    expect(await fetchMatchIds(holder, request)).toEqual([]);
     expect(await fetchNoticeKinds(holder)).toContain('request_reopened');
+  });
+});
+
+describe('reopening', () => {
+  async function createPaidRequest(holder) {
+    const params = { id: (await createRequest(holder)).id };
+    await completeDeposit(context, buildDeposit(holder));
+    const { transactionId } = await holder.request(routes.getPaymentRequest, {
+      params,
+    });
+    return { params, body: { transactionId } };
+  }
+
+  test('the holder can reopen a paid request', async () => {
+    const holder = await server.createHolder();
+    const input = await createPaidRequest(holder);
+
+    const request = await holder.request(routes.reopenPaymentRequest, input);
+
+    expect(request).toMatchObject({ status: 'open', transactionId: null });
+  });
+
+  test('a repeat does not undo the next payment', async () => {
+    const holder = await server.createHolder();
+    const input = await createPaidRequest(holder);
+    await holder.request(routes.reopenPaymentRequest, input);
+    await completeDeposit(context, buildDeposit(holder));
+
+    await holder.request(routes.reopenPaymentRequest, input);
+
+    expect(await fetchStatuses(holder)).toEqual(['paid']);
+  });
+
+  test('another holder is refused', async () => {
+    const input = await createPaidRequest(await server.createHolder());
+    const otherHolder = await server.createHolder();
+
+    await expect(
+      otherHolder.request(routes.reopenPaymentRequest, input),
+    ).rejects.toMatchObject({ code: 'not_found' });
   });
 });
 
@@ -250,13 +241,12 @@ describe('the public page', () => {
 
   test('shows the deposit details only until the request is paid', async () => {
     const holder = await server.createHolder();
-    const { id, url } = await createRequest(holder);
+    const { url } = await createRequest(holder);
     expect((await server.api.inject(url)).body).toContain(
       collectionAccount.iban,
     );
 
-    const payment = await completeDeposit(context, buildDeposit(holder));
-    await markPaid(holder, { id }, payment);
+    await completeDeposit(context, buildDeposit(holder));
 
     const { body } = await server.api.inject(`${url}?lang=es`);
     expect(body).toContain('Pagada');

@@ -6,7 +6,7 @@ const en = {
   open: 'Waiting for payment',
   paid: 'Paid',
   paidMessage:
-    'The person who asked has marked it as paid. There’s nothing more to pay.',
+    'A payment of this amount has arrived. If it wasn’t yours, check with the person who sent you this link.',
   instructionsHeading: 'How to pay',
   qrCode: 'QR code',
   qrHints: {
@@ -25,7 +25,7 @@ const en = {
     address: 'Address',
   },
   exactAmount:
-    'Send the exact amount in one payment. This page shows Paid only once they confirm it, so don’t pay twice.',
+    'Send the exact amount in one payment, so that this request shows as paid.',
   formatNetworkWarning: (currency: string, network: string) =>
     `Send only ${currency} on ${network}. Other coins or networks can be lost.`,
   formatUsernameHint: (username: string) =>
@@ -40,7 +40,7 @@ const es: typeof en = {
   open: 'Pendiente de pago',
   paid: 'Pagada',
   paidMessage:
-    'Quien hizo la solicitud la marcó como pagada. No queda nada por pagar.',
+    'Llegó un pago por este monto. Si no fue tuyo, consulta a quien te envió este enlace.',
   instructionsHeading: 'Cómo pagar',
   qrCode: 'Código QR',
   qrHints: {
@@ -59,7 +59,7 @@ const es: typeof en = {
     address: 'Dirección',
   },
   exactAmount:
-    'Envía el monto exacto en un solo pago. La solicitud figurará como pagada cuando esa persona lo confirme, así que no pagues dos veces.',
+    'Envía el monto exacto en un solo pago para que la solicitud figure como pagada.',
   formatNetworkWarning: (currency, network) =>
     `Envía solo ${currency} por ${network}. Otras monedas o redes pueden perderse.`,
   formatUsernameHint: username =>

@@ -1,5 +1,4 @@
 import { toAmountString } from '@orilla/contract/amount';
-import { ApiError } from '@orilla/contract/errors';
 import {
   paymentRequestRoutes,
   REQUEST_VALIDITY_DAYS,
@@ -8,18 +7,7 @@ import { addDays } from 'date-fns/addDays';
 import type { TransactionRow } from '../ledger/tables';
 import type { Ledger } from '../ledger/withLedger';
 import { sendNotice } from '../notices/sendNotice';
-import {
-  findMatchingRequest,
-  selectMatchingPayments,
-} from './matchingPayments';
 import type { PaymentRequestRow } from './tables';
-
-function publishChange(ledger: Ledger, profileId: string): void {
-  ledger.live.publish(profileId, {
-    type: 'changed',
-    paths: [paymentRequestRoutes.listPaymentRequests.path],
-  });
-}
 
 async function announceStatus(
   ledger: Ledger,
@@ -32,66 +20,63 @@ async function announceStatus(
     amount: toAmountString(amount, currency),
     currency,
   });
-  publishChange(ledger, profileId);
+  ledger.live.publish(profileId, {
+    type: 'changed',
+    paths: [paymentRequestRoutes.listPaymentRequests.path],
+  });
 }
 
-/** Asks the holder whether `deposit` pays an open request of the same amount. */
-export async function announceMatchingRequest(
+/** Marks as paid the oldest request for exactly this amount that was open when `deposit` was first seen. */
+export async function payMatchingRequest(
   ledger: Ledger,
   deposit: TransactionRow,
 ): Promise<void> {
-  const request = await findMatchingRequest(ledger.database, deposit);
+  const matchingId = ledger.database
+    .selectFrom('paymentRequests')
+    .select('id')
+    .where('profileId', '=', deposit.profileId)
+    .where('currency', '=', deposit.currency)
+    .where('amount', '=', deposit.amount)
+    .where('transactionId', 'is', null)
+    .where('revokedAt', 'is', null)
+    .where('createdAt', '<=', deposit.createdAt)
+    .where('expiresAt', '>', deposit.createdAt)
+    .orderBy('id')
+    .limit(1)
+    .forUpdate();
+  const request = await ledger.database
+    .updateTable('paymentRequests')
+    .set({ transactionId: deposit.id })
+    .where('id', '=', matchingId)
+    .returningAll()
+    .executeTakeFirst();
   if (request) {
     await announceStatus(ledger, 'request_paid', request);
   }
 }
 
-/** Runs under the holder's lock, so that a recall cannot pass between the check and the update. */
-export async function markRequestPaid(
-  ledger: Ledger,
-  request: PaymentRequestRow,
+/** Reopens the request that `transactionId` paid, for a full term. A revoked link stays revoked. */
+export function reopenRequest(
+  { database, now }: Pick<Ledger, 'database' | 'now'>,
   transactionId: string,
-): Promise<PaymentRequestRow> {
-  if (request.transactionId === transactionId) {
-    return request;
-  }
-  const payment = selectMatchingPayments(ledger.database, request).where(
-    'id',
-    '=',
-    transactionId,
-  );
-  const paidRequest = await ledger.database
+): Promise<PaymentRequestRow | undefined> {
+  return database
     .updateTable('paymentRequests')
-    .set({ transactionId })
-    .where('id', '=', request.id)
-    .where('transactionId', 'is', null)
-    .where(({ exists }) => exists(payment))
+    .set({
+      transactionId: null,
+      expiresAt: addDays(now, REQUEST_VALIDITY_DAYS),
+    })
+    .where('transactionId', '=', transactionId)
     .returningAll()
-    .executeTakeFirstOrThrow(
-      () =>
-        new ApiError(
-          'not_found',
-          '"transactionId" is not a matching payment of an unpaid request',
-        ),
-    );
-  publishChange(ledger, request.profileId);
-  return paidRequest;
+    .executeTakeFirst();
 }
 
-/** Reopens the request that a recalled `deposit` paid, for a full term. A revoked link stays revoked. */
+/** Reopens the request that a recalled `deposit` paid, and tells the holder. */
 export async function reopenPaidRequest(
   ledger: Ledger,
   deposit: TransactionRow,
 ): Promise<void> {
-  const request = await ledger.database
-    .updateTable('paymentRequests')
-    .set({
-      transactionId: null,
-      expiresAt: addDays(ledger.now, REQUEST_VALIDITY_DAYS),
-    })
-    .where('transactionId', '=', deposit.id)
-    .returningAll()
-    .executeTakeFirst();
+  const request = await reopenRequest(ledger, deposit.id);
   if (request) {
     await announceStatus(ledger, 'request_reopened', request);
   }

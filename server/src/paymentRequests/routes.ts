@@ -3,31 +3,13 @@ import { paymentRequestRoutes as routes } from '@orilla/contract/paymentRequests
 import type { FastifyInstance } from 'fastify';
 import type { ServerContext } from '../context';
 import { mapPage, selectPageById } from '../database/pagination';
-import type { Database } from '../database/tables';
 import { registerRoute } from '../http/registerRoute';
-import { withLedger } from '../ledger/withLedger';
-import { toTransaction } from '../transactions/toTransaction';
 import { createPaymentRequest } from './createPaymentRequest';
-import { selectMatchingPayments } from './matchingPayments';
-import { markRequestPaid } from './requestStatus';
-import type { PaymentRequestRow } from './tables';
+import { reopenRequest } from './requestStatus';
 import { toPaymentRequest } from './toPaymentRequest';
 
 function createNotFoundError(): ApiError {
   return new ApiError('not_found', 'The payment request does not exist');
-}
-
-function getOwnRequest(
-  database: Database,
-  profileId: string,
-  id: string,
-): Promise<PaymentRequestRow> {
-  return database
-    .selectFrom('paymentRequests')
-    .selectAll()
-    .where('profileId', '=', profileId)
-    .where('id', '=', id)
-    .executeTakeFirstOrThrow(createNotFoundError);
 }
 
 export function registerPaymentRequestRoutes(
@@ -35,13 +17,15 @@ export function registerPaymentRequestRoutes(
   context: ServerContext,
 ): void {
   const { database, clock } = context;
+  const selectOwnRequests = (profileId: string) =>
+    database
+      .selectFrom('paymentRequests')
+      .selectAll()
+      .where('profileId', '=', profileId);
 
   registerRoute(api, routes.listPaymentRequests, async ({ session, query }) => {
     const page = await selectPageById(
-      database
-        .selectFrom('paymentRequests')
-        .selectAll()
-        .where('profileId', '=', session.profileId),
+      selectOwnRequests(session.profileId),
       'id',
       query,
     );
@@ -54,35 +38,27 @@ export function registerPaymentRequestRoutes(
   });
 
   registerRoute(api, routes.getPaymentRequest, async ({ session, params }) => {
-    const row = await getOwnRequest(database, session.profileId, params.id);
+    const row = await selectOwnRequests(session.profileId)
+      .where('id', '=', params.id)
+      .executeTakeFirstOrThrow(createNotFoundError);
     return toPaymentRequest(context, row);
   });
 
   registerRoute(
     api,
-    routes.listMatchingPayments,
-    async ({ session, params, query }) => {
-      const row = await getOwnRequest(database, session.profileId, params.id);
-      const payments = selectMatchingPayments(database, row);
-      return mapPage(
-        await selectPageById(payments, 'id', query),
-        toTransaction,
+    routes.reopenPaymentRequest,
+    async ({ session, params, body: { transactionId } }) => {
+      const row = await selectOwnRequests(session.profileId)
+        .where('id', '=', params.id)
+        .executeTakeFirstOrThrow(createNotFoundError);
+      if (row.transactionId !== transactionId) {
+        return toPaymentRequest(context, row);
+      }
+      const reopenedRow = await reopenRequest(
+        { database, now: clock.now() },
+        transactionId,
       );
-    },
-  );
-
-  registerRoute(
-    api,
-    routes.markRequestPaid,
-    async ({ session: { profileId }, params, body }) => {
-      const row = await withLedger(context, [profileId], async ledger =>
-        markRequestPaid(
-          ledger,
-          await getOwnRequest(ledger.database, profileId, params.id),
-          body.transactionId,
-        ),
-      );
-      return toPaymentRequest(context, row);
+      return toPaymentRequest(context, reopenedRow ?? row);
     },
   );
 

@@ -11,7 +11,8 @@ import StatusMedallion from '../../components/StatusMedallion';
 import Text from '../../components/Text';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { spacing } from '../../theme';
-import MatchingPayments from './MatchingPayments';
+import MatchedPayment from './MatchedPayment';
+import ReopenRequestButton from './ReopenRequestButton';
 import RequestStatusBadge from './RequestStatusBadge';
 import RevokeRequestButton from './RevokeRequestButton';
 
@@ -24,7 +25,8 @@ export default function PaymentRequestDetails({
 }: PaymentRequestDetailsProps): ReactElement {
   const { t } = useTranslation(['getPaid', 'deposit']);
   const { formatAbsoluteDateTime } = useDateFormat();
-  const { status, amount, currency, network, note, url } = request;
+  const { status, amount, currency, network, note, url, transactionId } =
+    request;
 
   return (
     <View style={styles.container}>
@@ -45,7 +47,9 @@ export default function PaymentRequestDetails({
           <RequestStatusBadge status={status} />
         </View>
       </View>
-      {status !== 'paid' && <MatchingPayments requestId={request.id} />}
+      {transactionId !== null && (
+        <MatchedPayment transactionId={transactionId} />
+      )}
       {status === 'open' && url !== null && (
         <QrCard value={url} label={t('request.qrCode')}>
           <Text variant="caption" color="muted" align="center">
@@ -71,7 +75,10 @@ export default function PaymentRequestDetails({
           />
         )}
       </DetailList>
-      <RevokeRequestButton request={request} />
+      <View>
+        <ReopenRequestButton request={request} />
+        <RevokeRequestButton request={request} />
+      </View>
     </View>
   );
 }

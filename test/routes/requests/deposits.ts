@@ -78,19 +78,15 @@ export const DEPOSIT_REQUESTS = [
     selectNewPaymentRequest,
   ),
   defineHolderRequest(
-    paymentRequestRoutes.listMatchingPayments,
-    async holder => ({ ...(await selectNewPaymentRequest(holder)), query: {} }),
-  ),
-  defineHolderRequest(
-    paymentRequestRoutes.markRequestPaid,
+    paymentRequestRoutes.reopenPaymentRequest,
     async (holder, server) => {
       const { params } = await selectNewPaymentRequest(holder);
       await receiveDeposit(server, holder, { amount: PAYMENT_REQUEST.amount });
-      const { items } = await holder.request(
-        paymentRequestRoutes.listMatchingPayments,
-        { params, query: {} },
+      const { transactionId } = await holder.request(
+        paymentRequestRoutes.getPaymentRequest,
+        { params },
       );
-      return { params, body: { transactionId: items[0]!.id } };
+      return { params, body: { transactionId: transactionId! } };
     },
   ),
   defineLinkRequest('/pay/:token', createPaymentRequest),

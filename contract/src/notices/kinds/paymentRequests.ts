@@ -12,19 +12,18 @@ function getRequestTarget({ requestId }: RequestParams): NoticeTarget {
 }
 
 export const paymentRequestNotices = {
-  // Sent on a match by amount, before the holder has marked the request as paid.
   request_paid: defineNotice<RequestParams>({
-    tone: 'info',
+    tone: 'success',
     channels: ['mail'],
     getTarget: getRequestTarget,
     text: {
       en: ({ amount, currency }, { formatAmount }) => ({
-        title: 'Is this for your request?',
-        body: `A payment of ${formatAmount(amount, currency)} arrived, the amount you requested. Check who sent it, then mark the request as paid.`,
+        title: 'Request paid',
+        body: `The ${formatAmount(amount, currency)} you requested has arrived.`,
       }),
       es: ({ amount, currency }, { formatAmount }) => ({
-        title: '¿Es el pago de tu solicitud?',
-        body: `Llegó un pago de ${formatAmount(amount, currency)}, el monto que solicitaste. Revisa quién lo envió y marca la solicitud como pagada.`,
+        title: 'Solicitud pagada',
+        body: `Llegó el pago de ${formatAmount(amount, currency)} que solicitaste.`,
       }),
     },
   }),
