@@ -1,6 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 import { sumDecimals } from '@orilla/contract/amount';
 import type { Locale } from '@orilla/contract/common';
+import { isStablecoin } from '@orilla/contract/currency';
 import type { DocumentFormatter } from '../documents/createDocumentFormatter';
 import { DOCUMENT_TEXT } from '../documents/documentText';
 import {
@@ -73,7 +74,12 @@ function drawSummary(
   pdf.y += 6;
   drawCells(pdf, SUMMARY_COLUMNS, {
     style: 'heading',
-    cells: amounts.map(amount => formatter.formatAmount(amount, currency)),
+    // Six decimal places leave no room for the unit, which the heading names.
+    cells: amounts.map(amount =>
+      formatter.formatAmount(amount, currency, {
+        showUnit: !isStablecoin(currency),
+      }),
+    ),
     captions: [
       text.openingBalance,
       text.moneyIn,
