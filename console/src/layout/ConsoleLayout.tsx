@@ -36,6 +36,7 @@ export default function ConsoleLayout({
           sx={{ width: SIDEBAR_WIDTH }}
           slotProps={{
             paper: {
+              'aria-label': isWide ? undefined : 'Menu',
               sx: { width: SIDEBAR_WIDTH, bgcolor: 'background.default' },
             },
           }}
