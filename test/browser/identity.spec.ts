@@ -91,7 +91,7 @@ test('acceptance check 3: a +54 phone fails the checklist and disables Activate'
   await app.openAs(holder);
 
   await openIbanFromDeposit(page);
-  await getButton(page, 'Allow location check').click();
+  await getButton(page, 'Check my location').click();
 
   await expect(getVisibleText(page, 'Your identity is verified')).toBeVisible();
   await expect(getVisibleText(page, 'You’re in the EU: Spain')).toBeVisible();
