@@ -1,5 +1,6 @@
 import { useContext, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { IsCoveredContext } from '../contexts/IsCoveredContext';
@@ -15,14 +16,21 @@ const TOAST_CONFIG: ToastConfig = {
   ),
 };
 
+const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
+
 /** Toasts are dropped while the app is locked. */
 export default function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
   const isCovered = useContext(IsCoveredContext);
 
   return (
     !isCovered && (
-      <Toast config={TOAST_CONFIG} topOffset={insets.top + spacing.sm} />
+      <Toast
+        config={TOAST_CONFIG}
+        animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
+        topOffset={insets.top + spacing.sm}
+      />
     )
   );
 }

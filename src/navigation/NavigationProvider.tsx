@@ -1,16 +1,14 @@
 import {
   DefaultTheme,
   NavigationContainer,
+  useNavigationIndependentTree,
   type DocumentTitleOptions,
   type Theme,
 } from '@react-navigation/native';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { StatusBar } from 'react-native';
+import { useIsAppLocked } from '../hooks/auth/useIsAppLocked';
 import { useTheme } from '../theme';
-
-const DOCUMENT_TITLE: DocumentTitleOptions = {
-  formatter: (_options, route) => `Orilla · ${route?.name}`,
-};
 
 interface NavigationProviderProps {
   children: ReactNode;
@@ -20,6 +18,13 @@ export default function NavigationProvider({
   children,
 }: NavigationProviderProps): ReactElement {
   const { isDark, colors } = useTheme();
+  const isLockNavigator = useNavigationIndependentTree();
+  const documentTitle: DocumentTitleOptions = {
+    // Only the visible one of the two containers sets the title.
+    enabled: useIsAppLocked() === isLockNavigator,
+    formatter: (_options, route) =>
+      route ? `Orilla · ${route.name}` : 'Orilla',
+  };
   const navigationTheme = useMemo<Theme>(
     () => ({
       ...DefaultTheme,
@@ -37,7 +42,7 @@ export default function NavigationProvider({
   );
 
   return (
-    <NavigationContainer theme={navigationTheme} documentTitle={DOCUMENT_TITLE}>
+    <NavigationContainer theme={navigationTheme} documentTitle={documentTitle}>
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       {children}
     </NavigationContainer>

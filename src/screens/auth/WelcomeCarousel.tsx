@@ -1,6 +1,7 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import Touchable from '../../components/Touchable';
 import { layout, radius, spacing, useTheme } from '../../theme';
@@ -10,12 +11,16 @@ export default function WelcomeCarousel(): ReactElement {
   const { t } = useTranslation('auth');
   const { colors } = useTheme();
   const width = Math.min(useSafeAreaFrame().width, layout.maxContentWidth);
+  const isMotionReduced = useReducedMotion();
   const scrollView = useRef<ScrollView>(null);
   const [activeIndex, setActiveIndex] = useState(0);
 
   function showNextSlide(): void {
     const nextIndex = (activeIndex + 1) % SLIDE_NAMES.length;
-    scrollView.current?.scrollTo({ x: nextIndex * width });
+    scrollView.current?.scrollTo({
+      x: nextIndex * width,
+      animated: !isMotionReduced,
+    });
   }
 
   return (

@@ -33,7 +33,7 @@ function setFontScale(page: Page, fontScale: number): Promise<void> {
   return page.evaluate(zoom => {
     const sheet = new CSSStyleSheet();
     sheet.replaceSync(`[dir=auto]:not([aria-hidden], a *) { zoom: ${zoom} }`);
-    document.adoptedStyleSheets = [sheet];
+    document.adoptedStyleSheets = zoom === 1 ? [] : [sheet];
   }, fontScale);
 }
 

@@ -33,12 +33,12 @@ export async function listDeclaredRoutes(): Promise<string[]> {
   return sources.flatMap(parseRouteNames);
 }
 
-/** The page's title ends with the name of the focused route. */
+/** The page's title ends with the name of the focused route, if there is one. */
 export async function recordCapturedRoute(
   page: Page,
   testInfo: TestInfo,
 ): Promise<void> {
-  const routeName = (await page.title()).split(' ').at(-1);
+  const [, routeName = ''] = (await page.title()).split(' · ');
   await appendFile(testInfo.outputPath(ROUTE_LOG_NAME), `${routeName}\n`);
 }
 
@@ -47,5 +47,5 @@ export async function listCapturedRoutes({
   project,
 }: TestInfo): Promise<string[]> {
   const logs = await readFiles(project.outputDir, ROUTE_LOG_NAME);
-  return logs.flatMap(log => log.trimEnd().split('\n'));
+  return logs.flatMap(log => log.split('\n')).filter(Boolean);
 }
