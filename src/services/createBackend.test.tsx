@@ -22,7 +22,9 @@ function waitForRoundTrip() {
 }
 
 /** Restarts the app on the real backend, with cached balances and an expired token, and enters the PIN. */
-async function relaunchWithExpiredToken() {
+async function relaunchWithExpiredToken({
+  walletsDelayMs = ROUND_TRIP_MS,
+} = {}) {
   const { api, device, liveSocket } = await renderApp();
   await advanceTime(PERSIST_DELAY_MS);
   await screen.unmountAsync();
@@ -34,7 +36,9 @@ async function relaunchWithExpiredToken() {
     buildWalletList({ EUR: { balance: '777.77' } }),
   );
   jest.mocked(createTransport).mockReturnValue(async (route, request) => {
-    await new Promise(resolve => setTimeout(resolve, ROUND_TRIP_MS));
+    const delayMs =
+      route === walletRoutes.listWallets ? walletsDelayMs : ROUND_TRIP_MS;
+    await new Promise(resolve => setTimeout(resolve, delayMs));
     if (route.access !== 'public' && request.token !== newTokens.token) {
       throw new ApiError('unauthenticated', 'The token has expired');
     }
@@ -49,17 +53,16 @@ async function relaunchWithExpiredToken() {
   await pressDigits(PIN);
 }
 
-test('draws cached balances as soon as one round trip has checked the PIN', async () => {
-  await relaunchWithExpiredToken();
+test('draws cached balances without waiting for fresh ones', async () => {
+  await relaunchWithExpiredToken({ walletsDelayMs: 3 * ROUND_TRIP_MS });
 
   await waitForRoundTrip();
 
   expect(screen.getAllByText(CACHED_BALANCE)).not.toHaveLength(0);
 });
 
-test('draws fresh balances one round trip after unlocking', async () => {
+test('draws fresh balances one round trip after the PIN is entered', async () => {
   await relaunchWithExpiredToken();
-  await waitForRoundTrip();
 
   await waitForRoundTrip();
 

@@ -1,11 +1,13 @@
 import { authRoutes, type Confirmation } from '@orilla/contract/auth';
-import { onlineManager } from '@tanstack/react-query';
+import { walletRoutes } from '@orilla/contract/wallets';
+import { onlineManager, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../contexts/ApiContext';
 import { useSessionStore } from '../../contexts/SessionContext';
 import { NetworkError } from '../../services/ApiClient';
 import { hasErrorCode } from '../../services/hasErrorCode';
 import { createOfflinePin, verifyOfflinePin } from '../../services/offlinePin';
+import { getQueryKey } from '../../services/query/queryKeys';
 import type { OfflinePin } from '../../stores/sessionStore';
 import { useBiometrics } from './useBiometrics';
 
@@ -20,9 +22,19 @@ interface UnlockActions {
 export function useUnlock(): UnlockActions {
   const { t } = useTranslation('auth');
   const api = useApi();
+  const queryClient = useQueryClient();
   const sessionStore = useSessionStore();
   const { updateSession, setLocked } = sessionStore.getState();
   const { readDeviceSecret, removeDeviceSecret } = useBiometrics();
+
+  /** Shares the round trip of the confirmation, so that Home opens with fresh balances. */
+  function prefetchWallets(): void {
+    void queryClient.prefetchQuery({
+      queryKey: getQueryKey(walletRoutes.listWallets, {}),
+      queryFn: ({ signal }) =>
+        api.request(walletRoutes.listWallets, { signal }),
+    });
+  }
 
   /** Resolves to null if the server accepts, or to the offline PIN if it cannot be reached. */
   async function confirmWithServer(
@@ -36,6 +48,7 @@ export function useUnlock(): UnlockActions {
     if (offlinePin) {
       setTimeout(() => controller.abort(), SERVER_TIMEOUT_MS);
     }
+    prefetchWallets();
     try {
       await api.request(authRoutes.confirmSession, {
         body: { confirmation },
