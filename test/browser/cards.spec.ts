@@ -10,7 +10,7 @@ function openCardsTab(page: Page): Promise<void> {
   return page.getByRole('tab', { name: 'Cards' }).click();
 }
 
-test('an unmet condition disables ordering and leads to its fix', async ({
+test('an unmet condition replaces ordering with its fix', async ({
   app,
   page,
 }) => {

@@ -99,18 +99,11 @@ test('long names, large amounts and a name that the bank does not match', async 
   await capture('long-review-mismatch');
 });
 
-test('a shared tracking link', async ({
-  app,
-  context,
-  sandbox,
-  user,
-  capture,
-}) => {
+test('a shared tracking link', async ({ app, sandbox, user, capture }) => {
   const holder = await sandbox.createHolder({ balances: { ARS: '10000' } });
   await createPendingTransfer(sandbox, holder);
-  await context.grantPermissions(['clipboard-write']);
   await app.openAs(holder);
-  await user.press(/^Mamá/, 'getPaid:tracking.share');
+  await user.press(/^Mamá/, 'getPaid:tracking.share', /^Close$/);
   await user.pressRow('getPaid:tracking.revoke');
   await capture('revoke-tracking-sheet');
 });
