@@ -61,10 +61,13 @@ export async function verifyLedger(
 ): Promise<LedgerDiscrepancy[]> {
   const discrepancies: LedgerDiscrepancy[] = [];
   for (const [invariant, query] of Object.entries(INVARIANTS)) {
+    // Unless it is materialised, the planner expects to reach the limit early, and reads row by row.
     const { rows } = await sql<LedgerDiscrepancy>`
-      select ${invariant}::text as invariant, *
-      from (${query}) as comparison (subject, expected, actual)
-      where expected <> actual
+      with mismatches as materialized (
+        select * from (${query}) as comparison (subject, expected, actual)
+        where expected <> actual
+      )
+      select ${invariant}::text as invariant, * from mismatches
       limit ${MAX_DISCREPANCIES_PER_INVARIANT}`.execute(database);
     discrepancies.push(...rows);
   }
