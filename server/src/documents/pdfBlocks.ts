@@ -66,6 +66,20 @@ export function drawFields(
   pdf.y += BLOCK_GAP;
 }
 
+/** Tabular digits, without the default features for letters, which make shaping five times slower. */
+function createNumberFeatures(): PDFKit.Mixins.OpenTypeFeatures[] {
+  const features = {
+    tnum: true,
+    calt: false,
+    ccmp: false,
+    kern: false,
+    mark: false,
+    mkmk: false,
+  };
+  // @ts-expect-error PDFKit passes these to fontkit, whose object form @types/pdfkit omits.
+  return features;
+}
+
 function drawCellText(
   pdf: Pdf,
   text: string,
@@ -78,7 +92,7 @@ function drawCellText(
     return;
   }
   setTextStyle(pdf, style);
-  const features: PDFKit.Mixins.OpenTypeFeatures[] = ['tnum'];
+  const features = createNumberFeatures();
   const scale = Math.min(1, textWidth / pdf.widthOfString(text, { features }));
   setTextStyle(pdf, style, scale).text(text, {
     width,
