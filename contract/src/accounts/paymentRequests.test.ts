@@ -57,6 +57,12 @@ describe('an EIP-681 URI', () => {
 describe('an EPC QR code', () => {
   const PAYEE = `BCD\r\n002\r\n1\r\nSCT\r\n\r\nRosa Ejemplo\r\n${IBAN}`;
 
+  it.each(['\n', '\r'])('may end its lines with %j', lineBreak => {
+    expect(parseAccount(PAYEE.replaceAll('\r\n', lineBreak))).toEqual(
+      parseAccount(PAYEE),
+    );
+  });
+
   it.each([
     ['\r\nEUR650.5\r\n\r\n\r\nRent', '650.50'],
     ['\r\nEUR0.00', undefined],
