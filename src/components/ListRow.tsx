@@ -25,7 +25,8 @@ interface ListRowProps {
   selected?: boolean;
   /** When defined, the row shows and hides the content below it. */
   expanded?: boolean;
-  variant?: 'default' | 'danger';
+  /** Only a default row has a chevron, which says that it opens a screen. */
+  variant?: 'default' | 'action' | 'danger';
   disabled?: boolean;
   onPress?(): void;
 }
@@ -46,7 +47,7 @@ export default function ListRow({
   const { colors } = useTheme();
   const isDanger = variant === 'danger';
   const isRadio = selected !== undefined;
-  const hasChevron = onPress && !right && !isRadio && !isDanger;
+  const hasChevron = onPress && !right && !isRadio && variant === 'default';
 
   const content = (
     <>

@@ -71,7 +71,7 @@ const styles = StyleSheet.create({
   header: { borderBottomWidth: 1 },
   row: {
     ...contentColumn,
-    minHeight: 56,
+    minHeight: layout.headerHeight,
     flexDirection: 'row',
     alignItems: 'center',
     paddingHorizontal: spacing.sm,

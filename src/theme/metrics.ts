@@ -8,6 +8,7 @@ export const layout = {
   maxContentWidth: 480,
   touchTarget: 44,
   controlHeight: 52,
+  headerHeight: 56,
   keyHeight: Math.min(Math.max(heightPercentageToDP(6.4), 44), 62),
   /** Between an icon and its text, and above and below the content of a row. */
   rowGap: 12,

@@ -62,6 +62,7 @@ export default function CardOfferScreen({
           value={t(`common:currencies.${currency}`)}
         />
         <DetailRow label={t('fundingWallet')} value={t('offers.anyWallet')} />
+        <DetailRow label={t('offers.cardFee')} value={t('offers.noFee')} />
         <DetailRow label={t('offers.exchangeFee')} value={t('offers.noFee')} />
       </DetailList>
     </Screen>

@@ -30,6 +30,7 @@ export default function ScheduleActions({
       {nextRunAt === null ? (
         <ListGroup>
           <ListRow
+            variant="action"
             icon="play-outline"
             title={t('actions.resume')}
             disabled={isDisabled}
@@ -40,12 +41,14 @@ export default function ScheduleActions({
         <>
           <ListGroup>
             <ListRow
+              variant="action"
               icon="skip-next-outline"
               title={t('actions.skip')}
               disabled={isDisabled}
               onPress={() => setIsSkipSheetOpen(true)}
             />
             <ListRow
+              variant="action"
               icon="pause"
               title={t('actions.pause')}
               disabled={isDisabled}
