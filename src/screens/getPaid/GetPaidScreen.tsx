@@ -1,4 +1,5 @@
 import { paymentRequestRoutes } from '@orilla/contract/paymentRequests';
+import { usernameRoutes } from '@orilla/contract/usernames';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,6 +9,8 @@ import PagedList from '../../components/PagedList';
 import Screen from '../../components/Screen';
 import SectionHeader from '../../components/SectionHeader';
 import { useApiInfiniteQuery } from '../../hooks/useApiInfiniteQuery';
+import { useApiQuery } from '../../hooks/useApiQuery';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import type { ScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme';
 import PaymentRequestRow from './PaymentRequestRow';
@@ -20,6 +23,11 @@ export default function GetPaidScreen({
   const query = useApiInfiniteQuery(paymentRequestRoutes.listPaymentRequests, {
     query: {},
   });
+  const usernameQuery = useApiQuery(usernameRoutes.getUsername, {});
+  const isOnline = useIsOnline();
+  // Without data, the header would repeat the list's offline or error message.
+  const isHeaderHidden =
+    !query.data && !usernameQuery.data && (query.isError || !isOnline);
 
   return (
     <Screen
@@ -36,10 +44,12 @@ export default function GetPaidScreen({
       <PagedList
         query={query}
         header={
-          <View style={styles.header}>
-            <UsernameCard />
-            <SectionHeader title={t('list.title')} />
-          </View>
+          isHeaderHidden ? undefined : (
+            <View style={styles.header}>
+              <UsernameCard />
+              <SectionHeader title={t('list.title')} />
+            </View>
+          )
         }
         renderItem={({ item }) => <PaymentRequestRow request={item} />}
         empty={
