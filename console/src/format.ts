@@ -5,6 +5,8 @@ import {
 } from '@orilla/contract/amountFormat';
 import type { Currency } from '@orilla/contract/currency';
 
+export const LANGUAGE_NAMES = { en: 'English', es: 'Spanish' };
+
 const numberParts = new Intl.NumberFormat().formatToParts(1_000_000.5);
 
 function getNumberPart(type: Intl.NumberFormatPartTypes): string {

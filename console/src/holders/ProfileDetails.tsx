@@ -4,9 +4,7 @@ import type { Profile } from '@orilla/contract/profile';
 import type { ReactElement } from 'react';
 import ColumnGrid from '../components/ColumnGrid';
 import Detail from '../components/Detail';
-import { formatCalendarDate, formatDateTime } from '../format';
-
-const LANGUAGE_NAMES = { en: 'English', es: 'Spanish' };
+import { formatCalendarDate, formatDateTime, LANGUAGE_NAMES } from '../format';
 
 interface ProfileDetailsProps {
   profile: Profile;

@@ -42,7 +42,10 @@ export default function SuspensePage(): ReactElement {
           render={item => <Timestamp value={item.createdAt} />}
         />
         <Column label="Rail" render={item => formatRailName(item.rail)} />
-        <Column label="Counterparty" render={item => item.counterparty} />
+        <Column
+          label="Counterparty"
+          render={item => item.counterparty ?? '—'}
+        />
         <Column label="Reason" render={item => REASONS[item.reason].label} />
         <Column
           label="Amount"

@@ -11,6 +11,7 @@ import HolderLink from '../components/HolderLink';
 import PagedTable from '../components/PagedTable';
 import RecordLink from '../components/RecordLink';
 import Timestamp from '../components/Timestamp';
+import { LANGUAGE_NAMES } from '../format';
 import TicketStatusBadge from './TicketStatusBadge';
 import { TOPIC_LABELS } from './topicLabels';
 
@@ -72,7 +73,10 @@ export default function TicketTable({
           <HolderLink profileId={ticket.profileId} name={ticket.holderName} />
         )}
       />
-      <Column label="Language" render={({ locale }) => locale.toUpperCase()} />
+      <Column
+        label="Language"
+        render={({ locale }) => LANGUAGE_NAMES[locale]}
+      />
       <Column
         label="Status"
         render={({ status }) => <TicketStatusBadge status={status} />}
