@@ -33,7 +33,7 @@ const VALIDITY_NOTES: Record<Locale, string> = {
 };
 
 const UNREQUESTED_NOTES: Record<Locale, string> = {
-  en: "If you didn't ask for it, you can ignore this e-mail.",
+  en: "If you didn't ask for it, you can ignore this email.",
   es: 'Si no lo pediste, puedes ignorar este correo.',
 };
 

@@ -57,7 +57,7 @@ const es: typeof en = {
   refresh: 'Volver a consultar',
   proofHeading: '¿El comprobante es real?',
   formatProof: host =>
-    `Una imagen se puede falsificar; esta página sale directamente de los registros de Orilla. Revisa que la barra de direcciones muestre ${host} y que el monto, la cuenta y la referencia coincidan con el comprobante. El dinero llegó solo cuando aquí dice “Entregado”.`,
+    `Una imagen se puede falsificar; esta página sale directamente de los registros de Orilla. Revisa que la barra de direcciones muestre ${host} y que el monto, la cuenta y la referencia coincidan con el comprobante. No des el dinero por recibido hasta que aquí diga “Entregado”.`,
 };
 
 export const TRACKING_PAGE_TEXT: Record<Locale, typeof en> = { en, es };

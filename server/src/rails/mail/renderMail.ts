@@ -13,7 +13,7 @@ export interface MailContent {
 }
 
 const FOOTERS: Record<Locale, string> = {
-  en: 'Orilla will never ask for your PIN or a code by phone, chat or e-mail.',
+  en: 'Orilla will never ask for your PIN or a code by phone, chat or email.',
   es: 'Orilla nunca te pedirá tu PIN ni un código por teléfono, chat o correo.',
 };
 
