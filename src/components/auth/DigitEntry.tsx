@@ -59,7 +59,7 @@ export default function DigitEntry({
 
   if (hasErrorCode(error, 'pin_locked')) {
     return (
-      <>
+      <View style={styles.locked}>
         <Notice
           tone="warning"
           icon="lock-clock"
@@ -68,7 +68,7 @@ export default function DigitEntry({
           action={{ label: t('common:retry'), onPress: () => setText('') }}
         />
         {lockedActions}
-      </>
+      </View>
     );
   }
 
@@ -120,6 +120,7 @@ export default function DigitEntry({
 
 const styles = StyleSheet.create({
   entry: { flexGrow: 1 },
+  locked: { flexGrow: 1, gap: spacing.md },
   // iOS sends no touches to a view whose opacity is 0.01 or less.
   input: { ...StyleSheet.absoluteFill, color: 'transparent', opacity: 0.02 },
   status: {

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import ActionButton from '../../components/ActionButton';
 import { useProfile } from '../../hooks/useProfile';
+import { spacing } from '../../theme';
 import { KIND_ICONS } from './itemIcons';
 
 const PICKERS = [
@@ -46,5 +47,5 @@ export default function AddItemButtons({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row' },
+  row: { flexDirection: 'row', marginHorizontal: -spacing.sm },
 });

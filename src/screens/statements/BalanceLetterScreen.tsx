@@ -59,7 +59,8 @@ export default function BalanceLetterScreen(): ReactElement {
               title={t('letter.heading')}
               message={t('letter.message', { days: LETTER_VALIDITY_DAYS })}
             />
-            <ConnectionNotice />
+            {/* Without data, PagedList renders the offline state. */}
+            {query.data && <ConnectionNotice />}
             <ChipGroup
               label={t('language')}
               options={LANGUAGE_OPTIONS}
