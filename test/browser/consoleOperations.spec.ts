@@ -48,7 +48,7 @@ test('an approved correction changes a wallet', async ({
   });
   await agent
     .getByRole('row', { name: '€100.00' })
-    .getByRole('button', { name: 'Correct' })
+    .getByRole('button', { name: 'Adjust' })
     .click();
   await agent.getByLabel('Amount in EUR').fill('12,50');
   await requestApproval(agent, 'Goodwill, ticket 7');

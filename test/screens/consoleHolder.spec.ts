@@ -12,7 +12,7 @@ test('a holder’s tabs, dialogs and a receipt', async ({ openStaffPage }) => {
   await page.getByLabel('Search holders').fill(email);
   await page.getByRole('link', { name: fullName }).click();
   await captureDialog('Freeze all', 'freeze');
-  await captureDialog('Correct', 'correction');
+  await captureDialog('Adjust', 'correction');
   await captureDialog('Edit details', 'details');
   for (const name of [
     'Cards',

@@ -69,7 +69,7 @@ test('a difference and a shortfall', async ({ openStaffPage }) => {
   });
   await page.goto('#/reconciliation');
   await capture('difference');
-  await captureDialog('Correct', 'correction');
+  await captureDialog('Adjust', 'correction');
 });
 
 test('the checklist after a restore', async ({ openStaffPage }) => {

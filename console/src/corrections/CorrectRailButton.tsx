@@ -19,7 +19,7 @@ export default function CorrectRailButton({
 }: CorrectRailButtonProps): ReactElement {
   return (
     <RequestApprovalButton<RailCorrection>
-      label="Correct"
+      label="Adjust"
       title={`Correct the ${currency} books of ${formatRailName(rail)}`}
       description="For Orilla’s own funding, withdrawals and fees. If the money is a holder’s, correct their wallet instead."
       defaultValues={{

@@ -29,7 +29,7 @@ export default function CorrectWalletButton({
 
   return (
     <RequestApprovalButton<WalletCorrection>
-      label="Correct"
+      label="Adjust"
       title={`Correct the ${currency} balance`}
       description="The holder sees an adjustment and is told. A decrease can take the wallet below zero."
       defaultValues={{
