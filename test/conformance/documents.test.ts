@@ -54,6 +54,20 @@ test('a statement of several pages has every line and the closing balance', asyn
   expect(text).toMatch(/€50,50\s+Saldo inicial.*Saldo final/);
 });
 
+test('a statement longer than the page buffer numbers every page', async () => {
+  const holder = await server.createHolder();
+  await seedDeposits(server.context, holder.profileId, 500);
+
+  const text = await fetchStatementText(holder, { locale: 'en' });
+
+  const pageCount = text.split('\f').length - 1;
+  expect(pageCount).toBeGreaterThan(20);
+  expect(text.match(/Page \d+/g)).toEqual(
+    Array.from({ length: pageCount }, (_, index) => `Page ${index + 1}`),
+  );
+  expect(text).toContain(`Page ${pageCount} of ${pageCount}`);
+});
+
 test('formulas and markup in a name stay text', async () => {
   const counterparty = '=1+1 <b>(Ana)</b> \\';
   const holder = await server.createHolder();

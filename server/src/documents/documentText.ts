@@ -7,8 +7,8 @@ const en = {
   wallet: 'Wallet',
   reference: 'Reference',
   euroValue: 'Value in euros',
-  formatPageNumber: (page: number, pageCount: number) =>
-    `Page ${page} of ${pageCount}`,
+  formatPageNumber: (page: number, pageCount?: number) =>
+    pageCount ? `Page ${page} of ${pageCount}` : `Page ${page}`,
   wallets: {
     EUR: 'Euro (EUR)',
     ARS: 'Argentine peso (ARS)',
@@ -27,7 +27,8 @@ export const DOCUMENT_TEXT: Record<Locale, typeof en> = {
     wallet: 'Billetera',
     reference: 'Referencia',
     euroValue: 'Valor en euros',
-    formatPageNumber: (page, pageCount) => `Página ${page} de ${pageCount}`,
+    formatPageNumber: (page, pageCount) =>
+      pageCount ? `Página ${page} de ${pageCount}` : `Página ${page}`,
     wallets: {
       ...en.wallets,
       ARS: 'Peso argentino (ARS)',

@@ -12,6 +12,8 @@ import { drawText } from './pdfText';
 const ROW_PADDING = 6;
 const COLUMN_GAP = 8;
 export const BLOCK_GAP = 14;
+/** The document emits it before `ensureSpace` starts a page. */
+export const PAGE_FULL_EVENT = 'pageFull';
 
 export interface Column {
   width: number;
@@ -134,6 +136,7 @@ export function drawTableRow(pdf: Pdf, columns: Column[], row: Row): void {
 export function ensureSpace(pdf: Pdf, height: number): boolean {
   const isPageFull = pdf.y + height > PAGE.contentBottom;
   if (isPageFull) {
+    pdf.emit(PAGE_FULL_EVENT);
     pdf.addPage();
   }
   return isPageFull;

@@ -3,13 +3,15 @@ import type { Locale } from '@orilla/contract/common';
 import PDFDocument from 'pdfkit';
 import { SHORE_PATH, SUN_PATH } from '../logoPaths';
 import { DOCUMENT_TEXT } from './documentText';
-import { drawRule } from './pdfBlocks';
+import { drawRule, PAGE_FULL_EVENT } from './pdfBlocks';
 import { registerSharedFonts } from './pdfFonts';
 import { COLORS, PAGE, setTextStyle, type Pdf } from './pdfStyle';
 import { drawText } from './pdfText';
 
 const FOOTER_TOP = 782;
 const PAGE_NUMBER_WIDTH = 90;
+/** Pages wait in memory for the page count, so a long document numbers its early pages without it. */
+const MAX_BUFFERED_PAGE_COUNT = 20;
 
 interface PdfFrame {
   title: string;
@@ -36,13 +38,14 @@ function drawLetterhead(pdf: Pdf, title: string): void {
   pdf.y = 110;
 }
 
-function drawFooters(pdf: Pdf, frame: PdfFrame): void {
+/** Draws the footers of the buffered pages. */
+function drawFooters(pdf: Pdf, frame: PdfFrame, pageCount?: number): void {
   const { formatPageNumber } = DOCUMENT_TEXT[frame.locale];
-  const pageCount = pdf.bufferedPageRange().count;
+  const { start, count } = pdf.bufferedPageRange();
   const top = FOOTER_TOP + 8;
   // Without a height, text in the bottom margin starts a new page.
   const height = 42;
-  for (let pageIndex = 0; pageIndex < pageCount; pageIndex++) {
+  for (let pageIndex = start; pageIndex < start + count; pageIndex++) {
     pdf.switchToPage(pageIndex);
     pdf.y = FOOTER_TOP;
     drawRule(pdf);
@@ -79,9 +82,16 @@ export async function renderPdf(
     },
   });
   registerSharedFonts(pdf);
+  pdf.on(PAGE_FULL_EVENT, () => {
+    if (pdf.bufferedPageRange().count >= MAX_BUFFERED_PAGE_COUNT) {
+      drawFooters(pdf, frame);
+      pdf.flushPages();
+    }
+  });
   drawLetterhead(pdf, frame.title);
   await drawContent(pdf);
-  drawFooters(pdf, frame);
+  const { start, count } = pdf.bufferedPageRange();
+  drawFooters(pdf, frame, start + count);
   pdf.end();
   return buffer(pdf);
 }
