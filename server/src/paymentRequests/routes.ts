@@ -22,6 +22,10 @@ export function registerPaymentRequestRoutes(
       .selectFrom('paymentRequests')
       .selectAll()
       .where('profileId', '=', profileId);
+  const getOwnRequest = (profileId: string, id: string) =>
+    selectOwnRequests(profileId)
+      .where('id', '=', id)
+      .executeTakeFirstOrThrow(createNotFoundError);
 
   registerRoute(api, routes.listPaymentRequests, async ({ session, query }) => {
     const page = await selectPageById(
@@ -38,9 +42,7 @@ export function registerPaymentRequestRoutes(
   });
 
   registerRoute(api, routes.getPaymentRequest, async ({ session, params }) => {
-    const row = await selectOwnRequests(session.profileId)
-      .where('id', '=', params.id)
-      .executeTakeFirstOrThrow(createNotFoundError);
+    const row = await getOwnRequest(session.profileId, params.id);
     return toPaymentRequest(context, row);
   });
 
@@ -48,9 +50,7 @@ export function registerPaymentRequestRoutes(
     api,
     routes.reopenPaymentRequest,
     async ({ session, params, body: { transactionId } }) => {
-      const row = await selectOwnRequests(session.profileId)
-        .where('id', '=', params.id)
-        .executeTakeFirstOrThrow(createNotFoundError);
+      const row = await getOwnRequest(session.profileId, params.id);
       if (row.transactionId !== transactionId) {
         return toPaymentRequest(context, row);
       }
