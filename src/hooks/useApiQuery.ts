@@ -5,8 +5,8 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useApi } from '../contexts/ApiContext';
-import type { RequestOptions } from '../services/ApiClient';
-import { getQueryKey, type ReadRoute } from '../services/query/queryKeys';
+import { getQueryOptions } from '../services/query/getQueryOptions';
+import type { ReadRoute } from '../services/query/queryKeys';
 import { useFreshQueryResult } from './useFreshQueryResult';
 
 /** Reads a route through the cache. `dataUpdatedAt` is the data's "as of" time. */
@@ -20,10 +20,5 @@ export function useApiQuery<R extends ReadRoute, Data = RouteOutput<R>>(
 ): UseQueryResult<Data> {
   const api = useApi();
   useFreshQueryResult();
-  return useQuery({
-    ...options,
-    queryKey: getQueryKey(route, input),
-    queryFn: ({ signal }) =>
-      api.request(route, { ...input, signal } as RequestOptions<R>),
-  });
+  return useQuery({ ...options, ...getQueryOptions(api, route, input) });
 }

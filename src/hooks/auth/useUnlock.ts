@@ -7,7 +7,7 @@ import { useSessionStore } from '../../contexts/SessionContext';
 import { NetworkError } from '../../services/ApiClient';
 import { hasErrorCode } from '../../services/hasErrorCode';
 import { createOfflinePin, verifyOfflinePin } from '../../services/offlinePin';
-import { getQueryKey } from '../../services/query/queryKeys';
+import { getQueryOptions } from '../../services/query/getQueryOptions';
 import type { OfflinePin } from '../../stores/sessionStore';
 import { useBiometrics } from './useBiometrics';
 
@@ -29,11 +29,9 @@ export function useUnlock(): UnlockActions {
 
   /** Shares the round trip of the confirmation, so that Home opens with fresh balances. */
   function prefetchWallets(): void {
-    void queryClient.prefetchQuery({
-      queryKey: getQueryKey(walletRoutes.listWallets, {}),
-      queryFn: ({ signal }) =>
-        api.request(walletRoutes.listWallets, { signal }),
-    });
+    void queryClient.prefetchQuery(
+      getQueryOptions(api, walletRoutes.listWallets, {}),
+    );
   }
 
   /** Resolves to null if the server accepts, or to the offline PIN if it cannot be reached. */
