@@ -1,5 +1,5 @@
 import { formatISO } from 'date-fns/formatISO';
-import { v7 as uuidv7 } from 'uuid';
+import { uuidv7 } from 'uuidv7';
 import { insertFile } from '../../server/src/rails/sepa/files/fileRecords';
 import { importFile } from '../../server/src/rails/sepa/files/importFile';
 import { buildNotification, type EntryInput } from '../bankMessages';

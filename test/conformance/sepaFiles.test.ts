@@ -1,6 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { XmlDocument } from 'libxml2-wasm';
-import { v7 as uuidv7 } from 'uuid';
+import { uuidv7 } from 'uuidv7';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import {
   buildNotification,

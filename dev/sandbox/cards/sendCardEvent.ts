@@ -6,7 +6,7 @@ import {
   purchaseEvents,
   type AmountMessage,
 } from '@orilla/contract/partner/cards';
-import { v7 as uuidv7 } from 'uuid';
+import { uuidv7 } from 'uuidv7';
 import type { ServerContext } from '../../../server/src/context';
 import type { Database } from '../../../server/src/database/tables';
 import { assertStorableAmount } from '../../../server/src/ledger/amounts';

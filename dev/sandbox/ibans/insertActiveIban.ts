@@ -1,4 +1,4 @@
-import { v7 as uuidv7 } from 'uuid';
+import { uuidv7 } from 'uuidv7';
 import type { ServerContext } from '../../../server/src/context';
 import { deriveIban, SANDBOX_BIC } from '../accountNumbers';
 

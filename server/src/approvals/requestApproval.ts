@@ -1,6 +1,6 @@
 import { APPROVAL_LIFETIME_HOURS } from '@orilla/contract/staff/approvals';
 import { addHours } from 'date-fns/addHours';
-import { v7 as uuidv7 } from 'uuid';
+import { uuidv7 } from 'uuidv7';
 import { recordAudit } from '../audit/recordAudit';
 import type { TransactionContext } from '../database/withTransaction';
 import type { StaffSession } from '../staff/StaffSession';

@@ -1,4 +1,4 @@
-import { v7 as uuidv7 } from 'uuid';
+import { uuidv7 } from 'uuidv7';
 import type { ServerContext } from '../context';
 
 /** A staff session, or a command run on the server, which has no `staffId`. */

@@ -1,6 +1,6 @@
 import type { SessionStage, SessionTokens } from '@orilla/contract/auth';
 import { addSeconds } from 'date-fns/addSeconds';
-import { v7 as uuidv7 } from 'uuid';
+import { uuidv7 } from 'uuidv7';
 import type { ServerContext } from '../context';
 import { generateSecret, hashSecret } from './secrets';
 

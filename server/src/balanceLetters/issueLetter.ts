@@ -7,7 +7,7 @@ import {
 import { CURRENCIES } from '@orilla/contract/currency';
 import { ApiError } from '@orilla/contract/errors';
 import { addDays } from 'date-fns/addDays';
-import { v7 as uuidv7 } from 'uuid';
+import { uuidv7 } from 'uuidv7';
 import type { ServerContext } from '../context';
 import { consumeDocumentLimit } from '../documents/consumeDocumentLimit';
 import { findActiveIban } from '../iban/findActiveIban';

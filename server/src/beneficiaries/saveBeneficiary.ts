@@ -5,7 +5,7 @@ import {
   type BeneficiaryRequest,
 } from '@orilla/contract/beneficiaries';
 import { ApiError } from '@orilla/contract/errors';
-import { v7 as uuidv7 } from 'uuid';
+import { uuidv7 } from 'uuidv7';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/tables';
 import { selectBeneficiaries } from './getBeneficiary';

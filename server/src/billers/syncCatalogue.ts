@@ -1,7 +1,7 @@
 import { emptySchema } from '@orilla/contract/common';
 import { subHours } from 'date-fns/subHours';
 import { sql } from 'kysely';
-import { v7 as uuidv7 } from 'uuid';
+import { uuidv7 } from 'uuidv7';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/tables';
 import type { Job } from '../jobs/job';

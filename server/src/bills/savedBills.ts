@@ -4,7 +4,7 @@ import {
   type SavedBill,
 } from '@orilla/contract/bills';
 import { ApiError } from '@orilla/contract/errors';
-import { v7 as uuidv7 } from 'uuid';
+import { uuidv7 } from 'uuidv7';
 import type { Database } from '../database/tables';
 import type { Ledger } from '../ledger/withLedger';
 import {

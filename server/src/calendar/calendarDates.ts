@@ -2,9 +2,10 @@ import { fromZonedTime } from 'date-fns-tz';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { millisecondsInDay } from 'date-fns/constants';
 import { max } from 'date-fns/max';
+import { toIsoString } from './toIsoString';
 
 export function toUtcDate(time: Date): string {
-  return time.toISOString().slice(0, 10);
+  return toIsoString(time).slice(0, 10);
 }
 
 /** `date` and the result are `YYYY-MM-DD`. */

@@ -5,7 +5,7 @@ import type {
 } from '@orilla/contract/cards';
 import { ApiError } from '@orilla/contract/errors';
 import { subDays } from 'date-fns/subDays';
-import { v7 as uuidv7 } from 'uuid';
+import { uuidv7 } from 'uuidv7';
 import { getAccount, type Account } from '../ledger/account';
 import { postRows } from '../ledger/posting';
 import type { Ledger } from '../ledger/withLedger';

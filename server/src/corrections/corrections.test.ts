@@ -1,5 +1,5 @@
 import { correctionRoutes } from '@orilla/contract/staff/corrections';
-import { v7 as uuidv7 } from 'uuid';
+import { uuidv7 } from 'uuidv7';
 import { beforeEach, expect, test } from 'vitest';
 import { createMoneyTestServer } from '../../../test/server/createMoneyTestServer';
 import { fetchNoticeKinds } from '../../../test/server/fetchNotices';

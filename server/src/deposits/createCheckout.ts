@@ -2,7 +2,7 @@ import { Decimal, toAmountString } from '@orilla/contract/amount';
 import type { Checkout } from '@orilla/contract/deposits';
 import { ApiError } from '@orilla/contract/errors';
 import type { LocalCurrency } from '@orilla/contract/partner/common';
-import { v7 as uuidv7 } from 'uuid';
+import { uuidv7 } from 'uuidv7';
 import type { ServerContext } from '../context';
 import { assertValidPrecision } from '../ledger/amounts';
 import { requireRail } from '../rails/requireRail';

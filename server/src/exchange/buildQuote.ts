@@ -11,7 +11,7 @@ import {
   type PricedPair,
 } from '@orilla/contract/exchangeMath';
 import { addSeconds } from 'date-fns/addSeconds';
-import { v7 as uuidv7 } from 'uuid';
+import { uuidv7 } from 'uuidv7';
 import type { ServerContext } from '../context';
 import { assertStorableAmount, assertValidPrecision } from '../ledger/amounts';
 import {

@@ -1,8 +1,9 @@
 import { ApiError } from '@orilla/contract/errors';
 import { exchangeRoutes, type Exchange } from '@orilla/contract/exchange';
+import { createSessionLoader } from '../auth/createSessionLoader';
 import { toUtcDate } from '../calendar/calendarDates';
 import type { ServerContext } from '../context';
-import { createBatchLoader } from '../database/createBatchLoader';
+import type { PreloadedHandler } from '../http/registerPreloadedRoute';
 import type { HandlerInput } from '../http/registerRoute';
 import {
   buildIdempotencyKeyRow,
@@ -12,7 +13,8 @@ import { runIdempotent } from '../idempotency/runIdempotent';
 import { createOptimisticPoster } from '../ledger/createOptimisticPoster';
 import { buildExchange, type ExchangeResult } from './buildExchange';
 import {
-  SELECT_EXCHANGE_STATES,
+  EXCHANGE_LOOKUP_TYPES,
+  EXCHANGE_STATE_COLUMNS,
   type ExchangeLookup,
   type ExchangeState,
 } from './exchangeState';
@@ -20,6 +22,12 @@ import { executeQuote } from './executeQuote';
 
 const route = exchangeRoutes.createExchange;
 type ExchangeRequest = HandlerInput<typeof route>;
+
+interface Snapshot {
+  state: ExchangeState;
+  /** The time whose UTC date `state.dailyVolume` is for. */
+  now: Date;
+}
 
 function toIdempotentResult({
   exchange,
@@ -34,21 +42,19 @@ function ignoreRefusal(error: unknown): undefined {
 }
 
 /**
- * A new, valid exchange of an idle holder takes two statements, each shared with concurrent
- * requests. Repeats, races and refusals are decided again under the holder's lock.
+ * A new, valid exchange of an idle holder takes two statements, authentication included, each
+ * shared with concurrent requests. Repeats, races and refusals are decided again under the holder's lock.
  */
 export function createExchangeHandler(
   context: ServerContext,
-): (request: ExchangeRequest) => Promise<Exchange> {
-  const { pool, settings, clock } = context;
-  const loadState = createBatchLoader(
-    async (lookups: readonly ExchangeLookup[]) => {
-      const { rows } = await pool.query<ExchangeState>({
-        name: 'select_exchange_states',
-        text: SELECT_EXCHANGE_STATES,
-        values: [JSON.stringify(lookups)],
-      });
-      return rows;
+): PreloadedHandler<typeof route, Snapshot> {
+  const { settings, clock } = context;
+  const loadState = createSessionLoader<ExchangeLookup, ExchangeState>(
+    context,
+    {
+      statementName: 'select_exchange_states',
+      lookupTypes: EXCHANGE_LOOKUP_TYPES,
+      columns: [EXCHANGE_STATE_COLUMNS],
     },
   );
   const postIfUnchanged = createOptimisticPoster(context, 'post_exchanges', [
@@ -60,14 +66,8 @@ export function createExchangeHandler(
 
   async function exchangeOptimistically(
     request: ExchangeRequest,
+    { state, now }: Snapshot,
   ): Promise<Exchange | undefined> {
-    const now = clock.now();
-    const state = await loadState({
-      profileId: request.session.profileId,
-      quoteId: request.body.quoteId,
-      utcDate: toUtcDate(now),
-      idempotencyKey: request.idempotencyKey,
-    });
     if (state.isKeyKnown) {
       return undefined;
     }
@@ -94,7 +94,18 @@ export function createExchangeHandler(
     );
   }
 
-  return async request =>
-    (await exchangeOptimistically(request).catch(ignoreRefusal)) ??
-    exchangeUnderLock(request);
+  return {
+    async preload(token, { body, idempotencyKey }) {
+      const now = clock.now();
+      const state = await loadState(token, {
+        quoteId: body.quoteId,
+        utcDate: toUtcDate(now),
+        idempotencyKey,
+      });
+      return { session: state.session, state, now };
+    },
+    handle: async (request, snapshot) =>
+      (await exchangeOptimistically(request, snapshot).catch(ignoreRefusal)) ??
+      exchangeUnderLock(request),
+  };
 }

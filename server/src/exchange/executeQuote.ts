@@ -1,14 +1,26 @@
 import assert from 'node:assert';
-import { CompiledQuery } from 'kysely';
+import { sql } from 'kysely';
 import { toUtcDate } from '../calendar/calendarDates';
 import { postRows } from '../ledger/posting';
 import type { Ledger } from '../ledger/withLedger';
 import { buildExchange, type ExchangeResult } from './buildExchange';
-import {
-  SELECT_EXCHANGE_STATES,
-  type ExchangeLookup,
-  type ExchangeState,
-} from './exchangeState';
+import { EXCHANGE_STATE_COLUMNS, type ExchangeState } from './exchangeState';
+
+async function getExchangeState(
+  { database, now }: Ledger,
+  profileId: string,
+  quoteId: string,
+): Promise<ExchangeState> {
+  const { rows } = await sql<ExchangeState>`
+    select ${sql.raw(EXCHANGE_STATE_COLUMNS)}
+    from (values (${profileId}::uuid, ${quoteId}::uuid, ${toUtcDate(now)}::date, null))
+      as lookup ("profileId", "quoteId", "utcDate", "idempotencyKey")`.execute(
+    database,
+  );
+  const [state] = rows;
+  assert(state);
+  return state;
+}
 
 /** Posts both legs of the holder's quote as part of a larger operation. */
 export async function executeQuote(
@@ -16,16 +28,7 @@ export async function executeQuote(
   profileId: string,
   quoteId: string,
 ): Promise<ExchangeResult> {
-  const lookup: ExchangeLookup = {
-    profileId,
-    quoteId,
-    utcDate: toUtcDate(ledger.now),
-  };
-  const { rows } = await ledger.database.executeQuery<ExchangeState>(
-    CompiledQuery.raw(SELECT_EXCHANGE_STATES, [JSON.stringify([lookup])]),
-  );
-  const [state] = rows;
-  assert(state);
+  const state = await getExchangeState(ledger, profileId, quoteId);
   const { posting, ...result } = buildExchange(ledger, state);
   await postRows(ledger, posting);
   return result;

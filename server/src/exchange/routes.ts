@@ -1,6 +1,7 @@
 import { exchangeRoutes } from '@orilla/contract/exchange';
 import type { FastifyInstance } from 'fastify';
 import type { ServerContext } from '../context';
+import { registerPreloadedRoute } from '../http/registerPreloadedRoute';
 import { registerRoute } from '../http/registerRoute';
 import { createExchangeHandler } from './createExchangeHandler';
 import { createQuoteHandler } from './createQuoteHandler';
@@ -10,7 +11,7 @@ export function registerExchangeRoutes(
   context: ServerContext,
 ): void {
   registerRoute(api, exchangeRoutes.createQuote, createQuoteHandler(context));
-  registerRoute(
+  registerPreloadedRoute(
     api,
     exchangeRoutes.createExchange,
     createExchangeHandler(context),

@@ -112,6 +112,18 @@ test('responses forbid caching and content sniffing', async () => {
   });
 });
 
+test.each(['/openapi.json', '/unknown'])(
+  '%s, which is not a contract route, gets the security headers of a page',
+  async url => {
+    const { headers } = await server.api.inject(url);
+    expect(headers).toMatchObject({
+      'referrer-policy': 'no-referrer',
+      'x-content-type-options': 'nosniff',
+      'x-frame-options': 'SAMEORIGIN',
+    });
+  },
+);
+
 test('the OpenAPI document describes every route', async () => {
   const { paths } = (await server.api.inject('/openapi.json')).json();
   for (const { path, method, summary } of server.api.contractRoutes) {

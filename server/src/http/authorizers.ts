@@ -22,7 +22,7 @@ type Authorizers = {
 
 const BEARER_PATTERN = /^Bearer +(\S+)$/i;
 
-async function authenticateBearer(request: FastifyRequest): Promise<Session> {
+export function getBearerToken(request: FastifyRequest): string {
   const token = request.headers.authorization?.match(BEARER_PATTERN)?.[1];
   if (!token) {
     throw new ApiError(
@@ -30,7 +30,11 @@ async function authenticateBearer(request: FastifyRequest): Promise<Session> {
       'The "Authorization: Bearer" header is required',
     );
   }
-  return request.server.authenticate(token);
+  return token;
+}
+
+async function authenticateBearer(request: FastifyRequest): Promise<Session> {
+  return request.server.authenticate(getBearerToken(request));
 }
 
 async function authorizeAdmin(request: FastifyRequest): Promise<StaffSession> {

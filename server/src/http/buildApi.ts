@@ -1,13 +1,8 @@
-import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
 import { ApiError } from '@orilla/contract/errors';
 import Fastify, { type FastifyError, type FastifyInstance } from 'fastify';
-import {
-  jsonSchemaTransform,
-  serializerCompiler,
-  validatorCompiler,
-} from 'fastify-type-provider-zod';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import type { Logger } from 'pino';
 import { createAuthenticator } from '../auth/createAuthenticator';
 import type { ServerContext } from '../context';
@@ -19,6 +14,8 @@ import { STAFF_COOKIE_NAME } from '../staff/sessionCookie';
 import { sendConnectionError, sendError } from './errorHandling';
 import { limitRequestRate } from './limitRequestRate';
 import { readTlsOptions } from './readTlsOptions';
+import { compileSerializer, compileValidator } from './schemaCompilers';
+import { setSecurityHeaders } from './setSecurityHeaders';
 
 const MAX_BODY_BYTES = 64 * 1024;
 const MAX_SOCKET_MESSAGE_BYTES = 1024;
@@ -40,13 +37,11 @@ function acceptEmptyJsonBodies(api: FastifyInstance): void {
 /** Records the route's pattern: URLs, headers and bodies can hold secrets and personal data. */
 function recordResponses(api: FastifyInstance, logger: Logger): void {
   api.addHook('onResponse', (request, reply, done) => {
-    const labels = {
-      method: request.method,
-      route: request.routeOptions.url ?? 'unmatched',
-      status: reply.statusCode,
-    };
-    logger.info({ ...labels, durationMs: Math.round(reply.elapsedTime) });
-    requestDuration.observe(labels, reply.elapsedTime / 1000);
+    const { method } = request;
+    const route = request.routeOptions.url ?? 'unmatched';
+    const { statusCode: status, elapsedTime } = reply;
+    logger.info({ method, route, status, durationMs: Math.round(elapsedTime) });
+    requestDuration.observe({ method, route, status }, elapsedTime / 1000);
     done();
   });
 }
@@ -72,8 +67,8 @@ export async function buildApi(
   api.decorate('authenticateStaff', createStaffAuthenticator(context));
   api.decorate('contractRoutes', []);
   api.decorateRequest('session', null);
-  api.setValidatorCompiler(validatorCompiler);
-  api.setSerializerCompiler(serializerCompiler);
+  api.setValidatorCompiler(compileValidator);
+  api.setSerializerCompiler(compileSerializer);
   api.setErrorHandler<FastifyError>((error, _request, reply) =>
     sendError(logger, reply, error),
   );
@@ -82,8 +77,8 @@ export async function buildApi(
   });
   acceptEmptyJsonBodies(api);
   recordResponses(api, logger);
+  setSecurityHeaders(api);
 
-  await api.register(helmet);
   await api.register(websocket, {
     options: { maxPayload: MAX_SOCKET_MESSAGE_BYTES },
     // A closing handshake with an unreachable phone would delay the stop by 30 s.

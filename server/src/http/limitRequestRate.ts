@@ -1,7 +1,13 @@
 import rateLimit from '@fastify/rate-limit';
 import { ApiError } from '@orilla/contract/errors';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { getCallerAddress } from './getCallerAddress';
+
+declare module 'fastify' {
+  interface FastifyInstance {
+    countRequest: ReturnType<FastifyInstance['rateLimit']>;
+  }
+}
 
 /** Counts in memory, by session or else by address, so the request path has no database write. */
 export async function limitRequestRate(
@@ -26,4 +32,18 @@ export async function limitRequestRate(
         },
       ),
   });
+  api.decorate('countRequest', api.rateLimit());
+}
+
+/** Runs `authorize`, which sets `request.session`, and then counts the request even if it was refused. */
+export async function admitRequest<Result>(
+  request: FastifyRequest,
+  reply: FastifyReply,
+  authorize: () => Promise<Result>,
+): Promise<Result> {
+  try {
+    return await authorize();
+  } finally {
+    await request.server.countRequest(request, reply);
+  }
 }

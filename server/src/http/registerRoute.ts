@@ -13,17 +13,19 @@ import type {
   FastifyReply,
   FastifyRequest,
   FastifySchema,
+  RouteOptions,
 } from 'fastify';
 import { z } from 'zod';
 import type { Authenticator } from '../auth/createAuthenticator';
 import type { StaffAuthenticator } from '../staff/createStaffAuthenticator';
 import { AUTHORIZERS, type SessionByAccess } from './authorizers';
+import { admitRequest } from './limitRequestRate';
 
 declare module 'fastify' {
   interface FastifyInstance {
     authenticate: Authenticator;
     authenticateStaff: StaffAuthenticator;
-    /** Every route that was added with `registerRoute`. */
+    /** Every route that was added with `addContractRoute`. */
     contractRoutes: Route[];
   }
   interface FastifyRequest {
@@ -37,14 +39,6 @@ export type HandlerInput<R extends Route> = ParsedRouteInput<R> &
     request: FastifyRequest;
     reply: FastifyReply;
   };
-
-// helmet serves pages. It rebuilds a dozen headers for each request, and data needs only these.
-const SECURITY_HEADERS = {
-  'cache-control': 'no-store',
-  'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
-  'strict-transport-security': 'max-age=31536000; includeSubDomains',
-  'x-content-type-options': 'nosniff',
-};
 
 const SECURITY_BY_ACCESS: Record<Access, FastifySchema['security']> = {
   public: [],
@@ -72,6 +66,40 @@ function toFastifySchema(route: Route): FastifySchema {
   };
 }
 
+export function toHandlerInput<R extends Route>(
+  request: FastifyRequest,
+  reply: FastifyReply,
+): HandlerInput<R> {
+  const { params, query, body, session, headers } = request;
+  const idempotencyKey = headers[IDEMPOTENCY_HEADER];
+  const input: unknown = {
+    params,
+    query,
+    body,
+    session,
+    idempotencyKey,
+    request,
+    reply,
+  };
+  return input as HandlerInput<R>;
+}
+
+/** `options` must pass every request through `admitRequest`. */
+export function addContractRoute(
+  api: FastifyInstance,
+  route: Route,
+  options: Omit<RouteOptions, 'method' | 'url'>,
+): void {
+  api.contractRoutes.push(route);
+  api.route({
+    ...options,
+    method: route.method,
+    url: route.path,
+    schema: toFastifySchema(route),
+    config: { isData: true, rateLimit: false },
+  });
+}
+
 export function registerRoute<R extends Route>(
   api: FastifyInstance,
   route: R,
@@ -79,38 +107,13 @@ export function registerRoute<R extends Route>(
   options: { bodyLimit?: number } = {},
 ): void {
   const authorize = AUTHORIZERS[route.access];
-  const limitRate = api.rateLimit();
-  api.contractRoutes.push(route);
-  api.route({
+  addContractRoute(api, route, {
     ...options,
-    method: route.method,
-    url: route.path,
-    schema: toFastifySchema(route),
-    helmet: false,
     // Access is checked before the body is read.
-    async onRequest(request, reply) {
-      reply.headers(SECURITY_HEADERS);
-      try {
+    onRequest: (request, reply) =>
+      admitRequest(request, reply, async () => {
         request.session = await authorize(request);
-      } catch (error) {
-        // The limiter's own hook runs after this one, so it would never count a refused request.
-        await limitRate.call(api, request, reply);
-        throw error;
-      }
-    },
-    handler(request, reply) {
-      const { params, query, body, session, headers } = request;
-      const idempotencyKey = headers[IDEMPOTENCY_HEADER];
-      const input: unknown = {
-        params,
-        query,
-        body,
-        session,
-        idempotencyKey,
-        request,
-        reply,
-      };
-      return handler(input as HandlerInput<R>);
-    },
+      }),
+    handler: (request, reply) => handler(toHandlerInput(request, reply)),
   });
 }

@@ -4,7 +4,7 @@ import type { Iban } from '@orilla/contract/iban';
 import type { LocationReading } from '@orilla/contract/location';
 import { isEuPhone } from '@orilla/contract/phone';
 import type { Profile } from '@orilla/contract/profile';
-import { v7 as uuidv7 } from 'uuid';
+import { uuidv7 } from 'uuidv7';
 import type { ServerContext } from '../context';
 import { enqueueJob } from '../jobs/job';
 import { withLedger } from '../ledger/withLedger';

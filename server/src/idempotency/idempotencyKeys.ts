@@ -26,12 +26,10 @@ function computeFingerprint(
   route: Route,
   { params, body }: IdempotentRequest,
 ): string {
-  const parts = [
-    route.method,
-    route.path,
-    params,
-    { ...body, confirmation: undefined },
-  ];
+  const fields = body?.confirmation
+    ? { ...body, confirmation: undefined }
+    : body;
+  const parts = [route.method, route.path, params, fields ?? {}];
   return hash('sha256', JSON.stringify(parts), 'base64url');
 }
 

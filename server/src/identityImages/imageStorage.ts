@@ -1,7 +1,7 @@
 import { ApiError } from '@orilla/contract/errors';
 import { buildPath } from '@orilla/contract/route';
 import { staffKycRoutes } from '@orilla/contract/staff/kyc';
-import { v7 as uuidv7 } from 'uuid';
+import { uuidv7 } from 'uuidv7';
 import { recordAudit, type Actor } from '../audit/recordAudit';
 import type { TransactionContext } from '../database/withTransaction';
 import {

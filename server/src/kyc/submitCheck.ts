@@ -2,7 +2,7 @@ import { ApiError } from '@orilla/contract/errors';
 import type { KycCheck } from '@orilla/contract/kyc';
 import type { LocationReading } from '@orilla/contract/location';
 import { secondsInHour } from 'date-fns/constants';
-import { v7 as uuidv7 } from 'uuid';
+import { uuidv7 } from 'uuidv7';
 import { consumeRateLimit } from '../auth/consumeRateLimit';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/tables';

@@ -75,6 +75,11 @@ export const ACCOUNT_JSON_SQL = `json_build_object(
   )
 )`;
 
+/** The select list item `account`, for a row `lookup` with a "profileId". */
+export const ACCOUNT_COLUMN = `(
+  select ${ACCOUNT_JSON_SQL} from profiles where id = lookup."profileId"
+) as account`;
+
 export function parseAccountJson(json: AccountJson, now: Date): Account {
   const { profileId } = json;
   const restrictions = json.restrictions

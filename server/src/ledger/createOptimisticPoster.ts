@@ -17,7 +17,7 @@ export type PostIfUnchanged<Table extends keyof Posting> = (
 
 /**
  * `skip locked` keeps one busy holder from stalling the batch, and batches from deadlocking.
- * The locked rows are updated by `ctid`, because the plan for `id` scans a small table.
+ * The version is compared outside the subquery: the planner then expects one row, and scans no table.
  */
 function buildStatement(tableNames: string[]): string {
   const inserts = tableNames.map(
@@ -31,14 +31,11 @@ function buildStatement(tableNames: string[]): string {
   return `
     with unchanged as (
       update profiles set locked_at = locked_at
-      where ctid = any (array(
-        select (
-          select ctid from profiles where id = expected.id and xmin = expected.version
-          for no key update skip locked
-        )
-        from json_to_recordset($1) as expected (id uuid, version xid)
-      ))
-      returning id
+      from json_to_recordset($1) as expected (id uuid, version xid), lateral (
+        select ctid, xmin from profiles where id = expected.id for no key update skip locked
+      ) as locked
+      where locked.xmin = expected.version and profiles.ctid = locked.ctid
+      returning profiles.id
     ), ${inserts.join(',')}
     select id from unchanged`;
 }

@@ -1,6 +1,6 @@
 import { Decimal } from '@orilla/contract/amount';
 import type { Currency } from '@orilla/contract/currency';
-import { v7 as uuidv7 } from 'uuid';
+import { uuidv7 } from 'uuidv7';
 import type { HouseAccount, JournalEntryRow, TransactionRow } from './tables';
 
 /** A house account, or the wallet of a transaction. */
@@ -27,23 +27,31 @@ export function buildJournal(
   now: Date,
 ): JournalEntryRow[] {
   const journalId = uuidv7();
-  return movements
-    .flatMap(({ from, to, currency, amount }) => [
-      { side: from, otherSide: to, currency, amount: negateAmount(amount) },
-      { side: to, otherSide: from, currency, amount },
-    ])
-    .map(({ side, otherSide, currency, amount }, entryIndex) => {
-      const transaction = [side, otherSide].find(isTransaction);
-      return {
-        journalId,
-        entryIndex,
-        profileId: transaction?.profileId ?? null,
-        transactionId: transaction?.id ?? null,
-        walletId: isTransaction(side) ? side.walletId : null,
-        houseAccount: isTransaction(side) ? null : side,
-        currency,
-        amount,
-        createdAt: now,
-      };
+  const entries: JournalEntryRow[] = [];
+
+  function addEntry(
+    side: MovementSide,
+    otherSide: MovementSide,
+    currency: Currency,
+    amount: string,
+  ): void {
+    const transaction = [side, otherSide].find(isTransaction);
+    entries.push({
+      journalId,
+      entryIndex: entries.length,
+      profileId: transaction?.profileId ?? null,
+      transactionId: transaction?.id ?? null,
+      walletId: isTransaction(side) ? side.walletId : null,
+      houseAccount: isTransaction(side) ? null : side,
+      currency,
+      amount,
+      createdAt: now,
     });
+  }
+
+  for (const { from, to, currency, amount } of movements) {
+    addEntry(from, to, currency, negateAmount(amount));
+    addEntry(to, from, currency, amount);
+  }
+  return entries;
 }

@@ -1,5 +1,5 @@
 import type { Selectable } from 'kysely';
-import { v7 as uuidv7 } from 'uuid';
+import { uuidv7 } from 'uuidv7';
 import type { Tables } from '../database/tables';
 import { toTransaction } from '../transactions/toTransaction';
 import type { WalletState } from './account';

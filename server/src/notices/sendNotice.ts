@@ -2,7 +2,7 @@ import {
   getNoticeDefinition,
   type NoticeContent,
 } from '@orilla/contract/notices/registry';
-import { v7 as uuidv7 } from 'uuid';
+import { uuidv7 } from 'uuidv7';
 import type { PublishingTransaction } from '../database/withTransaction';
 import { enqueueJob } from '../jobs/job';
 import { mailNoticeJob } from './mailNotice';

@@ -1,6 +1,6 @@
 import type { PaymentFlag } from '@orilla/contract/staff/stuckPayments';
 import type { Updateable } from 'kysely';
-import { v7 as uuidv7 } from 'uuid';
+import { uuidv7 } from 'uuidv7';
 import type { ServerContext } from '../context';
 import { getTransactionRow } from '../ledger/posting';
 import type { TransactionRow } from '../ledger/tables';

@@ -4,7 +4,7 @@ import {
 } from '@orilla/contract/paymentRequests';
 import { addDays } from 'date-fns/addDays';
 import { secondsInHour } from 'date-fns/constants';
-import { v7 as uuidv7 } from 'uuid';
+import { uuidv7 } from 'uuidv7';
 import { consumeRateLimit } from '../auth/consumeRateLimit';
 import type { ServerContext } from '../context';
 import { getDepositInstructions } from '../deposits/getDepositInstructions';

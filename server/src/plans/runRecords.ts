@@ -7,7 +7,7 @@ import type {
   PlanRunSummary,
   PlanStopReason,
 } from '@orilla/contract/plans';
-import { v7 as uuidv7 } from 'uuid';
+import { uuidv7 } from 'uuidv7';
 import type { Database } from '../database/tables';
 import type { Ledger } from '../ledger/withLedger';
 import { toTransaction } from '../transactions/toTransaction';

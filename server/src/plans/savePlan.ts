@@ -5,7 +5,7 @@ import {
   sumAmounts,
 } from '@orilla/contract/planRules';
 import type { PlanTerms } from '@orilla/contract/plans';
-import { v7 as uuidv7 } from 'uuid';
+import { uuidv7 } from 'uuidv7';
 import { assertStorableAmount, assertValidPrecision } from '../ledger/amounts';
 import type { Ledger } from '../ledger/withLedger';
 import { resolveItems } from './planItems';

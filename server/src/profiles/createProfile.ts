@@ -1,6 +1,6 @@
 import { ApiError } from '@orilla/contract/errors';
 import type { Profile } from '@orilla/contract/profile';
-import { v7 as uuidv7 } from 'uuid';
+import { uuidv7 } from 'uuidv7';
 import { hashPin } from '../auth/pinHash';
 import type { ServerContext } from '../context';
 import { updateSearchTerms } from '../holders/searchTerms';

@@ -6,7 +6,7 @@ import {
   type RateAlert,
   type RateAlertRequest,
 } from '@orilla/contract/rateAlerts';
-import { v7 as uuidv7 } from 'uuid';
+import { uuidv7 } from 'uuidv7';
 import type { ServerContext } from '../context';
 import { withLedger } from '../ledger/withLedger';
 import { getPairRate } from '../rates/getPairRate';

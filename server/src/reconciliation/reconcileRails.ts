@@ -1,6 +1,6 @@
 import { emptySchema } from '@orilla/contract/common';
 import type { Reconciliation } from '@orilla/contract/staff/reconciliation';
-import { v7 as uuidv7 } from 'uuid';
+import { uuidv7 } from 'uuidv7';
 import type { ServerContext } from '../context';
 import type { Job } from '../jobs/job';
 import { verifyLedger } from '../ledger/verifyLedger';

@@ -1,6 +1,6 @@
 import type { RecoveryRequest } from '@orilla/contract/recovery';
 import { secondsInDay } from 'date-fns/constants';
-import { v7 as uuidv7 } from 'uuid';
+import { uuidv7 } from 'uuidv7';
 import { consumeRateLimit } from '../auth/consumeRateLimit';
 import { assertContactProof } from '../auth/contactProofs';
 import { hashPin } from '../auth/pinHash';

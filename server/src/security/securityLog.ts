@@ -3,7 +3,7 @@ import type {
   SecurityEvent,
   SecurityEventType,
 } from '@orilla/contract/security';
-import { v7 as uuidv7 } from 'uuid';
+import { uuidv7 } from 'uuidv7';
 import { mapPage, selectPageById } from '../database/pagination';
 import type { Database } from '../database/tables';
 import type { Ledger } from '../ledger/withLedger';

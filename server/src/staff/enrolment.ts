@@ -7,7 +7,7 @@ import {
 } from '@orilla/contract/staff/members';
 import { addHours } from 'date-fns/addHours';
 import { toDataURL } from 'qrcode';
-import { v7 as uuidv7 } from 'uuid';
+import { uuidv7 } from 'uuidv7';
 import { recordAudit, type Actor } from '../audit/recordAudit';
 import { generateSecret, hashSecret } from '../auth/secrets';
 import type { ServerContext } from '../context';

@@ -1,6 +1,6 @@
 import { CODE_LIFETIME_MINUTES } from '@orilla/contract/auth';
 import { add } from 'date-fns/add';
-import { v7 as uuidv7 } from 'uuid';
+import { uuidv7 } from 'uuidv7';
 import { generateSecret, hashSecret } from '../auth/secrets';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/tables';

@@ -1,5 +1,5 @@
 import type { SuspenseReason } from '@orilla/contract/staff/suspense';
-import { v7 as uuidv7 } from 'uuid';
+import { uuidv7 } from 'uuidv7';
 import {
   insertDeposit,
   type IncomingDeposit,

@@ -2,7 +2,7 @@ import { toAmountString } from '@orilla/contract/amount';
 import { idSchema } from '@orilla/contract/common';
 import type { Currency } from '@orilla/contract/currency';
 import type { NotNull } from 'kysely';
-import { v7 as uuidv7 } from 'uuid';
+import { uuidv7 } from 'uuidv7';
 import { z } from 'zod';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/tables';

@@ -4,7 +4,7 @@ import {
   MAX_MESSAGES_PER_TICKET,
   type NewMessage,
 } from '@orilla/contract/tickets';
-import { v7 as uuidv7 } from 'uuid';
+import { uuidv7 } from 'uuidv7';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/tables';
 import type { TicketMessageRow } from './tables';

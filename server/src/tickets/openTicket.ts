@@ -1,6 +1,6 @@
 import { ApiError } from '@orilla/contract/errors';
 import type { NewTicket } from '@orilla/contract/tickets';
-import { v7 as uuidv7 } from 'uuid';
+import { uuidv7 } from 'uuidv7';
 import type { Database } from '../database/tables';
 import type { PublishingTransaction } from '../database/withTransaction';
 import { insertMessage } from './messageRecords';

@@ -2,7 +2,7 @@ import { ApiError } from '@orilla/contract/errors';
 import { isTrackable } from '@orilla/contract/tracking';
 import type { Receipt } from '@orilla/contract/transactions';
 import { addDays } from 'date-fns/addDays';
-import { v7 as uuidv7 } from 'uuid';
+import { uuidv7 } from 'uuidv7';
 import type { ServerContext } from '../context';
 import type { Database } from '../database/tables';
 import type { TransactionRow } from '../ledger/tables';

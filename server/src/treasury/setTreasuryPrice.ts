@@ -9,7 +9,7 @@ import {
 } from '@orilla/contract/staff/treasury';
 import { subHours } from 'date-fns/subHours';
 import { sql } from 'kysely';
-import { v7 as uuidv7 } from 'uuid';
+import { uuidv7 } from 'uuidv7';
 import type { ApprovalKind } from '../approvals/ApprovalKind';
 import { requestApproval } from '../approvals/requestApproval';
 import { recordAudit } from '../audit/recordAudit';

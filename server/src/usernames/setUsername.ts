@@ -1,5 +1,5 @@
 import { ApiError } from '@orilla/contract/errors';
-import { v7 as uuidv7 } from 'uuid';
+import { uuidv7 } from 'uuidv7';
 import type { Ledger } from '../ledger/withLedger';
 import { releaseUsername } from './usernameRecords';
 

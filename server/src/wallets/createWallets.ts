@@ -1,5 +1,5 @@
 import { CURRENCIES } from '@orilla/contract/currency';
-import { v7 as uuidv7 } from 'uuid';
+import { uuidv7 } from 'uuidv7';
 import type { Database } from '../database/tables';
 
 export async function createWallets(

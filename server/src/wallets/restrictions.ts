@@ -1,7 +1,7 @@
 import { idSchema } from '@orilla/contract/common';
 import type { LiveEvent } from '@orilla/contract/liveEvents';
 import { walletRoutes } from '@orilla/contract/wallets';
-import { v7 as uuidv7 } from 'uuid';
+import { uuidv7 } from 'uuidv7';
 import { z } from 'zod';
 import { getSecondsUntil } from '../clock';
 import type { ServerContext } from '../context';

@@ -11,7 +11,7 @@ import {
 } from '@orilla/contract/staff/restore';
 import { suspenseRoutes } from '@orilla/contract/staff/suspense';
 import { subMinutes } from 'date-fns/subMinutes';
-import { v7 as uuidv7 } from 'uuid';
+import { uuidv7 } from 'uuidv7';
 import { buildStatement } from '../../../dev/bankMessages';
 import { withLedger } from '../../../server/src/ledger/withLedger';
 import { raiseAlert } from '../../../server/src/rails/chains/alerts';

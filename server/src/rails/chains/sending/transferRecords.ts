@@ -1,4 +1,4 @@
-import { v7 as uuidv7 } from 'uuid';
+import { uuidv7 } from 'uuidv7';
 import type { Database } from '../../../database/tables';
 import type { SubmissionResult } from '../../../outgoing/OutgoingKind';
 import type { ChainContext } from '../ChainContext';

@@ -3,7 +3,7 @@ import {
   MAX_BANK_FILE_MEGABYTES,
 } from '@orilla/contract/staff/bankFiles';
 import { sql } from 'kysely';
-import { v7 as uuidv7 } from 'uuid';
+import { uuidv7 } from 'uuidv7';
 import type { ServerContext } from '../../../context';
 import { withTransaction } from '../../../database/withTransaction';
 import type { BankSession, RemoteFile } from '../BankServer';

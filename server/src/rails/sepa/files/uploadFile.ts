@@ -1,5 +1,5 @@
 import type { MessageType } from '@orilla/contract/staff/bankFiles';
-import { v7 as uuidv7 } from 'uuid';
+import { uuidv7 } from 'uuidv7';
 import type { ApprovalKind } from '../../../approvals/ApprovalKind';
 import { requestApproval } from '../../../approvals/requestApproval';
 import type { ServerContext } from '../../../context';

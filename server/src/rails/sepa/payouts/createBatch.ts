@@ -1,5 +1,5 @@
 import type { NotNull } from 'kysely';
-import { v7 as uuidv7 } from 'uuid';
+import { uuidv7 } from 'uuidv7';
 import type { ServerContext } from '../../../context';
 import { withTransaction } from '../../../database/withTransaction';
 import type { CollectionAccount } from '../CollectionAccount';
