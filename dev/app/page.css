@@ -56,3 +56,9 @@ body,
 div:has(+ input[role='switch']) {
   background-color: #fff !important;
 }
+
+/* Phones keep a covered screen laid out. The web navigators hide it in a way that discards its layout. */
+#root div[style*='display: none'] {
+  display: flex !important;
+  content-visibility: hidden;
+}

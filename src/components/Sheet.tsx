@@ -7,6 +7,7 @@ import { IsCoveredContext } from '../contexts/IsCoveredContext';
 import { useModalDismissal } from '../hooks/useModalDismissal';
 import { useModalQueue } from '../hooks/useModalQueue';
 import { duration } from '../theme';
+import SheetContent from './SheetContent';
 import SheetPanel, { type SheetPanelProps } from './SheetPanel';
 
 const IsInsideSheetContext = createContext(false);
@@ -69,7 +70,11 @@ export default function Sheet({
       style={styles.modal}
     >
       <IsInsideSheetContext value>
-        {!isCovered && <SheetPanel {...panelProps} />}
+        {!isCovered && (
+          <SheetContent isClosing={!visible}>
+            <SheetPanel {...panelProps} />
+          </SheetContent>
+        )}
       </IsInsideSheetContext>
     </Modal>
   );

@@ -1,10 +1,18 @@
-import type { ComponentClass, ReactElement } from 'react';
-import type { DimensionValue } from 'react-native';
+import {
+  useEffect,
+  useState,
+  type ComponentClass,
+  type ReactElement,
+} from 'react';
+import { View, type DimensionValue } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import ShimmerPlaceholder from 'react-native-shimmer-placeholder';
 import { useDevice } from '../contexts/DeviceContext';
 import type { GradientProps } from '../services/DeviceServices';
 import { layout, radius, useTheme } from '../theme';
+
+/** Most data arrives sooner, and mounting the animations would delay it. */
+const SHIMMER_DELAY_MS = 400;
 
 interface SkeletonProps {
   width?: DimensionValue;
@@ -20,6 +28,23 @@ export default function Skeleton({
   const { Gradient } = useDevice();
   const { colors } = useTheme();
   const isMotionReduced = useReducedMotion();
+  const [hasDelayElapsed, setHasDelayElapsed] = useState(false);
+
+  useEffect(() => {
+    const timeout = setTimeout(
+      () => setHasDelayElapsed(true),
+      SHIMMER_DELAY_MS,
+    );
+    return () => clearTimeout(timeout);
+  }, []);
+
+  if (isMotionReduced || !hasDelayElapsed) {
+    return (
+      <View
+        style={{ width, height, borderRadius, backgroundColor: colors.fill }}
+      />
+    );
+  }
 
   return (
     <ShimmerPlaceholder
@@ -28,7 +53,6 @@ export default function Skeleton({
       width={layout.maxContentWidth}
       height={height}
       shimmerColors={[colors.fill, colors.hairline, colors.fill]}
-      stopAutoRun={isMotionReduced}
       isInteraction={false}
       style={{ width, borderRadius }}
     />

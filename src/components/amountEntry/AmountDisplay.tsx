@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { AmountInput } from '../../hooks/amountEntry/useAmountInput';
 import { useAmountFormat } from '../../hooks/useAmountFormat';
+import { useLatestCallback } from '../../hooks/useLatestCallback';
 import { fonts, layout, spacing } from '../../theme';
 import FittedText from '../FittedText';
 import CurrencyLabel from './CurrencyLabel';
@@ -27,6 +28,7 @@ export default function AmountDisplay({
 }: AmountDisplayProps): ReactElement {
   const { t } = useTranslation('amountEntry');
   const { separators, formatSpokenAmount } = useAmountFormat();
+  const handlePaste = useLatestCallback(input.setAmount);
   const isCompact = variant === 'compact';
   const currencyLabel = (
     <CurrencyLabel currency={input.currency} onPress={onChooseCurrency} />
@@ -56,7 +58,7 @@ export default function AmountDisplay({
         <PasteAmountButton
           currency={input.currency}
           disabled={disabled}
-          onPaste={input.setAmount}
+          onPaste={handlePaste}
         />
       </View>
       {isCompact ? (

@@ -1,7 +1,7 @@
 import { parseAmountInput } from '@orilla/contract/amountInput';
 import { DECIMAL_PLACES, type Currency } from '@orilla/contract/currency';
 import Clipboard from '@react-native-clipboard/clipboard';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAmountFormat } from '../../hooks/useAmountFormat';
 import { showToast } from '../../utils/showToast';
@@ -15,7 +15,7 @@ interface PasteAmountButtonProps {
 }
 
 /** Pastes an amount, and asks which is meant if the text has two readings. */
-export default function PasteAmountButton({
+function PasteAmountButton({
   currency,
   disabled,
   onPaste,
@@ -66,3 +66,5 @@ export default function PasteAmountButton({
     </>
   );
 }
+
+export default memo(PasteAmountButton);

@@ -1,6 +1,5 @@
 import type { Currency } from '@orilla/contract/currency';
-import type { Wallet } from '@orilla/contract/wallets';
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAmountFormat } from '../../hooks/useAmountFormat';
 import { useWallets } from '../../hooks/wallets/useWallets';
@@ -22,31 +21,29 @@ export default function WalletSelectSheet({
 }: WalletSelectSheetProps): ReactElement {
   const { t } = useTranslation(['amountEntry', 'common']);
   const { formatAmount } = useAmountFormat();
-  const wallets = useWallets().data?.items ?? [];
+  const wallets = useWallets().data?.items;
 
-  function createOption({
-    currency,
-    status,
-    availableBalance,
-  }: Wallet): SelectOption<Currency> {
-    return {
-      value: currency,
-      label: t(`common:currencies.${currency}`),
-      description:
-        status === 'active'
-          ? t('available', { amount: formatAmount(availableBalance, currency) })
-          : t(`walletStatus.${status}`),
-      left: <CurrencyIcon currency={currency} />,
-      disabled: status !== 'active',
-    };
-  }
-
-  return (
-    <SelectSheet
-      {...sheetProps}
-      options={wallets
+  // The form above renders again with every key.
+  const options = useMemo(
+    () =>
+      (wallets ?? [])
         .filter(wallet => wallet.currency !== excludedCurrency)
-        .map(createOption)}
-    />
+        .map<SelectOption<Currency>>(
+          ({ currency, status, availableBalance }) => ({
+            value: currency,
+            label: t(`common:currencies.${currency}`),
+            description:
+              status === 'active'
+                ? t('available', {
+                    amount: formatAmount(availableBalance, currency),
+                  })
+                : t(`walletStatus.${status}`),
+            left: <CurrencyIcon currency={currency} />,
+            disabled: status !== 'active',
+          }),
+        ),
+    [wallets, excludedCurrency, t, formatAmount],
   );
+
+  return <SelectSheet {...sheetProps} options={options} />;
 }

@@ -4,9 +4,9 @@ import {
   type Quote,
   type QuoteRequest,
 } from '@orilla/contract/exchange';
-import { useIsFocused } from '@react-navigation/native';
+import { useFocusEffect } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useCallback } from 'react';
 import { useApi } from '../../contexts/ApiContext';
 import { createDeadline, type Deadline } from '../../utils/deadline';
 import { useIsExpired } from './useDeadline';
@@ -40,7 +40,6 @@ export function useLiveQuote(
   { isPaused }: LiveQuoteOptions,
 ): LiveQuote {
   const api = useApi();
-  const isFocused = useIsFocused();
   const { data, error, variables, mutate, reset } = useMutation({
     mutationFn: async (body: QuoteRequest): Promise<TimedQuote> => {
       // Starting before the request keeps the countdown within the server's.
@@ -52,18 +51,19 @@ export function useLiveQuote(
   });
   const isExpired = useIsExpired(data?.deadline);
   const isCurrent = variables === request;
-  const isActive = isFocused && !isPaused;
 
-  useEffect(() => {
-    if (request === null || !isActive || (isCurrent && !isExpired)) {
-      return;
-    }
-    const timeout = setTimeout(
-      () => mutate(request),
-      isCurrent ? REFRESH_DELAY_MS : DEBOUNCE_MS,
-    );
-    return () => clearTimeout(timeout);
-  }, [request, isActive, isCurrent, isExpired, mutate]);
+  useFocusEffect(
+    useCallback(() => {
+      if (request === null || isPaused || (isCurrent && !isExpired)) {
+        return;
+      }
+      const timeout = setTimeout(
+        () => mutate(request),
+        isCurrent ? REFRESH_DELAY_MS : DEBOUNCE_MS,
+      );
+      return () => clearTimeout(timeout);
+    }, [request, isPaused, isCurrent, isExpired, mutate]),
+  );
 
   function getStatus(): LiveQuote['status'] {
     if (request === null) {

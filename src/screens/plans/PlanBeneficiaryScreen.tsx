@@ -1,6 +1,8 @@
+import type { Beneficiary } from '@orilla/contract/beneficiaries';
 import { buildTransferItem } from '@orilla/contract/planRules';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useLatestCallback } from '../../hooks/useLatestCallback';
 import type { ScreenProps } from '../../navigation/types';
 import { showToast } from '../../utils/showToast';
 import BeneficiaryPicker from '../beneficiaries/BeneficiaryPicker';
@@ -12,16 +14,12 @@ export default function PlanBeneficiaryScreen({
   const { t } = useTranslation('plans');
   const { currency, beneficiary, amount = '0' } = route.params;
 
-  useEffect(() => {
-    if (!beneficiary) {
-      return;
-    }
-    navigation.replaceParams({ currency });
-    if (beneficiary.currency === currency) {
+  const openAmount = useLatestCallback((selected: Beneficiary) => {
+    if (selected.currency === currency) {
       navigation.navigate('PlanAmount', {
         currency,
-        item: buildTransferItem(beneficiary, amount),
-        beneficiary,
+        item: buildTransferItem(selected, amount),
+        beneficiary: selected,
       });
     } else {
       showToast({
@@ -29,13 +27,21 @@ export default function PlanBeneficiaryScreen({
         title: t('edit.otherCurrency', { currency }),
       });
     }
-  }, [navigation, currency, beneficiary, amount, t]);
+  });
+
+  // AddBeneficiary returns the beneficiary that it has saved.
+  useEffect(() => {
+    if (beneficiary) {
+      navigation.replaceParams({ currency });
+      openAmount(beneficiary);
+    }
+  }, [navigation, currency, beneficiary, openAmount]);
 
   return (
     <BeneficiaryPicker
       title={t('edit.add.transfer')}
       currency={currency}
-      onSelect={selected => navigation.setParams({ beneficiary: selected })}
+      onSelect={openAmount}
       onAdd={() =>
         navigation.navigate('AddBeneficiary', {
           currency,

@@ -1,9 +1,11 @@
+import type { Beneficiary } from '@orilla/contract/beneficiaries';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import ListGroup from '../../components/ListGroup';
 import ListRow from '../../components/ListRow';
 import RoundIcon from '../../components/RoundIcon';
+import { useLatestCallback } from '../../hooks/useLatestCallback';
 import type { RootNavigation, ScreenProps } from '../../navigation/types';
 import BeneficiaryPicker from '../beneficiaries/BeneficiaryPicker';
 
@@ -18,23 +20,28 @@ export default function PayoutBeneficiaryScreen({
   // A send converts, so its source wallet does not limit the choice.
   const currency = kind === 'withdrawal' ? sourceCurrency : undefined;
 
+  const openAmount = useLatestCallback((selected: Beneficiary) =>
+    navigation.navigate('PayoutAmount', {
+      kind,
+      beneficiary: selected,
+      sourceCurrency,
+      amount,
+    }),
+  );
+
+  // Another screen, such as AddBeneficiary, has chosen the beneficiary.
   useEffect(() => {
     if (beneficiary) {
       navigation.setParams({ beneficiary: undefined, amount: undefined });
-      navigation.navigate('PayoutAmount', {
-        kind,
-        beneficiary,
-        sourceCurrency,
-        amount,
-      });
+      openAmount(beneficiary);
     }
-  }, [navigation, kind, beneficiary, sourceCurrency, amount]);
+  }, [navigation, beneficiary, openAmount]);
 
   return (
     <BeneficiaryPicker
       title={t(`title.${kind}`)}
       currency={currency}
-      onSelect={selected => navigation.setParams({ beneficiary: selected })}
+      onSelect={openAmount}
       onAdd={() =>
         navigation.navigate('AddBeneficiary', {
           currency,
