@@ -19,9 +19,10 @@ export interface DisplayRate {
 
 const MIN_RATE_DIGITS = 12;
 const DISPLAY_RATE_DIGITS = 6;
+const STORED_DECIMAL_PLACES = 8;
 
 // The cost of a division grows with its places, and no currency needs more than these.
-const FloorDecimal = createDecimal(8, Big.roundDown);
+const FloorDecimal = createDecimal(STORED_DECIMAL_PLACES, Big.roundDown);
 // Enough places for the rate of any `numeric(20, 8)` amount and prices.
 const CeilingDecimal = createDecimal(60, Big.roundUp);
 
@@ -42,6 +43,13 @@ export function convertAmount(fromAmount: string, pair: PricedPair): string {
     new FloorDecimal(fromAmount).times(pair.toPrice).div(pair.fromPrice),
     pair.to,
   );
+}
+
+/** Keeps fractions of a cent, so that many small amounts add up towards a limit. */
+export function toEuroValue(amount: string, unitsPerEuro: string): string {
+  return new FloorDecimal(amount)
+    .div(unitsPerEuro)
+    .toFixed(STORED_DECIMAL_PLACES);
 }
 
 /** Returns the least amount that `convertAmount` turns into `targetAmount` or more. */

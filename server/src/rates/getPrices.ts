@@ -1,6 +1,6 @@
-import { Decimal } from '@orilla/contract/amount';
 import { isStablecoin, type Currency } from '@orilla/contract/currency';
 import { ApiError } from '@orilla/contract/errors';
+import { toEuroValue } from '@orilla/contract/exchangeMath';
 import { add } from 'date-fns/add';
 import { sql } from 'kysely';
 import type { ServerContext } from '../context';
@@ -10,8 +10,6 @@ import type { CurrentPriceRow, PriceRow } from './tables';
 
 /** Units per euro. */
 export type Prices = Partial<Record<Currency, string>>;
-
-const EURO_VALUE_PLACES = 8;
 
 /** The SQL expression for the last known `Prices`. */
 export const PRICES_JSON_SQL = `(
@@ -66,13 +64,10 @@ export function requirePrice(prices: Prices, currency: Currency): string {
   return price;
 }
 
-/** Keeps fractions of a cent, so that many small amounts add up towards a limit. */
 export function getEuroValue(
   prices: Prices,
   currency: Currency,
   amount: string,
 ): string {
-  return new Decimal(amount)
-    .div(requirePrice(prices, currency))
-    .toFixed(EURO_VALUE_PLACES);
+  return toEuroValue(amount, requirePrice(prices, currency));
 }
