@@ -65,7 +65,7 @@ async function selectRefusedFile({ context }: TestServer) {
   return { params: { id } };
 }
 
-async function selectNewSuspenseItem({ context }: TestServer) {
+export async function selectNewSuspenseItem({ context }: TestServer) {
   await withLedger(context, [], ledger =>
     holdInSuspense(ledger, {
       rail: 'SEPA',
