@@ -29,7 +29,9 @@ export interface SessionState {
   session: Session | null;
   /** True from launch until the holder signs in or unlocks the app. */
   isLocked: boolean;
-  setLocked(isLocked: boolean): void;
+  /** The server's refusal of an unlock that had already been granted offline. */
+  lockError: Error | null;
+  setLocked(isLocked: boolean, lockError?: Error): void;
   /** Sets `isRestored` even when it rejects. */
   restoreSession(): Promise<void>;
   startSession(tokens: SessionTokens): Promise<void>;
@@ -63,7 +65,9 @@ export function createSessionStore(secureStorage: SecureStorage): SessionStore {
     isRestored: false,
     session: null,
     isLocked: true,
-    setLocked: isLocked => set({ isLocked }),
+    lockError: null,
+    setLocked: (isLocked, lockError) =>
+      set({ isLocked, lockError: lockError ?? null }),
 
     async restoreSession() {
       try {

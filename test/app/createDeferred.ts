@@ -1,7 +1,9 @@
 export function createDeferred<Value>() {
   let resolve!: (value: Value) => void;
-  const promise = new Promise<Value>(resolvePromise => {
+  let reject!: (error: Error) => void;
+  const promise = new Promise<Value>((resolvePromise, rejectPromise) => {
     resolve = resolvePromise;
+    reject = rejectPromise;
   });
-  return { promise, resolve };
+  return { promise, resolve, reject };
 }

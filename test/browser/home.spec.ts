@@ -1,3 +1,4 @@
+import type { Route } from '@playwright/test';
 import { depositCalls } from '../../dev/sandbox/deposits/contract';
 import { createPendingTransfer } from './support/createPendingTransfer';
 import { expect, test } from './support/test';
@@ -26,6 +27,30 @@ test('acceptance check 11: in airplane mode the app opens with cached balances, 
       page.getByRole('button', { name, exact: true }),
     ).toBeDisabled();
   }
+});
+
+test('on a slow network the app opens with cached balances before any reply', async ({
+  app,
+  page,
+  sandbox,
+}) => {
+  await page.clock.install();
+  const { email } = await app.openAsNewHolder({ balances: { EUR: '100' } });
+  const euroWallet = page.getByRole('button', { name: /^Euro/ });
+  await expect(euroWallet).toContainText('€100.00');
+  await page.clock.runFor(3000);
+  const heldRequests: Route[] = [];
+  await page.route('**/api/**', route => void heldRequests.push(route));
+  await sandbox.request(depositCalls.sendDeposit, {
+    body: { email, currency: 'EUR', amount: '25', senderName: 'Sample SL' },
+  });
+
+  await app.restart();
+  await expect(euroWallet).toContainText('€100.00');
+
+  await page.unrouteAll();
+  await Promise.allSettled(heldRequests.map(route => route.continue()));
+  await expect(euroWallet).toContainText('€125.00');
 });
 
 test('money actions return with the connection', async ({ app, page }) => {

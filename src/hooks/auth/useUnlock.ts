@@ -8,15 +8,28 @@ import { NetworkError } from '../../services/ApiClient';
 import { hasErrorCode } from '../../services/hasErrorCode';
 import { createOfflinePin, verifyOfflinePin } from '../../services/offlinePin';
 import { getQueryOptions } from '../../services/query/getQueryOptions';
-import type { OfflinePin } from '../../stores/sessionStore';
 import { useBiometrics } from './useBiometrics';
 
+/** After this long without a reply, the app unlocks as it does offline. A later refusal locks it again. */
+export const SERVER_GRACE_MS = 500;
 const SERVER_TIMEOUT_MS = 5_000;
+
+type ServerOutcome = 'accepted' | 'unreachable';
 
 interface UnlockActions {
   unlockWithPin(pin: string): Promise<void>;
   /** Leaves the app locked if the prompt is dismissed. */
   unlockWithBiometrics(): Promise<void>;
+}
+
+/** Rejects if the server refuses in time. */
+function isAcceptedInTime(outcome: Promise<ServerOutcome>): Promise<boolean> {
+  return Promise.race([
+    outcome.then(value => value === 'accepted'),
+    new Promise<boolean>(resolve =>
+      setTimeout(resolve, SERVER_GRACE_MS, false),
+    ),
+  ]);
 }
 
 export function useUnlock(): UnlockActions {
@@ -25,6 +38,7 @@ export function useUnlock(): UnlockActions {
   const queryClient = useQueryClient();
   const sessionStore = useSessionStore();
   const { updateSession, setLocked } = sessionStore.getState();
+  const getSession = () => sessionStore.getState().session;
   const { readDeviceSecret, removeDeviceSecret } = useBiometrics();
 
   /** Shares the round trip of the confirmation, so that Home opens with fresh balances. */
@@ -34,16 +48,16 @@ export function useUnlock(): UnlockActions {
     );
   }
 
-  /** Resolves to null if the server accepts, or to the offline PIN if it cannot be reached. */
+  /** Rejects with the server's refusal. Without an offline PIN, it also rejects if there is no reply. */
   async function confirmWithServer(
     confirmation: Confirmation,
-  ): Promise<OfflinePin | null> {
-    const offlinePin = sessionStore.getState().session?.offlinePin;
-    if (offlinePin && !onlineManager.isOnline()) {
-      return offlinePin;
+  ): Promise<ServerOutcome> {
+    const hasOfflinePin = !!getSession()?.offlinePin;
+    if (hasOfflinePin && !onlineManager.isOnline()) {
+      return 'unreachable';
     }
     const controller = new AbortController();
-    if (offlinePin) {
+    if (hasOfflinePin) {
       setTimeout(() => controller.abort(), SERVER_TIMEOUT_MS);
     }
     prefetchWallets();
@@ -52,10 +66,10 @@ export function useUnlock(): UnlockActions {
         body: { confirmation },
         signal: controller.signal,
       });
-      return null;
+      return 'accepted';
     } catch (error) {
-      if (offlinePin && error instanceof NetworkError) {
-        return offlinePin;
+      if (hasOfflinePin && error instanceof NetworkError) {
+        return 'unreachable';
       }
       if (hasErrorCode(error, 'pin_locked')) {
         await updateSession({ offlinePin: null });
@@ -66,22 +80,56 @@ export function useUnlock(): UnlockActions {
     }
   }
 
-  return {
-    async unlockWithPin(pin) {
-      const offlinePin = await confirmWithServer({ pin });
-      if (offlinePin) {
-        await verifyOfflinePin(sessionStore, offlinePin, pin);
-      } else {
-        await updateSession({ offlinePin: createOfflinePin(pin) });
+  function unlockUntilRefused(outcome: Promise<ServerOutcome>): void {
+    const sessionId = getSession()?.id;
+    setLocked(false);
+    outcome.catch(error => {
+      if (getSession()?.id !== sessionId) {
+        return;
       }
-      setLocked(false);
-    },
+      setLocked(true, error);
+      if (hasErrorCode(error, 'pin_invalid')) {
+        void updateSession({ offlinePin: null });
+      }
+    });
+  }
+
+  async function unlock(confirmation: Confirmation): Promise<void> {
+    const pin = 'pin' in confirmation ? confirmation.pin : undefined;
+    const outcome = confirmWithServer(confirmation);
+    const isAccepted = await isAcceptedInTime(outcome);
+    const offlinePin = getSession()?.offlinePin;
+
+    if (!isAccepted && offlinePin) {
+      try {
+        if (pin) {
+          await verifyOfflinePin(sessionStore, offlinePin, pin);
+        }
+        return unlockUntilRefused(outcome);
+      } catch (offlineError) {
+        // The PIN may have been changed on another device.
+        if ((await outcome) === 'unreachable') {
+          throw offlineError;
+        }
+      }
+    }
+
+    if ((await outcome) !== 'accepted') {
+      throw new NetworkError('The server did not confirm the unlock');
+    }
+    if (pin) {
+      await updateSession({ offlinePin: createOfflinePin(pin) });
+    }
+    setLocked(false);
+  }
+
+  return {
+    unlockWithPin: pin => unlock({ pin }),
 
     async unlockWithBiometrics() {
       const deviceSecret = await readDeviceSecret(t('unlock.title'));
       if (deviceSecret) {
-        await confirmWithServer({ deviceSecret });
-        setLocked(false);
+        await unlock({ deviceSecret });
       }
     },
   };

@@ -3,12 +3,17 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useApiQuery } from '../useApiQuery';
 
 // Live events keep the balances current, so each screen of a flow need not fetch them again.
-const MAX_AGE_ON_MOUNT_MS = 30_000;
+export const MAX_AGE_ON_MOUNT_MS = 30_000;
 
-export function useWallets(): UseQueryResult<WalletList> {
+export function useWallets<Data = WalletList>(
+  select?: (wallets: WalletList) => Data,
+): UseQueryResult<Data> {
   return useApiQuery(
     walletRoutes.listWallets,
     {},
-    { refetchOnMount: query => query.isStaleByTime(MAX_AGE_ON_MOUNT_MS) },
+    {
+      select,
+      refetchOnMount: query => query.isStaleByTime(MAX_AGE_ON_MOUNT_MS),
+    },
   );
 }

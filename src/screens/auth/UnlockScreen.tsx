@@ -3,6 +3,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler } from 'react-native';
 import DigitEntry from '../../components/auth/DigitEntry';
+import { useSession } from '../../contexts/SessionContext';
 import { useBiometrics } from '../../hooks/auth/useBiometrics';
 import { useBiometricSensor } from '../../hooks/auth/useBiometricSensor';
 import { useUnlock } from '../../hooks/auth/useUnlock';
@@ -18,8 +19,10 @@ export default function UnlockScreen(): ReactElement {
     mutate: promptBiometrics,
     isIdle,
     isPending,
-    error,
+    error: biometricsError,
   } = useMutation({ mutationFn: unlockWithBiometrics });
+  const lockError = useSession(state => state.lockError);
+  const error = biometricsError ?? lockError;
   const { isEnabled } = useBiometrics();
   const sensor = useBiometricSensor();
   const isAppActive = useAppState() === 'active';

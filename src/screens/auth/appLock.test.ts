@@ -22,6 +22,7 @@ import {
   LOCK_TIMEOUT_MS,
   SYSTEM_DIALOG_LOCK_TIMEOUT_MS,
 } from '../../hooks/auth/useAutoLock';
+import { SERVER_GRACE_MS } from '../../hooks/auth/useUnlock';
 import { trackSystemDialogs } from '../../services/systemDialogs';
 import { showToast } from '../../utils/showToast';
 
@@ -111,6 +112,84 @@ describe('offline', () => {
     await fillField('PIN', PIN);
 
     expect(isLocked()).toBe(true);
+  });
+});
+
+describe('while the server is slow', () => {
+  async function enterPinWithoutReply(pin: string) {
+    const { api, device } = await launchLocked();
+    const reply = createDeferred<{ stage: 'active' }>();
+    api.setResponse(authRoutes.confirmSession, () => reply.promise);
+    await fillField('PIN', pin);
+    await advanceTime(SERVER_GRACE_MS);
+    return {
+      device,
+      acceptPin: () => act(async () => reply.resolve({ stage: 'active' })),
+      refusePin: (code: 'pin_invalid' | 'pin_locked') =>
+        act(async () =>
+          reply.reject(
+            new ApiError(code, '', {
+              attemptsRemaining: 4,
+              retryAfterSeconds: 900,
+              lockedUntil: new Date().toISOString(),
+            }),
+          ),
+        ),
+    };
+  }
+
+  test('the correct PIN unlocks before the reply', async () => {
+    await enterPinWithoutReply(PIN);
+
+    expect(isLocked()).toBe(false);
+  });
+
+  test('a wrong PIN does not unlock', async () => {
+    await enterPinWithoutReply(WRONG_PIN);
+
+    expect(isLocked()).toBe(true);
+  });
+
+  test('a PIN that was changed on another device unlocks with the reply', async () => {
+    const { acceptPin } = await enterPinWithoutReply('402817');
+
+    await acceptPin();
+
+    expect(isLocked()).toBe(false);
+  });
+
+  describe.each(['pin_invalid', 'pin_locked'] as const)('a late %s', code => {
+    test('locks the app again and says why', async () => {
+      const { refusePin } = await enterPinWithoutReply(PIN);
+
+      await refusePin(code);
+
+      expect(isLocked()).toBe(true);
+      expect(screen.getByRole('alert')).toHaveTextContent(/PIN/);
+    });
+
+    test('keeps that PIN from unlocking offline', async () => {
+      const { device, refusePin } = await enterPinWithoutReply(PIN);
+      await refusePin(code);
+
+      await restartApp(device, false);
+      await fillField('PIN', PIN);
+
+      expect(isLocked()).toBe(true);
+    });
+  });
+
+  test('five wrong PINs erase the session, even if the app is closed before each reply', async () => {
+    const { device } = await renderApp();
+
+    for (let attempt = 0; attempt < 5; attempt++) {
+      const { api } = await restartApp(device);
+      api.setResponse(authRoutes.confirmSession, () => new Promise(() => {}));
+      await fillField('PIN', WRONG_PIN);
+      await advanceTime(SERVER_GRACE_MS);
+    }
+
+    expect(device.secureStorage.items.size).toBe(0);
   });
 });
 
