@@ -62,3 +62,8 @@ div:has(+ input[role='switch']) {
   display: flex !important;
   content-visibility: hidden;
 }
+
+/* An inactive tab ignores the pointer. Inheriting that would restyle all of it on every switch. */
+#root div[style*='display: none'] > * {
+  pointer-events: auto !important;
+}

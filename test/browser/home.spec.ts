@@ -40,7 +40,7 @@ test('on a slow network the app opens with cached balances before any reply', as
   await expect(euroWallet).toContainText('€100.00');
   await page.clock.runFor(3000);
   const heldRequests: Route[] = [];
-  await page.route('**/api/**', route => void heldRequests.push(route));
+  await page.route('**/api/**', route => heldRequests.push(route));
   await sandbox.request(depositCalls.sendDeposit, {
     body: { email, currency: 'EUR', amount: '25', senderName: 'Sample SL' },
   });

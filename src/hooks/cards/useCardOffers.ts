@@ -13,7 +13,9 @@ export function useCardOffers(): UseQueryResult<CardOffer[]> {
   );
   const { refetch } = query;
   useFocusEffect(
-    useCallback(() => void refetch({ cancelRefetch: false }), [refetch]),
+    useCallback(() => {
+      void refetch({ cancelRefetch: false });
+    }, [refetch]),
   );
   return query;
 }
