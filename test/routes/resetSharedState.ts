@@ -6,6 +6,7 @@ import { TEST_PRICES } from '../server/railFixtures';
 export async function resetSharedState({ context }: TestServer) {
   const { database, clock } = context;
   await setPrices(context, TEST_PRICES);
+  await database.updateTable('prices').set({ pausedSide: null }).execute();
   await database
     .updateTable('databaseEpochs')
     .set({ resumedAt: clock.now() })
