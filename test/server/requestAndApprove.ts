@@ -20,6 +20,8 @@ export async function requestAndApprove<R extends Route>(
   input?: RouteInput<R>,
 ): Promise<void> {
   const requester = await server.createStaff();
-  const { approvalId } = await requester.request(route, input);
+  const { approvalId } = (await requester.request<Route>(route, input)) as {
+    approvalId: string;
+  };
   await approveAsColleague(server, approvalId);
 }
