@@ -1,13 +1,9 @@
-import {
-  useEffect,
-  useState,
-  type ComponentClass,
-  type ReactElement,
-} from 'react';
+import type { ComponentClass, ReactElement } from 'react';
 import { View, type DimensionValue } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import ShimmerPlaceholder from 'react-native-shimmer-placeholder';
 import { useDevice } from '../contexts/DeviceContext';
+import { useDebouncedValue } from '../hooks/useDebouncedValue';
 import type { GradientProps } from '../services/DeviceServices';
 import { layout, radius, useTheme } from '../theme';
 
@@ -28,15 +24,7 @@ export default function Skeleton({
   const { Gradient } = useDevice();
   const { colors } = useTheme();
   const isMotionReduced = useReducedMotion();
-  const [hasDelayElapsed, setHasDelayElapsed] = useState(false);
-
-  useEffect(() => {
-    const timeout = setTimeout(
-      () => setHasDelayElapsed(true),
-      SHIMMER_DELAY_MS,
-    );
-    return () => clearTimeout(timeout);
-  }, []);
+  const hasDelayElapsed = useDebouncedValue(true, SHIMMER_DELAY_MS, false);
 
   if (isMotionReduced || !hasDelayElapsed) {
     return (

@@ -26,6 +26,7 @@ function computeFingerprint(
   route: Route,
   { params, body }: IdempotentRequest,
 ): string {
+  // Adding a key to a spread is slow in V8, so only a body with a confirmation is copied.
   const fields = body?.confirmation
     ? { ...body, confirmation: undefined }
     : body;

@@ -31,7 +31,7 @@ export interface OutflowAuthorization {
 const UNVERIFIED_WINDOW_HOURS = 30 * 24;
 
 function isInDebt(wallet: WalletState): boolean {
-  return new Decimal(wallet.balance).lt(wallet.heldAmount);
+  return getAvailableBalance(wallet).lt('0');
 }
 
 function assertUnlocked(account: Account, now: Date): void {
